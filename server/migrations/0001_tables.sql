@@ -1,0 +1,249 @@
+CREATE TYPE "public"."permission_key" AS ENUM('attendance.record', 'attendance.view', 'attendance.correct', 'schedule.edit', 'report.view', 'period.lock', 'period.unlock', 'hr.view', 'hr.edit', 'onboarding.manage', 'training.manage', 'account.manage', 'ticket.create', 'ticket.assign', 'organization.manage', 'checkpoint.manage', 'permission.manage', 'audit.view');--> statement-breakpoint
+CREATE TYPE "public"."role" AS ENUM('employee', 'manager', 'hr', 'finance', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."event_type" AS ENUM('check_in', 'break_start', 'break_end', 'check_out');--> statement-breakpoint
+CREATE TYPE "public"."reject_reason" AS ENUM('checkpoint_not_approved', 'duplicate', 'clock_skew', 'period_locked', 'account_not_active');--> statement-breakpoint
+CREATE TYPE "public"."sign_in_code_kind" AS ENUM('displayed', 'mailed_invitation', 'mailed_reset');--> statement-breakpoint
+CREATE TYPE "public"."checkpoint_kind" AS ENUM('qr', 'nfc');--> statement-breakpoint
+CREATE TYPE "public"."checkpoint_status" AS ENUM('active', 'revoked');--> statement-breakpoint
+CREATE TYPE "public"."shift_status" AS ENUM('draft', 'published', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."exception_kind" AS ENUM('rejected_event', 'unscheduled', 'site_mismatch', 'missing_check_in', 'missing_check_out', 'excessive_break', 'absent');--> statement-breakpoint
+CREATE TYPE "public"."exception_status" AS ENUM('open', 'resolved');--> statement-breakpoint
+CREATE TYPE "public"."timesheet_status" AS ENUM('open', 'approved', 'locked');--> statement-breakpoint
+CREATE TYPE "public"."work_session_status" AS ENUM('open', 'completed', 'unfinished', 'closed_after_deadline');--> statement-breakpoint
+CREATE TABLE "permissions" (
+	"org_id" uuid NOT NULL,
+	"role" "role" NOT NULL,
+	"key" "permission_key" NOT NULL,
+	"allowed" boolean NOT NULL,
+	CONSTRAINT "permissions_org_id_role_key_pk" PRIMARY KEY("org_id","role","key")
+);
+--> statement-breakpoint
+CREATE TABLE "team_members" (
+	"org_id" uuid NOT NULL,
+	"team_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"is_manager" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "team_members_team_id_user_id_pk" PRIMARY KEY("team_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "teams" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"display_name" text NOT NULL,
+	"normalized_name" text GENERATED ALWAYS AS (normalize_text(display_name)) STORED NOT NULL,
+	"username" text,
+	"email" text,
+	"roles" "role"[] NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_identifier_required" CHECK (username is not null or email is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "attendance_events" (
+	"id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"shift_id" uuid,
+	"type" "event_type" NOT NULL,
+	"checkpoint_id" uuid,
+	"method" "checkpoint_kind",
+	"device_time" timestamp (3) with time zone NOT NULL,
+	"server_time" timestamp (3) with time zone NOT NULL,
+	"clock_offset_ms" bigint NOT NULL,
+	"occurred_at" timestamp (3) with time zone NOT NULL,
+	"reject_reason" "reject_reason",
+	CONSTRAINT "attendance_events_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"org_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"action" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"changes" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "auth_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"previous_refresh_token_hash" text,
+	"must_choose_password" boolean NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone,
+	CONSTRAINT "auth_sessions_refresh_token_unique" UNIQUE("refresh_token_hash"),
+	CONSTRAINT "auth_sessions_previous_refresh_token_unique" UNIQUE("previous_refresh_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "credentials" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"password_hash" text,
+	"last_sign_in_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" "sign_in_code_kind" NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_in_codes_user_id_kind_pk" PRIMARY KEY("user_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "checkpoints" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"kind" "checkpoint_kind" NOT NULL,
+	"label" text NOT NULL,
+	"secret" text NOT NULL,
+	"status" "checkpoint_status" DEFAULT 'active' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "organizations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code" text NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "organizations_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "sites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision
+);
+--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"unpaid_break_min" integer NOT NULL,
+	"job_role" text,
+	"status" "shift_status" DEFAULT 'draft' NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "shifts_end_after_start" CHECK ("end" > "start")
+);
+--> statement-breakpoint
+CREATE TABLE "attendance_exceptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" "exception_kind" NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"status" "exception_status" DEFAULT 'open' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "overtime_policies" (
+	"org_id" uuid NOT NULL,
+	"effective_from" date NOT NULL,
+	"effective_at" timestamp (3) with time zone NOT NULL,
+	"timezone" text NOT NULL,
+	"week_starts_on" integer NOT NULL,
+	"overtime_daily_min" integer,
+	"overtime_weekly_min" integer,
+	CONSTRAINT "overtime_policies_org_id_effective_from_pk" PRIMARY KEY("org_id","effective_from")
+);
+--> statement-breakpoint
+CREATE TABLE "timesheets" (
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"worked_min" integer NOT NULL,
+	"break_min" integer NOT NULL,
+	"daily_overtime_min" integer NOT NULL,
+	"weekly_overtime_min" integer NOT NULL,
+	"late" boolean NOT NULL,
+	"status" timesheet_status DEFAULT 'open' NOT NULL,
+	CONSTRAINT "timesheets_user_id_date_pk" PRIMARY KEY("user_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "work_sessions" (
+	"id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"shift_id" uuid,
+	"date" date NOT NULL,
+	"status" "work_session_status" NOT NULL,
+	"check_in_at" timestamp (3) with time zone NOT NULL,
+	"check_out_at" timestamp (3) with time zone,
+	"deadline" timestamp (3) with time zone NOT NULL,
+	"event_ids" uuid[] NOT NULL,
+	CONSTRAINT "work_sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "permissions" ADD CONSTRAINT "permissions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_members" ADD CONSTRAINT "team_members_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teams" ADD CONSTRAINT "teams_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_events" ADD CONSTRAINT "attendance_events_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_events" ADD CONSTRAINT "attendance_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_events" ADD CONSTRAINT "attendance_events_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_events" ADD CONSTRAINT "attendance_events_checkpoint_id_checkpoints_id_fk" FOREIGN KEY ("checkpoint_id") REFERENCES "public"."checkpoints"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credentials" ADD CONSTRAINT "credentials_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkpoints" ADD CONSTRAINT "checkpoints_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkpoints" ADD CONSTRAINT "checkpoints_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sites" ADD CONSTRAINT "sites_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_exceptions" ADD CONSTRAINT "attendance_exceptions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_exceptions" ADD CONSTRAINT "attendance_exceptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "overtime_policies" ADD CONSTRAINT "overtime_policies_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timesheets" ADD CONSTRAINT "timesheets_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timesheets" ADD CONSTRAINT "timesheets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_sessions" ADD CONSTRAINT "work_sessions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_sessions" ADD CONSTRAINT "work_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_sessions" ADD CONSTRAINT "work_sessions_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "team_members_user_index" ON "team_members" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "teams_name_unique" ON "teams" USING btree ("org_id",lower("name"));--> statement-breakpoint
+CREATE UNIQUE INDEX "users_username_unique" ON "users" USING btree ("org_id","username");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_email_unique" ON "users" USING btree ("org_id","email");--> statement-breakpoint
+CREATE INDEX "users_name_index" ON "users" USING btree ("org_id","normalized_name","id");--> statement-breakpoint
+CREATE INDEX "attendance_events_time_index" ON "attendance_events" USING btree ("user_id","occurred_at");--> statement-breakpoint
+CREATE INDEX "audit_entries_org_index" ON "audit_entries" USING btree ("org_id","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_subject_index" ON "audit_entries" USING btree ("subject_id","id");--> statement-breakpoint
+CREATE INDEX "auth_sessions_user_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "checkpoints_site_index" ON "checkpoints" USING btree ("site_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "checkpoints_active_secret_unique" ON "checkpoints" USING btree ("org_id","secret") WHERE status = 'active';--> statement-breakpoint
+CREATE UNIQUE INDEX "sites_name_unique" ON "sites" USING btree ("org_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "shifts_user_index" ON "shifts" USING btree ("user_id","start");--> statement-breakpoint
+CREATE INDEX "shifts_org_index" ON "shifts" USING btree ("org_id","start","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "attendance_exceptions_subject_unique" ON "attendance_exceptions" USING btree ("user_id","kind","subject_id");--> statement-breakpoint
+CREATE INDEX "attendance_exceptions_open_index" ON "attendance_exceptions" USING btree ("user_id","date") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "timesheets_org_index" ON "timesheets" USING btree ("org_id","date","user_id");--> statement-breakpoint
+CREATE INDEX "work_sessions_time_index" ON "work_sessions" USING btree ("user_id","check_in_at");--> statement-breakpoint
+CREATE INDEX "work_sessions_date_index" ON "work_sessions" USING btree ("user_id","date");

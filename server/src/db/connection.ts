@@ -1,0 +1,29 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { StartupError } from '../config.js';
+
+/** The pool or a transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+export async function connectPool(databaseUrl: string, logger: Logger): Promise<pg.Pool> {
+  const pool = new pg.Pool({ connectionString: databaseUrl, max: 16, connectionTimeoutMillis: 10_000 });
+  // Without listeners, a dropped connection would terminate the process.
+  const logConnectionError = (error: Error) => logger.error({ error }, 'Database connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    const cause = error instanceof pg.DatabaseError ? ` (${error.message})` : '';
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host}${cause}; check DATABASE_URL.`,
+    );
+  }
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return drizzle(pool, { casing: 'snake_case' });
+}

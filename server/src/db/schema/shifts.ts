@@ -1,0 +1,31 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { defineIdColumn, defineInstantColumn } from '../columns.js';
+import { defineUserIdColumn } from './accounts.js';
+import { defineOrgIdColumn, sites } from './organization.js';
+
+export const shiftStatus = pgEnum('shift_status', ['draft', 'published', 'cancelled']);
+
+/** The exclusion constraint `shifts_no_overlap` is defined in a SQL migration. */
+export const shifts = pgTable(
+  'shifts',
+  {
+    id: defineIdColumn(),
+    orgId: defineOrgIdColumn(),
+    userId: defineUserIdColumn().notNull(),
+    siteId: uuid()
+      .notNull()
+      .references(() => sites.id),
+    start: defineInstantColumn().notNull(),
+    end: defineInstantColumn().notNull(),
+    unpaidBreakMin: integer().notNull(),
+    jobRole: text(),
+    status: shiftStatus().notNull().default('draft'),
+    updatedAt: defineInstantColumn().notNull(),
+  },
+  (table) => [
+    index('shifts_user_index').on(table.userId, table.start),
+    index('shifts_org_index').on(table.orgId, table.start, table.id),
+    check('shifts_end_after_start', sql`"end" > "start"`),
+  ],
+);
