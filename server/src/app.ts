@@ -1,0 +1,36 @@
+import { Hono } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { cors } from 'hono/cors';
+import { secureHeaders } from 'hono/secure-headers';
+import { createContext, type Dependencies } from './context.js';
+import { ApiError, handleError } from './http/errors.js';
+import type { AppEnv } from './http/router.js';
+import { apiRoutes } from './routes.js';
+
+const MAX_JSON_BODY_BYTES = 1024 * 1024;
+
+const limitJsonBody = bodyLimit({
+  maxSize: MAX_JSON_BODY_BYTES,
+  onError: () => {
+    throw new ApiError('payload_too_large', `Request body exceeds ${MAX_JSON_BODY_BYTES} bytes`);
+  },
+});
+
+export function createApp(dependencies: Dependencies) {
+  const app = new Hono<AppEnv>();
+  app.use(async (c, next) => {
+    c.set('publicContext', createContext(dependencies));
+    c.header('Cache-Control', 'no-store');
+    await next();
+  });
+  // Requests carry bearer tokens and no cookies, so an origin grants nothing.
+  app.use(cors({ maxAge: 7200 }));
+  app.use(secureHeaders({ crossOriginResourcePolicy: 'cross-origin' }));
+  app.use(limitJsonBody);
+  app.route('/', apiRoutes);
+  app.notFound((c) =>
+    handleError(new ApiError('not_found', `No route for ${c.req.method} ${c.req.path}`), c),
+  );
+  app.onError(handleError);
+  return app;
+}

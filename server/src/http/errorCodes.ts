@@ -1,0 +1,33 @@
+/** Every error code with its HTTP status. The app words each code for its users. */
+export const ERROR_STATUSES = {
+  // General
+  validation_failed: 400,
+  unauthorized: 401,
+  forbidden: 403,
+  not_found: 404,
+  name_taken: 409,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  too_many_attempts: 429,
+  internal_error: 500,
+
+  // Accounts
+  account_not_active: 403,
+  wrong_password: 403,
+  privileged_account: 403,
+  username_taken: 409,
+  email_taken: 409,
+  last_admin: 409,
+  user_inactive: 409,
+
+  // Organization
+  org_code_taken: 409,
+  site_in_use: 409,
+  tag_already_registered: 409,
+
+  // Shifts and timesheets
+  shift_overlap: 409,
+  invalid_effective_date: 422,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -1,0 +1,3 @@
+import { mailSignInCodeJob } from '../modules/auth/mailSignInCodeJob.js';
+
+export const JOBS = [mailSignInCodeJob];

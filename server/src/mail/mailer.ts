@@ -1,0 +1,16 @@
+import { createTransport } from 'nodemailer';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mailer {
+  sendMail(mail: Mail): Promise<unknown>;
+}
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  return createTransport(smtpUrl, { from });
+}

@@ -1,0 +1,105 @@
+import { and, count, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { runInTransaction, type UserContext } from '../../context.js';
+import { getSingleRow } from '../../db/queries.js';
+import { teamMembers, teams, users } from '../../db/schema/accounts.js';
+import { createFieldError, mapConstraintErrors, requireFound } from '../../http/errors.js';
+import { buildSinglePage } from '../../http/pagination.js';
+import { listFieldChanges, recordAuditEntry } from '../audit/recordAuditEntry.js';
+import type { TeamInput, UserSummary } from './schemas.js';
+
+function mapNameConflict(name: string) {
+  return mapConstraintErrors({
+    teams_name_unique: createFieldError('name_taken', 'name', `Team already exists: name=${name}`),
+  });
+}
+
+async function selectTeams({ db, currentUser }: UserContext, condition?: SQL) {
+  const managers = sql<UserSummary[]>`coalesce(
+    json_agg(json_build_object('id', ${users.id}, 'displayName', ${users.displayName}) order by ${users.normalizedName})
+      filter (where ${teamMembers.isManager} and ${users.active}),
+    '[]')`;
+  const rows = await db
+    .select({ id: teams.id, name: teams.name, memberCount: count(users.id), managers })
+    .from(teams)
+    .leftJoin(teamMembers, eq(teamMembers.teamId, teams.id))
+    .leftJoin(users, and(eq(users.id, teamMembers.userId), eq(users.active, true)))
+    .where(and(eq(teams.orgId, currentUser.orgId), condition))
+    .groupBy(teams.id)
+    .orderBy(sql`normalize_text(${teams.name})`);
+  return rows.map((team) => ({ ...team, managerIds: team.managers.map((manager) => manager.id) }));
+}
+
+async function getTeam(context: UserContext, id: string) {
+  const [team] = await selectTeams(context, eq(teams.id, id));
+  return requireFound(team, 'Team', id);
+}
+
+/** A former manager stays a member. */
+async function setTeamManagers(
+  { db, currentUser: { orgId } }: UserContext,
+  teamId: string,
+  managerIds: string[],
+) {
+  const userCount = await db.$count(users, and(eq(users.orgId, orgId), inArray(users.id, managerIds)));
+  if (userCount < managerIds.length)
+    throw createFieldError('not_found', 'managerIds', 'managerIds contains an unknown user');
+
+  await db.update(teamMembers).set({ isManager: false }).where(eq(teamMembers.teamId, teamId));
+  if (managerIds.length === 0) return;
+  await db
+    .insert(teamMembers)
+    .values(managerIds.map((userId) => ({ orgId, teamId, userId, isManager: true })))
+    .onConflictDoUpdate({ target: [teamMembers.teamId, teamMembers.userId], set: { isManager: true } });
+}
+
+export async function listTeams(context: UserContext) {
+  return buildSinglePage(await selectTeams(context));
+}
+
+export function createTeam(context: UserContext, input: TeamInput) {
+  return runInTransaction(context, async (context) => {
+    const rows = await context.db
+      .insert(teams)
+      .values({ orgId: context.currentUser.orgId, name: input.name })
+      .returning()
+      .catch(mapNameConflict(input.name));
+    const { id } = getSingleRow(rows);
+    await setTeamManagers(context, id, input.managerIds);
+    await recordAuditEntry(context, {
+      action: 'team.created',
+      subjectId: id,
+      changes: listFieldChanges({}, input),
+    });
+    return getTeam(context, id);
+  });
+}
+
+export function updateTeam(context: UserContext, id: string, input: TeamInput) {
+  return runInTransaction(context, async (context) => {
+    const team = await getTeam(context, id);
+    await context.db
+      .update(teams)
+      .set({ name: input.name })
+      .where(eq(teams.id, id))
+      .catch(mapNameConflict(input.name));
+    await setTeamManagers(context, id, input.managerIds);
+    await recordAuditEntry(context, {
+      action: 'team.updated',
+      subjectId: id,
+      changes: listFieldChanges(team, input),
+    });
+    return getTeam(context, id);
+  });
+}
+
+export function deleteTeam(context: UserContext, id: string): Promise<void> {
+  return runInTransaction(context, async (context) => {
+    const team = await getTeam(context, id);
+    await context.db.delete(teams).where(eq(teams.id, id));
+    await recordAuditEntry(context, {
+      action: 'team.deleted',
+      subjectId: id,
+      changes: listFieldChanges(team, { name: null }),
+    });
+  });
+}

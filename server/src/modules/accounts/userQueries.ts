@@ -1,0 +1,76 @@
+import { and, arrayContains, eq, isNull, sql } from 'drizzle-orm';
+import type { UserContext } from '../../context.js';
+import { buildSearchCondition } from '../../db/queries.js';
+import { teamMembers, users } from '../../db/schema/accounts.js';
+import { credentials } from '../../db/schema/auth.js';
+import { requireFound } from '../../http/errors.js';
+import { buildCursorCondition, buildPage } from '../../http/pagination.js';
+import type { UserQuery } from './schemas.js';
+
+const userColumns = {
+  id: users.id,
+  orgId: users.orgId,
+  displayName: users.displayName,
+  username: users.username,
+  email: users.email,
+  roles: users.roles,
+  active: users.active,
+  lastSignInAt: credentials.lastSignInAt,
+  teamIds: sql<
+    string[]
+  >`array(select ${teamMembers.teamId} from ${teamMembers} where ${teamMembers.userId} = ${users.id} order by 1)`,
+};
+
+const STATUS_CONDITIONS = {
+  active: eq(users.active, true),
+  pending_sign_in: and(eq(users.active, true), isNull(credentials.userId)),
+  deactivated: eq(users.active, false),
+};
+
+export async function getUser({ db, currentUser }: UserContext, id: string) {
+  const [user] = await db
+    .select(userColumns)
+    .from(users)
+    .leftJoin(credentials, eq(credentials.userId, users.id))
+    .where(and(eq(users.id, id), eq(users.orgId, currentUser.orgId)));
+  return requireFound(user, 'User', id);
+}
+
+/** Locks the row first, so that checks on the result hold until the transaction ends. */
+export async function getUserForUpdate(context: UserContext, id: string) {
+  await context.db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, id), eq(users.orgId, context.currentUser.orgId)))
+    .for('no key update');
+  return getUser(context, id);
+}
+
+export async function listUsers(
+  { db, currentUser }: UserContext,
+  { search, status, role, teamId, cursor, limit }: UserQuery,
+) {
+  const rows = await db
+    .select({ user: userColumns, normalizedName: users.normalizedName })
+    .from(users)
+    .leftJoin(credentials, eq(credentials.userId, users.id))
+    .where(
+      and(
+        eq(users.orgId, currentUser.orgId),
+        status && STATUS_CONDITIONS[status],
+        role && arrayContains(users.roles, [role]),
+        teamId
+          ? sql`${users.id} in (select ${teamMembers.userId} from ${teamMembers} where ${teamMembers.teamId} = ${teamId})`
+          : undefined,
+        buildSearchCondition(
+          sql`concat_ws(' ', ${users.normalizedName}, ${users.username}, ${users.email})`,
+          search,
+        ),
+        buildCursorCondition([users.normalizedName, users.id], cursor),
+      ),
+    )
+    .orderBy(users.normalizedName, users.id)
+    .limit(limit + 1);
+  const page = buildPage(rows, limit, (row) => [row.normalizedName, row.user.id]);
+  return { ...page, items: page.items.map((row) => row.user) };
+}

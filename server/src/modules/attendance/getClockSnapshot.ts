@@ -1,0 +1,65 @@
+import { and, eq, getTableColumns, gte } from 'drizzle-orm';
+import type { UserContext } from '../../context.js';
+import { attendanceEvents } from '../../db/schema/attendance.js';
+import { checkpoints } from '../../db/schema/organization.js';
+import { addDaysToDate, addMs, DAY_MS, getLocalDate } from '../../utils/time.js';
+import { listOwnPublishedShifts } from '../shifts/shiftQueries.js';
+import { buildWorkSessions } from '../timesheets/buildWorkSessions.js';
+import { ATTENDANCE_LIMITS } from '../timesheets/limits.js';
+import { loadAttendanceWindow } from '../timesheets/loadAttendanceWindow.js';
+import { calculateShiftDeadline } from '../timesheets/shiftMatching.js';
+import { sortEvents } from '../timesheets/sortEvents.js';
+import { buildEventResult } from './buildEventResult.js';
+
+const PAST_DAY_COUNT = 14;
+const FUTURE_DAY_COUNT = 30;
+
+/** Counts rejected events too, so that a person whose check-in was rejected can still check out. */
+async function findOpenSession(context: UserContext) {
+  const window = await loadAttendanceWindow(context, context.currentUser, context.now);
+  const events = window.events.filter((event) => event.rejectReason !== 'duplicate');
+  const session = buildWorkSessions({ ...window, events }).workSessions.at(-1);
+  if (!session || session.checkOutAt) return null;
+  const { checkInAt, matchedShift, deadline, breaks } = session;
+  return { checkInAt, shiftId: matchedShift?.id ?? null, deadline, breaks };
+}
+
+async function listRecentEvents({ db, now, currentUser }: UserContext) {
+  const rows = await db
+    .select({ ...getTableColumns(attendanceEvents), checkpointLabel: checkpoints.label })
+    .from(attendanceEvents)
+    .leftJoin(checkpoints, eq(checkpoints.id, attendanceEvents.checkpointId))
+    .where(
+      and(
+        eq(attendanceEvents.userId, currentUser.id),
+        gte(attendanceEvents.occurredAt, addMs(now, -PAST_DAY_COUNT * DAY_MS)),
+      ),
+    );
+  return sortEvents(rows).map((row) => {
+    const { type, occurredAt, method, checkpointLabel } = row;
+    return { ...buildEventResult(row), type, occurredAt, method, checkpointLabel };
+  });
+}
+
+async function buildClockSnapshot(context: UserContext) {
+  const today = getLocalDate(context.now, context.currentUser.timezone);
+  const shifts = await listOwnPublishedShifts(
+    context,
+    addDaysToDate(today, -PAST_DAY_COUNT),
+    addDaysToDate(today, FUTURE_DAY_COUNT),
+  );
+  return {
+    serverTime: context.now,
+    limits: ATTENDANCE_LIMITS,
+    openSession: await findOpenSession(context),
+    shifts: shifts.map((shift) => ({ ...shift, checkOutDeadline: calculateShiftDeadline(shifts, shift) })),
+    events: await listRecentEvents(context),
+  };
+}
+
+/** Everything the Clock needs offline. Repeatable read keeps `openSession` consistent with `events`. */
+export function getClockSnapshot(context: UserContext) {
+  return context.db.transaction((db) => buildClockSnapshot({ ...context, db }), {
+    isolationLevel: 'repeatable read',
+  });
+}

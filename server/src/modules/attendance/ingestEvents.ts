@@ -1,0 +1,90 @@
+import { min } from 'date-fns/min';
+import { and, eq, inArray } from 'drizzle-orm';
+import { differenceBy, keyBy, uniqBy } from 'es-toolkit';
+import { runInTransaction, type UserContext } from '../../context.js';
+import { users } from '../../db/schema/accounts.js';
+import { attendanceEvents } from '../../db/schema/attendance.js';
+import { checkpoints } from '../../db/schema/organization.js';
+import { addMs } from '../../utils/time.js';
+import { deriveAttendance } from '../timesheets/deriveAttendance.js';
+import { loadAttendanceWindow } from '../timesheets/loadAttendanceWindow.js';
+import { lockUsers } from '../timesheets/recalculateTimesheets.js';
+import { saveDerivedAttendance } from '../timesheets/saveDerivedAttendance.js';
+import { buildEventResult } from './buildEventResult.js';
+import { evaluateEvent, requiresScan } from './evaluateEvent.js';
+import type { EventBatch, EventInput } from './schemas.js';
+
+function loadScannedCheckpoints({ db, currentUser }: UserContext, events: EventInput[]) {
+  const checkpointIds = events.flatMap((event) => event.checkpointId ?? []);
+  return db
+    .select()
+    .from(checkpoints)
+    .where(and(eq(checkpoints.orgId, currentUser.orgId), inArray(checkpoints.id, checkpointIds)));
+}
+
+async function storeNewEvents(
+  context: UserContext,
+  { sentAt, events }: EventBatch,
+  authSessionEndedAt: Date | null,
+) {
+  const { db, now, currentUser } = context;
+  const clockOffsetMs = sentAt.getTime() - now.getTime();
+  const earliestTime = addMs(min(events.map((event) => event.deviceTime)), -Math.max(0, clockOffsetMs));
+  const window = await loadAttendanceWindow(context, currentUser, earliestTime);
+  const scannedCheckpoints = await loadScannedCheckpoints(context, events);
+
+  const recordedEvents = [...window.events];
+  const evaluatedEvents = events.map((event) => {
+    const checkpoint = requiresScan(event)
+      ? scannedCheckpoints.find(({ id }) => id === event.checkpointId)
+      : undefined;
+    const recordedEvent = evaluateEvent(event, {
+      checkpoint,
+      recordedEvents,
+      clockOffsetMs,
+      authSessionEndedAt,
+      now,
+    });
+    recordedEvents.push(recordedEvent);
+    const method = requiresScan(event) ? event.method : null;
+    return { ...recordedEvent, deviceTime: event.deviceTime, checkpointId: checkpoint?.id, method };
+  });
+
+  const derived = deriveAttendance({ ...window, events: recordedEvents });
+  const rows = evaluatedEvents.map((event) => {
+    const session = derived.workSessions.find((candidate) =>
+      candidate.events.some(({ id }) => id === event.id),
+    );
+    return {
+      ...event,
+      orgId: currentUser.orgId,
+      userId: currentUser.id,
+      shiftId: session?.matchedShift?.id ?? null,
+      serverTime: now,
+      clockOffsetMs,
+    };
+  });
+  await db.insert(attendanceEvents).values(rows);
+  await saveDerivedAttendance(context, window, derived);
+  return rows;
+}
+
+/** Idempotent: an id that is already stored returns its first result. */
+export function ingestEvents(context: UserContext, batch: EventBatch, authSessionEndedAt: Date | null) {
+  return runInTransaction(context, async (context) => {
+    const userId = context.currentUser.id;
+    const eventIds = batch.events.map((event) => event.id);
+    await lockUsers(context, eq(users.id, userId));
+    const existingRows = await context.db
+      .select()
+      .from(attendanceEvents)
+      .where(and(eq(attendanceEvents.userId, userId), inArray(attendanceEvents.id, eventIds)));
+
+    const getId = (event: { id: string }) => event.id;
+    const events = differenceBy(uniqBy(batch.events, getId), existingRows, getId);
+    const newRows =
+      events.length > 0 ? await storeNewEvents(context, { ...batch, events }, authSessionEndedAt) : [];
+    const resultsById = keyBy([...existingRows, ...newRows].map(buildEventResult), getId);
+    return { results: eventIds.flatMap((id) => resultsById[id] ?? []) };
+  });
+}

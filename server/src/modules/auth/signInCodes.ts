@@ -1,0 +1,63 @@
+import { randomInt } from 'node:crypto';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { runInTransaction, type Context } from '../../context.js';
+import { signInCodes } from '../../db/schema/auth.js';
+import { computeHmac } from '../../utils/digest.js';
+import { addMs, HOUR_MS, MINUTE_MS } from '../../utils/time.js';
+
+const CODE_LENGTH = 8;
+const MAX_ATTEMPT_COUNT = 5;
+
+interface SignInCodeOptions {
+  kind: typeof signInCodes.$inferInsert.kind;
+  isInvitation: boolean;
+}
+
+/** Keyed, because an unkeyed digest of eight digits is reversed in seconds. */
+function hashCode({ tokenSecret }: Context, userId: string, code: string): string {
+  return computeHmac(tokenSecret, 'sign_in_code', `${userId}:${code.replace(/[\s-]/g, '')}`);
+}
+
+export function calculateCodeExpiry(now: Date, isInvitation: boolean): Date {
+  return addMs(now, isInvitation ? 72 * HOUR_MS : 10 * MINUTE_MS);
+}
+
+export async function createSignInCode(
+  context: Context,
+  user: { id: string; orgId: string },
+  { kind, isInvitation }: SignInCodeOptions,
+) {
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const expiresAt = calculateCodeExpiry(context.now, isInvitation);
+  const values = { codeHash: hashCode(context, user.id, code), expiresAt, attemptCount: 0 };
+  await context.db
+    .insert(signInCodes)
+    .values({ ...values, orgId: user.orgId, userId: user.id, kind })
+    .onConflictDoUpdate({ target: [signInCodes.userId, signInCodes.kind], set: values });
+  return { code, expiresAt };
+}
+
+export async function deleteSignInCodes({ db }: Context, userId: string): Promise<void> {
+  await db.delete(signInCodes).where(eq(signInCodes.userId, userId));
+}
+
+export function consumeSignInCode(context: Context, userId: string, code: string): Promise<boolean> {
+  return runInTransaction(context, async (context) => {
+    // The update locks the rows, so two parallel requests cannot both use one code.
+    const validCodes = await context.db
+      .update(signInCodes)
+      .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
+      .where(
+        and(
+          eq(signInCodes.userId, userId),
+          gt(signInCodes.expiresAt, context.now),
+          lt(signInCodes.attemptCount, MAX_ATTEMPT_COUNT),
+        ),
+      )
+      .returning();
+    const codeHash = hashCode(context, userId, code);
+    const isMatch = validCodes.some((validCode) => validCode.codeHash === codeHash);
+    if (isMatch) await deleteSignInCodes(context, userId);
+    return isMatch;
+  });
+}

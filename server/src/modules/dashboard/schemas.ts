@@ -1,0 +1,26 @@
+import { z } from '@hono/zod-openapi';
+import { allowNull } from '../../http/schemas.js';
+
+const WeekSummarySchema = z.object({ workedMin: z.int(), plannedMin: z.int() }).openapi('WeekSummary');
+
+const SetupSummarySchema = z
+  .object({
+    siteCount: z.int(),
+    qrCodeCount: z.int(),
+    nfcTagCount: z.int(),
+    teamCount: z.int(),
+    managedTeamCount: z.int(),
+    accountCount: z.int(),
+    employeeCount: z.int(),
+    managerCount: z.int(),
+    pendingSignInCount: z.int(),
+  })
+  .openapi('SetupSummary');
+
+/** A section is null when the user lacks its permission. */
+export const DashboardSchema = z
+  .object({
+    week: allowNull(WeekSummarySchema),
+    setup: allowNull(SetupSummarySchema),
+  })
+  .openapi('Dashboard');

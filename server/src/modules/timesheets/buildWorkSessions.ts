@@ -1,0 +1,66 @@
+import { min } from 'date-fns/min';
+import type { workSessionStatus } from '../../db/schema/timesheets.js';
+import { addMs, MINUTE_MS, type LocalDate } from '../../utils/time.js';
+import { ATTENDANCE_LIMITS } from './limits.js';
+import { pairEvents, type ClockEvent, type EventSequence } from './pairEvents.js';
+import { getPolicyDate, type PolicyHistory } from './policyCalendar.js';
+import { calculateShiftDeadline, type PublishedShift } from './shiftMatching.js';
+
+type WorkSessionStatus = (typeof workSessionStatus.enumValues)[number];
+
+export interface WorkSession extends EventSequence {
+  id: string;
+  checkInAt: Date;
+  /** `matchedShift`, or else the first shift that the session overlaps. */
+  shift: PublishedShift | null;
+  overlappedShifts: PublishedShift[];
+  date: LocalDate;
+  deadline: Date;
+  status: WorkSessionStatus;
+}
+
+export interface WorkSessionInput {
+  events: ClockEvent[];
+  shifts: PublishedShift[];
+  policies: PolicyHistory;
+  now: Date;
+}
+
+function getStatus(checkOutAt: Date | null, deadline: Date, isLatest: boolean, now: Date): WorkSessionStatus {
+  if (checkOutAt) return checkOutAt > deadline ? 'closed_after_deadline' : 'completed';
+  return isLatest && now < deadline ? 'open' : 'unfinished';
+}
+
+function buildWorkSession(
+  sequence: EventSequence,
+  isLatest: boolean,
+  { shifts, policies, now }: WorkSessionInput,
+): WorkSession {
+  const { checkIn, checkOutAt, matchedShift } = sequence;
+  const checkInAt = checkIn.occurredAt;
+  const deadline = matchedShift
+    ? calculateShiftDeadline(shifts, matchedShift)
+    : addMs(checkInAt, ATTENDANCE_LIMITS.unscheduledDeadlineMin * MINUTE_MS);
+  // A session superseded by a later check-in has no known extent, so it must not claim that check-in's shift.
+  const extentEnd = min([checkOutAt ?? (isLatest ? now : checkInAt), deadline]);
+  const overlappedShifts = shifts.filter((shift) => shift.start < extentEnd && shift.end > checkInAt);
+  const shift = matchedShift ?? overlappedShifts[0] ?? null;
+  return {
+    ...sequence,
+    id: checkIn.id,
+    checkInAt,
+    shift,
+    overlappedShifts,
+    deadline,
+    date: getPolicyDate(policies, shift?.start ?? checkInAt),
+    status: getStatus(checkOutAt, deadline, isLatest, now),
+  };
+}
+
+export function buildWorkSessions(input: WorkSessionInput) {
+  const { sequences, unpairedEvents } = pairEvents(input.events, input.shifts);
+  const workSessions = sequences.map((sequence) =>
+    buildWorkSession(sequence, sequence === sequences.at(-1), input),
+  );
+  return { workSessions, unpairedEvents };
+}

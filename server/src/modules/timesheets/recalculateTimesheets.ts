@@ -1,0 +1,26 @@
+import type { SQL } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { users } from '../../db/schema/accounts.js';
+import { deriveAttendance } from './deriveAttendance.js';
+import { loadAttendanceWindow, type UserReference } from './loadAttendanceWindow.js';
+import { saveDerivedAttendance } from './saveDerivedAttendance.js';
+
+/** Serializes changes to each user's attendance inputs. The fixed order prevents deadlocks. */
+export function lockUsers({ db }: Context, condition: SQL): Promise<UserReference[]> {
+  return db
+    .select({ id: users.id, orgId: users.orgId })
+    .from(users)
+    .where(condition)
+    .orderBy(users.id)
+    .for('no key update');
+}
+
+/** Call after `lockUsers`, in the transaction that changed an input at `changedAt`. */
+export async function recalculateTimesheets(
+  context: Context,
+  user: UserReference,
+  changedAt: Date,
+): Promise<void> {
+  const window = await loadAttendanceWindow(context, user, changedAt);
+  await saveDerivedAttendance(context, window, deriveAttendance(window));
+}

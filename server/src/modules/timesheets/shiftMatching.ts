@@ -1,0 +1,37 @@
+import { minBy } from 'es-toolkit';
+import { addMs, MINUTE_MS } from '../../utils/time.js';
+import { ATTENDANCE_LIMITS } from './limits.js';
+
+/** Lists of these are sorted by `start`. */
+export interface PublishedShift {
+  id: string;
+  siteId: string;
+  start: Date;
+  end: Date;
+  unpaidBreakMin: number;
+}
+
+function getCheckInOpening(shift: PublishedShift): Date {
+  return addMs(shift.start, -ATTENDANCE_LIMITS.earlyCheckInMin * MINUTE_MS);
+}
+
+export function findMatchingShift(shifts: PublishedShift[], checkInAt: Date): PublishedShift | null {
+  const candidates = shifts.filter((shift) => checkInAt >= getCheckInOpening(shift) && checkInAt < shift.end);
+  return minBy(candidates, (shift) => Math.abs(shift.start.getTime() - checkInAt.getTime())) ?? null;
+}
+
+/** The shift for an event that has no check-in. */
+export function findSurroundingShift(shifts: PublishedShift[], instant: Date): PublishedShift | null {
+  const toleranceMs = ATTENDANCE_LIMITS.checkOutDeadlineMin * MINUTE_MS;
+  return (
+    shifts.findLast((shift) => shift.start < instant && instant <= addMs(shift.end, toleranceMs)) ?? null
+  );
+}
+
+/** Back-to-back shifts share the deadline of the last one. */
+export function calculateShiftDeadline(shifts: PublishedShift[], shift: PublishedShift): Date {
+  const adjacentShift = shifts.find((candidate) => candidate.start.getTime() === shift.end.getTime());
+  return adjacentShift
+    ? calculateShiftDeadline(shifts, adjacentShift)
+    : addMs(shift.end, ATTENDANCE_LIMITS.checkOutDeadlineMin * MINUTE_MS);
+}
