@@ -3,7 +3,8 @@ import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
 import { createContext, type Dependencies } from './context.js';
-import { ApiError, handleError } from './http/errors.js';
+import { ApiError } from './http/errors.js';
+import { handleError } from './http/handleError.js';
 import type { AppEnv } from './http/router.js';
 import { apiRoutes } from './routes.js';
 

@@ -1,8 +1,5 @@
-import type { Context as HonoContext } from 'hono';
-import { HTTPException } from 'hono/http-exception';
 import pg from 'pg';
-import type { Context } from '../context.js';
-import { ERROR_STATUSES, type ErrorCode } from './errorCodes.js';
+import type { ErrorCode } from './errorCodes.js';
 
 export class ApiError extends Error {
   constructor(
@@ -31,23 +28,4 @@ export function mapConstraintErrors(errorsByConstraint: Record<string, ApiError>
     const constraint = cause instanceof pg.DatabaseError ? cause.constraint : undefined;
     throw errorsByConstraint[constraint ?? ''] ?? error;
   };
-}
-
-function convertToApiError(error: Error): ApiError {
-  if (error instanceof ApiError) return error;
-  if (error instanceof HTTPException && error.status < 500) {
-    return new ApiError(error.status === 415 ? 'unsupported_media_type' : 'validation_failed', error.message);
-  }
-  return new ApiError('internal_error', 'Internal server error');
-}
-
-export function handleError<Env extends { Variables: { publicContext: Context } }>(
-  error: Error,
-  c: HonoContext<Env>,
-) {
-  const { code, message, fields } = convertToApiError(error);
-  if (code === 'internal_error') {
-    c.get('publicContext').logger.error({ error, method: c.req.method, path: c.req.path }, 'Request failed');
-  }
-  return c.json({ code, message, fields }, ERROR_STATUSES[code]);
 }

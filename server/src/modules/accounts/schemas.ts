@@ -111,3 +111,8 @@ export const TeamSchema = z
   })
   .openapi('Team');
 export const TeamPageSchema = createPageSchema('TeamPage', TeamSchema);
+
+export const TeamMembershipInputSchema = z
+  .object({ userId: IdSchema, isMember: z.boolean() })
+  .openapi('TeamMembershipInput');
+export type TeamMembershipInput = z.infer<typeof TeamMembershipInputSchema>;

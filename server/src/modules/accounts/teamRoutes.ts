@@ -2,8 +2,8 @@ import { createRoute } from '@hono/zod-openapi';
 import { requirePermission } from '../../http/requirePermission.js';
 import { createRouter, describeBody, describeResponses, NO_CONTENT_RESPONSES } from '../../http/router.js';
 import { IdParamsSchema } from '../../http/schemas.js';
-import { TeamInputSchema, TeamPageSchema, TeamSchema } from './schemas.js';
-import { createTeam, deleteTeam, listTeams, updateTeam } from './teams.js';
+import { TeamInputSchema, TeamMembershipInputSchema, TeamPageSchema, TeamSchema } from './schemas.js';
+import { createTeam, deleteTeam, listTeams, setTeamMembership, updateTeam } from './teams.js';
 
 export const teamRoutes = createRouter();
 
@@ -55,4 +55,17 @@ teamRoutes.openapi(
     await deleteTeam(c.var.context, c.req.valid('param').id);
     return c.body(null, 204);
   },
+);
+
+teamRoutes.openapi(
+  createRoute({
+    operationId: 'setTeamMembership',
+    method: 'patch',
+    path: '/teams/{id}/members',
+    ...requirePermission('account.manage'),
+    request: { params: IdParamsSchema, body: describeBody(TeamMembershipInputSchema) },
+    responses: describeResponses(TeamSchema),
+  }),
+  async (c) =>
+    c.json(await setTeamMembership(c.var.context, c.req.valid('param').id, c.req.valid('json')), 200),
 );

@@ -35,3 +35,9 @@ it('removes the memberships of a deleted team', async () => {
   await workplace.admin.delete(`/teams/${workplace.team.id}`);
   expect((await workplace.employee.get('/me')).body.teamIds).toEqual([]);
 });
+
+it('removes a member', async () => {
+  const { admin, team, employee } = workplace;
+  const response = await admin.patch(`/teams/${team.id}/members`, { userId: employee.id, isMember: false });
+  expect(response.body.memberCount).toBe(1);
+});

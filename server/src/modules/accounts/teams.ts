@@ -5,7 +5,9 @@ import { teamMembers, teams, users } from '../../db/schema/accounts.js';
 import { createFieldError, mapConstraintErrors, requireFound } from '../../http/errors.js';
 import { buildSinglePage } from '../../http/pagination.js';
 import { listFieldChanges, recordAuditEntry } from '../audit/recordAuditEntry.js';
-import type { TeamInput, UserSummary } from './schemas.js';
+import { updateUser } from './saveUser.js';
+import type { TeamInput, TeamMembershipInput, UserSummary } from './schemas.js';
+import { getUserForUpdate } from './userQueries.js';
 
 function mapNameConflict(name: string) {
   return mapConstraintErrors({
@@ -101,5 +103,18 @@ export function deleteTeam(context: UserContext, id: string): Promise<void> {
       subjectId: id,
       changes: listFieldChanges(team, { name: null }),
     });
+  });
+}
+
+export function setTeamMembership(
+  context: UserContext,
+  id: string,
+  { userId, isMember }: TeamMembershipInput,
+) {
+  return runInTransaction(context, async (context) => {
+    const user = await getUserForUpdate(context, userId);
+    const otherTeamIds = user.teamIds.filter((teamId) => teamId !== id);
+    await updateUser(context, userId, { ...user, teamIds: isMember ? [...otherTeamIds, id] : otherTeamIds });
+    return getTeam(context, id);
   });
 }
