@@ -1,0 +1,58 @@
+import { range } from 'es-toolkit';
+import { useEffect, type ReactNode } from 'react';
+import { View, type DimensionValue } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { createStyles } from '../theme/ThemeContext';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { Card, ListCard } from './Card';
+import { Column, Row } from './Layout';
+
+function SkeletonPulse({ children }: { children: ReactNode }) {
+  const opacity = useSharedValue(1);
+  useEffect(() => opacity.set(withRepeat(withTiming(0.6, { duration: 800 }), -1, true)), [opacity]);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={animatedStyle}>
+      {children}
+    </Animated.View>
+  );
+}
+
+function SkeletonBlock({ width, height }: { width: DimensionValue; height: number }) {
+  return <View style={[useStyles().block, { width, height }]} />;
+}
+
+export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
+  const styles = useStyles();
+  return (
+    <SkeletonPulse>
+      <ListCard>
+        {range(rowCount).map((index) => (
+          <Row key={index} gap="md" style={styles.row}>
+            <SkeletonBlock width={40} height={40} />
+            <Column gap="sm" isFlexible>
+              <SkeletonBlock width={index % 2 === 0 ? '60%' : '45%'} height={13} />
+              <SkeletonBlock width="35%" height={10} />
+            </Column>
+          </Row>
+        ))}
+      </ListCard>
+    </SkeletonPulse>
+  );
+}
+
+export function CardSkeleton({ bodyHeight }: { bodyHeight: number }) {
+  return (
+    <SkeletonPulse>
+      <Card>
+        <SkeletonBlock width="40%" height={16} />
+        <SkeletonBlock width="100%" height={bodyHeight} />
+      </Card>
+    </SkeletonPulse>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  block: { borderRadius: RADIUS.small, backgroundColor: colors.border },
+  row: { paddingVertical: SPACING.md },
+}));

@@ -1,0 +1,51 @@
+import type { ComponentType } from 'react';
+
+export interface SecureStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface Connectivity {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface ScannerViewProps {
+  isTorchOn: boolean;
+  /** Called repeatedly while a code is in view. */
+  onScan: (payload: string) => void;
+  onError: () => void;
+}
+
+export interface Camera {
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
+  ScannerView: ComponentType<ScannerViewProps>;
+}
+
+export type NfcFailure = 'disabled' | 'timeout' | 'read_failed';
+export type NfcReadResult = { status: 'read'; tagUid: string } | { status: 'cancelled' | NfcFailure };
+
+export interface NfcReader {
+  isSupported(): Promise<boolean>;
+  readTag(signal: AbortSignal): Promise<NfcReadResult>;
+  openSettings(): Promise<void>;
+}
+
+export interface Printer {
+  printHtml(html: string): Promise<void>;
+  shareHtmlAsPdf(html: string, title: string): Promise<void>;
+}
+
+/** What cannot run in a browser or a test. The entry point supplies an implementation. */
+export interface Device {
+  secureStore: SecureStore;
+  connectivity: Connectivity;
+  camera: Camera;
+  nfcReader: NfcReader;
+  printer: Printer;
+  openAppSettings(): Promise<void>;
+  /** Applies the theme to system UI such as the keyboard and pickers. */
+  setColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
+}

@@ -1,0 +1,20 @@
+import { openSettings } from 'expo-linking';
+import { Appearance } from 'react-native';
+import type { Device } from '../Device';
+import { nativeCamera } from './camera';
+import { createNativeConnectivity } from './connectivity';
+import { nativeNfcReader } from './nfcReader';
+import { nativePrinter } from './printer';
+import { nativeSecureStore } from './secureStore';
+
+export function createNativeDevice(apiUrl: string): Device {
+  return {
+    secureStore: nativeSecureStore,
+    connectivity: createNativeConnectivity(apiUrl),
+    camera: nativeCamera,
+    nfcReader: nativeNfcReader,
+    printer: nativePrinter,
+    openAppSettings: openSettings,
+    setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
+  };
+}
