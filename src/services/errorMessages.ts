@@ -1,0 +1,45 @@
+import { isAxiosError } from 'axios';
+import { getErrorResponse, isConnectionError } from './apiErrors';
+import type { ErrorCode } from './generated/api';
+
+const ERROR_MESSAGES: Record<ErrorCode, string> = {
+  // General
+  validation_failed: 'Something here is not valid. Check it and try again.',
+  unauthorized: 'You have been signed out. Sign in again.',
+  forbidden: 'You do not have permission to do this.',
+  not_found: 'This no longer exists.',
+  name_taken: 'This name is already in use.',
+  payload_too_large: 'This is too large to send.',
+  unsupported_media_type: 'This kind of file cannot be used here.',
+  too_many_attempts: 'Too many attempts. Wait 15 minutes and try again.',
+  internal_error: 'The server had a problem. Try again in a moment.',
+
+  // Accounts
+  account_not_active: 'Account not active — contact your organization',
+  wrong_password: 'This is not your current password.',
+  privileged_account: 'Only an administrator can change HR, finance or admin accounts, or their own roles.',
+  username_taken: 'Someone already has this username.',
+  email_taken: 'Someone already has this e-mail address.',
+  last_admin: 'Make someone else an administrator first. Your organization needs one.',
+  user_inactive: 'This account is deactivated.',
+
+  // Organization
+  org_code_taken: 'This organization code is already in use.',
+  site_in_use: 'This site is in use, so it cannot be deleted. You can rename it.',
+  tag_already_registered: 'This tag is already registered. Revoke it first to move it.',
+
+  // Shifts and timesheets
+  shift_overlap: 'This overlaps another shift.',
+  invalid_effective_date: 'Choose the first day of a later week.',
+};
+
+/** The message that a user sees for any failure. */
+export function describeError(error: unknown): string {
+  const response = getErrorResponse(error);
+  if (response) return ERROR_MESSAGES[response.code];
+  if (!isAxiosError(error)) return 'Something went wrong on this phone. Try again.';
+  if (error.code === 'ETIMEDOUT') return 'The server is taking too long to answer.';
+  return isConnectionError(error)
+    ? 'No connection. Check your Wi-Fi or mobile data.'
+    : ERROR_MESSAGES.internal_error;
+}

@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+import { listTimesheets, type ListTimesheetsParams } from './generated/api';
+import { PERSISTED_QUERY } from './queryClient';
+
+/** The longest date range has 366 days, so one page always holds one user's timesheets. */
+const PAGE_SIZE = 366;
+
+export function useUserTimesheets(params: ListTimesheetsParams & { userId: string }) {
+  return useQuery({
+    queryKey: ['timesheets', params],
+    queryFn: async () => (await listTimesheets({ ...params, limit: PAGE_SIZE })).items,
+    ...PERSISTED_QUERY,
+  });
+}
