@@ -1,0 +1,26 @@
+import './src/device/native/intlPolyfills';
+import { registerRootComponent } from 'expo';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from './src/App';
+import { AuthController } from './src/auth/AuthController';
+import { registerBackgroundTask } from './src/device/native/backgroundTask';
+import { createNativeDevice } from './src/device/native/nativeDevice';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set at build time');
+
+const nativeDevice = createNativeDevice(apiUrl);
+const auth = new AuthController(nativeDevice.secureStore, apiUrl);
+
+// At module scope, because a background launch mounts no component.
+registerBackgroundTask(() => auth.syncAllUsers());
+
+function Root() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App device={nativeDevice} auth={auth} />
+    </SafeAreaProvider>
+  );
+}
+
+registerRootComponent(Root);

@@ -1,0 +1,47 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useAuth, useCurrentUser, UserSessionContext, useUserSession } from '../auth/AuthContext';
+import { SheetHost } from '../components/sheet/SheetHost';
+import { ChoosePasswordScreen } from '../screens/auth/ChoosePasswordScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { ScanFlowProvider } from '../screens/clock/ScanFlowProvider';
+import { useColors } from '../theme/ThemeContext';
+import { MainNavigator } from './MainNavigator';
+
+function SignedInNavigator() {
+  const session = useUserSession();
+  const colors = useColors();
+  const { mustChoosePassword } = useCurrentUser();
+  // As a query, the profile and its permissions refresh on foreground, on reconnect and after every write.
+  useQuery({ queryKey: ['profile'], queryFn: () => session.refreshProfile() });
+
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
+    >
+      <SheetHost>
+        {mustChoosePassword ? (
+          <ChoosePasswordScreen />
+        ) : (
+          <ScanFlowProvider>
+            <MainNavigator />
+          </ScanFlowProvider>
+        )}
+      </SheetHost>
+    </NavigationContainer>
+  );
+}
+
+export function RootNavigator() {
+  const { session } = useStore(useAuth().store);
+  useEffect(() => void hideAsync(), []);
+  if (!session) return <SignInScreen />;
+  return (
+    <UserSessionContext value={session}>
+      <SignedInNavigator />
+    </UserSessionContext>
+  );
+}

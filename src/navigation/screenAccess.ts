@@ -1,0 +1,36 @@
+import type { HomeTile } from '../screens/home/HomeTiles';
+import type { ScreenName } from '../screens/routes';
+import type { Profile, Role } from '../services/generated/api';
+import { SCREENS } from './screenTable';
+
+type UserAccess = Pick<Profile, 'roles' | 'permissions'>;
+
+/** With several roles, the last matching row applies. */
+const MIDDLE_TABS: [Role, ScreenName[]][] = [
+  ['employee', ['Clock']],
+  ['manager', ['Clock']],
+  ['hr', []],
+  ['finance', []],
+  ['admin', ['Admin']],
+];
+
+export function listPermittedScreens(user: UserAccess): ScreenName[] {
+  const names = Object.keys(SCREENS) as ScreenName[];
+  return names.filter(
+    (name) => SCREENS[name].permissions?.some((key) => user.permissions.includes(key)) ?? true,
+  );
+}
+
+export function listTabs(user: UserAccess): ScreenName[] {
+  const permittedScreens = listPermittedScreens(user);
+  const middleTabs = MIDDLE_TABS.findLast(([role]) => user.roles.includes(role))?.[1] ?? [];
+  return ['Home', ...middleTabs.filter((name) => permittedScreens.includes(name)), 'Profile'];
+}
+
+export function listHomeTiles(user: UserAccess): HomeTile[] {
+  const tabs = listTabs(user);
+  return listPermittedScreens(user).flatMap((name) => {
+    const { entry } = SCREENS[name];
+    return entry && !tabs.includes(name) ? [{ name, ...entry }] : [];
+  });
+}

@@ -1,0 +1,85 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { IconName } from '../components/Icon';
+import { AccountFormScreen } from '../screens/accounts/AccountFormScreen';
+import { AccountScreen } from '../screens/accounts/AccountScreen';
+import { AccountsScreen } from '../screens/accounts/AccountsScreen';
+import { TeamScreen } from '../screens/accounts/TeamScreen';
+import { TeamsScreen } from '../screens/accounts/TeamsScreen';
+import { AdminScreen } from '../screens/admin/AdminScreen';
+import { SitesScreen } from '../screens/admin/SitesScreen';
+import { CheckpointsScreen } from '../screens/checkpoints/CheckpointsScreen';
+import { ClockHistoryScreen } from '../screens/clock/ClockHistoryScreen';
+import { ClockScreen } from '../screens/clock/ClockScreen';
+import { ScannerScreen } from '../screens/clock/ScannerScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MyHoursScreen } from '../screens/hours/MyHoursScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import type { ScreenName, ScreenProps } from '../screens/routes';
+import type { PermissionKey } from '../services/generated/api';
+import type { Tone } from '../theme/colors';
+
+interface ScreenDefinition<Name extends ScreenName> {
+  component: ComponentType<ScreenProps<Name>>;
+  /** Any one of these opens the screen. Omitted for a screen that everyone may open. */
+  permissions?: PermissionKey[];
+  /** Shows the screen as a tab, or otherwise as a tile on Home. */
+  entry?: { label: string; icon: IconName; selectedIcon?: IconName; tone: Tone };
+  options?: NativeStackNavigationOptions;
+}
+
+export const SCREENS: { [Name in ScreenName]: ScreenDefinition<Name> } = {
+  Home: {
+    component: HomeScreen,
+    entry: { label: 'Home', icon: 'home-outline', selectedIcon: 'home', tone: 'indigo' },
+  },
+  Profile: {
+    component: ProfileScreen,
+    entry: { label: 'Profile', icon: 'person-outline', selectedIcon: 'person', tone: 'indigo' },
+  },
+
+  // Attendance
+  Clock: {
+    component: ClockScreen,
+    permissions: ['attendance.record'],
+    entry: { label: 'Clock', icon: 'time-outline', selectedIcon: 'time', tone: 'green' },
+  },
+  ClockHistory: { component: ClockHistoryScreen, permissions: ['attendance.record'] },
+  Scanner: { component: ScannerScreen, permissions: ['attendance.record'], options: { animation: 'fade' } },
+  MyHours: {
+    component: MyHoursScreen,
+    permissions: ['attendance.record'],
+    entry: { label: 'My hours', icon: 'stopwatch-outline', tone: 'indigo' },
+  },
+
+  // Administration
+  Admin: {
+    component: AdminScreen,
+    permissions: ['organization.manage', 'checkpoint.manage', 'permission.manage'],
+    entry: { label: 'Admin', icon: 'settings-outline', selectedIcon: 'settings', tone: 'neutral' },
+  },
+  Accounts: {
+    component: AccountsScreen,
+    permissions: ['account.manage'],
+    entry: { label: 'Accounts', icon: 'key-outline', tone: 'pink' },
+  },
+  Account: { component: AccountScreen, permissions: ['account.manage'] },
+  AccountForm: { component: AccountFormScreen, permissions: ['account.manage'] },
+  Teams: {
+    component: TeamsScreen,
+    permissions: ['account.manage'],
+    entry: { label: 'Teams', icon: 'people-outline', tone: 'amber' },
+  },
+  Team: { component: TeamScreen, permissions: ['account.manage'] },
+  Sites: { component: SitesScreen, permissions: ['organization.manage'] },
+  Checkpoints: {
+    component: CheckpointsScreen,
+    permissions: ['checkpoint.manage'],
+    entry: { label: 'Codes & tags', icon: 'qr-code-outline', tone: 'indigo' },
+  },
+};
+
+/** The table has already checked each component against its route parameters. */
+export function getScreenComponent(name: ScreenName) {
+  return SCREENS[name].component as ComponentType;
+}

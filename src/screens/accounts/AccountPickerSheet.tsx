@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { OptionRow } from '../../components/OptionRow';
+import { SearchField } from '../../components/SearchField';
+import { Sheet } from '../../components/sheet/Sheet';
+import type { Role, User } from '../../services/generated/api';
+import { useUsers } from '../../services/users';
+import { NoSearchResults } from '../common/NoSearchResults';
+import { PagedList } from '../common/PagedList';
+import { formatRoles, ROLES } from '../common/roles';
+
+interface AccountPickerSheetProps {
+  title: string;
+  subtitle?: string;
+  requiredRole?: Role;
+  isChecked: (user: User) => boolean;
+  onToggle: (user: User) => unknown;
+  onClose: () => void;
+}
+
+export function AccountPickerSheet({
+  requiredRole,
+  isChecked,
+  onToggle,
+  ...sheetProps
+}: AccountPickerSheetProps) {
+  const [search, setSearch] = useState('');
+  const query = useUsers({ search, role: requiredRole, status: 'active' });
+  const emptyState =
+    requiredRole && !search ? (
+      <EmptyState
+        icon="person-outline"
+        title="Nobody has this role yet"
+        message={`Give someone the ${ROLES[requiredRole].label} role under Accounts first.`}
+      />
+    ) : (
+      <NoSearchResults />
+    );
+  return (
+    <Sheet {...sheetProps} hasList footer={<Button label="Done" onPress={sheetProps.onClose} />}>
+      <PagedList
+        query={query}
+        header={<SearchField placeholder="Search by name" onSearch={setSearch} />}
+        emptyState={emptyState}
+        getKey={(user) => user.id}
+        renderRow={(user) => (
+          <OptionRow
+            role="checkbox"
+            label={user.displayName}
+            detail={formatRoles(user.roles)}
+            leading={<Avatar name={user.displayName} />}
+            isChecked={isChecked(user)}
+            onPress={() => onToggle(user)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

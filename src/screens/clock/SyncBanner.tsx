@@ -1,0 +1,28 @@
+import { useStore } from 'zustand';
+import { useUserSession } from '../../auth/AuthContext';
+import { Banner } from '../../components/Banner';
+import { isConnectionError } from '../../services/apiErrors';
+import { useIsOnline } from '../../services/useIsOnline';
+import { formatCount } from '../../utils/text';
+import { useQueuedEvents } from './useClock';
+
+export function SyncBanner() {
+  const { sync } = useUserSession();
+  const { error, isSyncing } = useStore(sync.store);
+  const isOffline = !useIsOnline() || isConnectionError(error);
+  const pendingCount = useQueuedEvents().filter((event) => event.syncState === 'pending').length;
+  if (!isOffline && !error) return null;
+
+  const detail =
+    pendingCount > 0
+      ? `${formatCount(pendingCount, 'entry', 'entries')} saved on this phone.`
+      : 'You can still check in and out.';
+  return (
+    <Banner
+      tone="amber"
+      icon="cloud-offline-outline"
+      message={`${isOffline ? 'Offline' : 'Cannot sync right now'}. ${detail}`}
+      action={{ label: 'Retry', onPress: () => sync.requestSync(), isLoading: isSyncing }}
+    />
+  );
+}

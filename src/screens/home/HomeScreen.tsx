@@ -1,0 +1,61 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCurrentUser, useHasPermission, useUserSession } from '../../auth/AuthContext';
+import { Avatar } from '../../components/Avatar';
+import { Screen } from '../../components/screen/Screen';
+import { CardSkeleton } from '../../components/Skeleton';
+import { Touchable } from '../../components/Touchable';
+import { useNow } from '../../hooks/useNow';
+import { useDashboard } from '../../services/dashboard';
+import { SIZES } from '../../theme/tokens';
+import { formatInstant } from '../../utils/dates';
+import { MINUTE_MS } from '../../utils/duration';
+import { getFirstName } from '../../utils/text';
+import { ClockView } from '../clock/ClockView';
+import { QueryView } from '../common/QueryView';
+import type { ScreenProps } from '../routes';
+import { HomeTiles } from './HomeTiles';
+import { SetupSection } from './SetupSection';
+import { ShiftCard } from './ShiftCard';
+import { WeekCard } from './WeekCard';
+
+function getGreeting(hour: number): string {
+  if (hour >= 4 && hour < 12) return 'Good morning';
+  return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const { displayName, organization } = useCurrentUser();
+  const { sync } = useUserSession();
+  const canRecord = useHasPermission('attendance.record');
+  const queryClient = useQueryClient();
+  const query = useDashboard();
+  const hour = Number(formatInstant(useNow(MINUTE_MS), organization.timezone, 'H'));
+
+  return (
+    <Screen
+      overline={getGreeting(hour)}
+      title={getFirstName(displayName)}
+      onRefresh={() => Promise.all([queryClient.invalidateQueries(), sync.requestSync()])}
+      actions={
+        <Touchable aria-label="Open profile" onPress={() => navigation.navigate('Profile')}>
+          <Avatar name={displayName} size={SIZES.touchTarget} />
+        </Touchable>
+      }
+    >
+      {canRecord && (
+        <ClockView skeleton={<CardSkeleton bodyHeight={136} />}>
+          {(clock) => <ShiftCard clock={clock} />}
+        </ClockView>
+      )}
+      <QueryView query={query} skeleton={<CardSkeleton bodyHeight={12} />}>
+        {(dashboard) => (
+          <>
+            {dashboard.setup && <SetupSection setup={dashboard.setup} />}
+            {dashboard.week && <WeekCard week={dashboard.week} />}
+          </>
+        )}
+      </QueryView>
+      <HomeTiles />
+    </Screen>
+  );
+}

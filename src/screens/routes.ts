@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CheckpointKind, Role, User } from '../services/generated/api';
+
+export type ScanEventType = 'check_in' | 'check_out';
+
+type ScreenParams = {
+  Home: undefined;
+  Profile: undefined;
+
+  // Attendance
+  Clock: undefined;
+  ClockHistory: undefined;
+  Scanner: { eventType: ScanEventType };
+  MyHours: undefined;
+
+  // Administration
+  Admin: undefined;
+  Accounts: undefined;
+  Account: { userId: string };
+  AccountForm: { user?: User; role?: Role };
+  Teams: undefined;
+  Team: { teamId: string };
+  Sites: undefined;
+  Checkpoints: { kind: CheckpointKind } | undefined;
+};
+
+export type ScreenName = keyof ScreenParams;
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenParams, Name>;
+
+export function useAppNavigation() {
+  return useNavigation<NativeStackNavigationProp<ScreenParams>>();
+}
