@@ -1,0 +1,94 @@
+import type { ClockShift, ClockSnapshot, Dashboard, Profile } from '../../src/services/generated/api';
+import { HOUR_MS } from '../../src/utils/duration';
+
+const ORG_ID = '00000000-0000-4000-8000-000000000001';
+const USER_ID = '00000000-0000-4000-8000-000000000002';
+const SITE = { siteId: '00000000-0000-4000-8000-000000000003', siteName: 'Harbor Hotel' };
+
+export const FAKE_QR_CHECKPOINT = {
+  ...SITE,
+  id: '00000000-0000-4000-8000-000000000004',
+  kind: 'qr',
+  label: 'Staff entrance',
+  secret: 'qr-secret',
+} as const;
+export const FAKE_NFC_CHECKPOINT = {
+  ...SITE,
+  id: '00000000-0000-4000-8000-000000000005',
+  kind: 'nfc',
+  label: 'Locker room',
+  secret: '04A224B2C35E80',
+} as const;
+
+export function buildProfile(overrides: Partial<Profile> = {}): Profile {
+  return {
+    id: USER_ID,
+    orgId: ORG_ID,
+    displayName: 'Maya Chen',
+    username: 'maya.chen',
+    email: null,
+    roles: ['employee'],
+    permissions: ['attendance.record', 'ticket.create'],
+    teamIds: [],
+    teamNames: [],
+    active: true,
+    lastSignInAt: new Date().toISOString(),
+    mustChoosePassword: false,
+    organization: {
+      id: ORG_ID,
+      code: 'harbor',
+      name: 'Harbor Hospitality',
+      timezone: findMiddayTimezone(),
+      weekStartsOn: 1,
+      overtimeDailyMin: 480,
+      overtimeWeeklyMin: 2400,
+    },
+    ...overrides,
+  };
+}
+
+export function buildDashboard(overrides: Partial<Dashboard> = {}): Dashboard {
+  return { week: null, setup: null, ...overrides };
+}
+
+export function buildClockShift(startMs: number, durationMs = 8 * HOUR_MS): ClockShift {
+  const formatOffset = (offsetMs: number) => new Date(startMs + offsetMs).toISOString();
+  return {
+    ...SITE,
+    id: `shift-${startMs}`,
+    orgId: ORG_ID,
+    userId: USER_ID,
+    start: formatOffset(0),
+    end: formatOffset(durationMs),
+    checkOutDeadline: formatOffset(durationMs + 4 * HOUR_MS),
+    unpaidBreakMin: 30,
+    jobRole: 'Reception',
+    status: 'published',
+    updatedAt: formatOffset(0),
+  };
+}
+
+export function buildClockSnapshot(overrides: Partial<ClockSnapshot> = {}): ClockSnapshot {
+  return {
+    serverTime: new Date().toISOString(),
+    limits: {
+      earlyCheckInMin: 30,
+      lateAfterMin: 5,
+      checkOutDeadlineMin: 240,
+      unscheduledDeadlineMin: 960,
+      repeatedCheckInMin: 60,
+      maxClockSkewMin: 10,
+    },
+    openSession: null,
+    shifts: [],
+    events: [],
+    ...overrides,
+  };
+}
+
+/** A zone in which it is now about noon, so that a test never crosses midnight. */
+export function findMiddayTimezone(): string {
+  // The sign of an Etc/GMT zone is inverted.
+  const offsetHours = new Date().getUTCHours() - 12;
+  return `Etc/GMT${offsetHours >= 0 ? '+' : ''}${offsetHours}`;
+}

@@ -1,0 +1,56 @@
+import { createContext, type Dependencies } from '../../server/src/context';
+import { ApiError } from '../../server/src/http/errors';
+import { createOrganization } from '../../server/src/modules/employment/createOrganization';
+import { buildDemoCode, type DemoCode } from './demoCodes';
+import { loadDemoOrganization } from './demoOrganization';
+import { buildEmail, seedAccounts } from './seedAccounts';
+import { seedAttendance } from './seedAttendance';
+import { connectClientToApp } from './seedServer';
+import { seedShifts } from './seedShifts';
+import { DEMO_ORG_CODE, TEST_LOGINS } from './testLogins';
+
+const FOREIGN_CODES: DemoCode[] = [
+  {
+    method: 'qr',
+    label: 'Foreign: another organization',
+    value: 'att:v1:7b0c1f0e-52f4-4d0b-9d55-3f6a4c1e8a21:Xq3v9Lr0',
+  },
+  { method: 'nfc', label: 'Foreign: unregistered tag', value: '04C8D1226B7F90' },
+];
+
+async function createDemoOrganizationIfMissing(dependencies: Dependencies): Promise<void> {
+  const adminEmail = buildEmail(TEST_LOGINS.admin);
+  const { timeZone: timezone } = Intl.DateTimeFormat().resolvedOptions();
+  try {
+    const { code } = await createOrganization(createContext(dependencies), {
+      orgCode: DEMO_ORG_CODE,
+      name: 'Harbor Hospitality',
+      timezone,
+      adminEmail,
+      adminName: 'Alex Morgan',
+    });
+    await seedAccounts(adminEmail, code);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'org_code_taken')) throw error;
+  }
+}
+
+/** Safe to repeat: each step adds only what is missing. Returns the codes for the fake scanner. */
+export async function seedDemo(dependencies: Dependencies): Promise<DemoCode[]> {
+  connectClientToApp({ ...dependencies, mailer: null });
+  await createDemoOrganizationIfMissing(dependencies);
+  const demo = await loadDemoOrganization();
+
+  await Promise.all(
+    demo.users.map(async (user) => {
+      if (!user.pattern) return;
+      await seedShifts(demo, user, user.pattern);
+      await seedAttendance(demo, user);
+    }),
+  );
+
+  const codes = demo.checkpoints.map((checkpoint) =>
+    buildDemoCode(checkpoint.status === 'active' ? 'Active' : 'Revoked', checkpoint),
+  );
+  return [...codes, ...FOREIGN_CODES].sort((a, b) => a.label.localeCompare(b.label));
+}
