@@ -1,0 +1,76 @@
+import { TEST_LOGINS } from '../../dev/seed/testLogins';
+import { test } from '../support/AppDriver';
+import { buildDemoAccount, captureQueryStates, captureScreen } from '../support/screenshots';
+import { createEmptyOrganization, TEST_PASSWORD } from '../support/testData';
+
+test('sign-in and a new organization', async ({ app }) => {
+  await app.expectText('Welcome to Shiftmark');
+  await captureScreen(app, 'auth-sign-in');
+  await app.submitSignIn(buildDemoAccount('unknown.user'));
+  await app.expectText(/^Account not active/);
+  await captureScreen(app, 'auth-refused');
+  await app.pressButton('Forgot your password?');
+  await captureScreen(app, 'auth-forgot-password');
+  await app.pressButton('Use my password');
+  await app.submitSignIn(await createEmptyOrganization());
+  await app.fillField('New password', TEST_PASSWORD);
+  await captureScreen(app, 'auth-choose-password');
+  await app.pressButton('Save password');
+  await app.expectText('Add a site');
+  await captureScreen(app, 'admin-setup');
+  await app.pressButton(/^Make a QR code/);
+  await captureScreen(app, 'admin-codes-empty');
+  await app.pressButton('New QR code');
+  await captureScreen(app, 'admin-code-no-site');
+});
+
+test('sites and checkpoints', async ({ app, page }) => {
+  await app.signIn(buildDemoAccount(TEST_LOGINS.admin));
+  await captureScreen(app, 'home-admin');
+  await app.openTab('Admin');
+  await captureScreen(app, 'admin');
+  await captureQueryStates(app, 'admin-sites', '**/sites', () => app.pressButton(/^Sites/));
+  await app.pressButton(/^Pier Café/);
+  await captureScreen(app, 'admin-site-edit');
+  await app.pressButton('Close');
+  await app.returnToTabs();
+  await captureQueryStates(app, 'admin-codes', '**/checkpoints', () => app.pressButton(/^QR codes/));
+  await app.pressButton('Add QR code');
+  await captureScreen(app, 'admin-code-new');
+  await app.pressButton('Close');
+  await app.pressButton(/^Staff entrance/);
+  await captureScreen(app, 'admin-code');
+  await app.pressButton('Revoke QR code');
+  await captureScreen(app, 'admin-code-revoke');
+  await app.pressButton('Cancel');
+  await app.pressButton('Print poster');
+  await page.setContent(await page.getByTitle('Print preview').getAttribute('srcdoc'));
+  await page.pdf({ path: 'screenshots/poster.pdf', preferCSSPageSize: true });
+});
+
+test('accounts and teams', async ({ app }) => {
+  await app.signIn(buildDemoAccount(TEST_LOGINS.admin));
+  await app.openTab('Admin');
+  await captureQueryStates(app, 'accounts', '**/users?*', () => app.pressButton(/^Accounts/));
+  await app.pressButton('Add account');
+  await app.fillField('Full name', 'Rosa Lindqvist');
+  await app.pressButton('Create account');
+  await captureScreen(app, 'accounts-form-invalid');
+  await app.fillField('Username', 'rosa');
+  await app.pressButton('Create account');
+  await app.pressButton('Invite');
+  await app.expectText('One-time code');
+  await captureScreen(app, 'accounts-code');
+  await app.pressButton('Done');
+  await captureScreen(app, 'accounts-detail');
+  await app.returnToTabs();
+  await app.pressButton(/^Teams/);
+  await captureScreen(app, 'teams');
+  await app.pressButton(/^Kitchen/);
+  await captureScreen(app, 'teams-detail');
+  await app.pressButton('Choose members');
+  await captureScreen(app, 'teams-members');
+  await app.pressButton('Done');
+  await app.pressButton('Edit team');
+  await captureScreen(app, 'teams-edit');
+});

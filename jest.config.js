@@ -1,0 +1,28 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+function defineProject(platform, testMatch) {
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    roots: ['<rootDir>/src'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+      ],
+    },
+    transformIgnorePatterns,
+    // Jest has no XMLHttpRequest, so requests to the fake API need axios's Node build.
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    defineProject('ios', ['**/*.test.{ts,tsx}']),
+    defineProject('android', ['**/{device,navigation}/**/*.test.{ts,tsx}']),
+  ],
+};
