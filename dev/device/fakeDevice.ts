@@ -3,8 +3,11 @@ import { noop } from 'es-toolkit';
 import type { Device, SecureStore } from '../../src/device/Device';
 import { fakeCamera } from './fakeCamera';
 import { fakeConnectivity } from './fakeConnectivity';
+import { fakeDateTimePicker } from './fakeDateTimePicker';
 import { fakeDeviceStore } from './fakeDeviceStore';
+import { fakeFileAccess } from './fakeFileAccess';
 import { fakeNfcReader } from './fakeNfcReader';
+import { fakeNotifier } from './fakeNotifier';
 
 const SECURE_KEY_PREFIX = 'fake-secure-store.';
 
@@ -22,6 +25,9 @@ export const fakeDevice: Device = {
   camera: fakeCamera,
   nfcReader: fakeNfcReader,
   printer: { printHtml: showPrintedHtml, shareHtmlAsPdf: showPrintedHtml },
+  dateTimePicker: fakeDateTimePicker,
+  files: fakeFileAccess,
+  notifier: fakeNotifier,
   openAppSettings: async () => fakeDeviceStore.setState({ openedSettings: 'app' }),
   setColorScheme: noop,
 };

@@ -23,6 +23,18 @@ class AppDriver {
     return this.page.getByRole('textbox', { name: label, exact: true }).fill(value);
   }
 
+  /** Sets a date field to `YYYY-MM-DD`, or a time field to `HH:mm`. */
+  async pickDateTime(label, value) {
+    await this.pressButton(new RegExp(`^${label}: `));
+    await this.page.getByLabel('Picker value').fill(value);
+    await this.pressButton('Done');
+  }
+
+  async selectOption(label, optionName) {
+    await this.pressButton(new RegExp(`^${label}: `));
+    await this.pressByRole('radio', optionName);
+  }
+
   /** Excludes inactive tabs and whatever a sheet covers. */
   getText(text) {
     return this.page

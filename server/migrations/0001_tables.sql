@@ -3,6 +3,7 @@ CREATE TYPE "public"."role" AS ENUM('employee', 'manager', 'hr', 'finance', 'adm
 CREATE TYPE "public"."event_type" AS ENUM('check_in', 'break_start', 'break_end', 'check_out');--> statement-breakpoint
 CREATE TYPE "public"."reject_reason" AS ENUM('checkpoint_not_approved', 'duplicate', 'clock_skew', 'period_locked', 'account_not_active');--> statement-breakpoint
 CREATE TYPE "public"."sign_in_code_kind" AS ENUM('displayed', 'mailed_invitation', 'mailed_reset');--> statement-breakpoint
+CREATE TYPE "public"."notification_subject_type" AS ENUM('employee_documents', 'onboarding_run', 'onboarding_overview', 'shift', 'roster', 'attendance_day', 'ticket', 'course');--> statement-breakpoint
 CREATE TYPE "public"."checkpoint_kind" AS ENUM('qr', 'nfc');--> statement-breakpoint
 CREATE TYPE "public"."checkpoint_status" AS ENUM('active', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."shift_status" AS ENUM('draft', 'published', 'cancelled');--> statement-breakpoint
@@ -105,6 +106,20 @@ CREATE TABLE "sign_in_codes" (
 	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sign_in_codes_user_id_kind_pk" PRIMARY KEY("user_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "notifications_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"subject_type" "notification_subject_type" NOT NULL,
+	"subject_id" uuid,
+	"subject_date" date,
+	"deduplication_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "checkpoints" (
@@ -214,6 +229,8 @@ ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREI
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkpoints" ADD CONSTRAINT "checkpoints_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkpoints" ADD CONSTRAINT "checkpoints_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -237,6 +254,9 @@ CREATE INDEX "attendance_events_time_index" ON "attendance_events" USING btree (
 CREATE INDEX "audit_entries_org_index" ON "audit_entries" USING btree ("org_id","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_index" ON "audit_entries" USING btree ("subject_id","id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_deduplication_unique" ON "notifications" USING btree ("user_id","deduplication_key");--> statement-breakpoint
 CREATE INDEX "checkpoints_site_index" ON "checkpoints" USING btree ("site_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "checkpoints_active_secret_unique" ON "checkpoints" USING btree ("org_id","secret") WHERE status = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "sites_name_unique" ON "sites" USING btree ("org_id",lower("name"));--> statement-breakpoint

@@ -12,6 +12,9 @@ export function useTimeFormat() {
     formatTime,
     formatTimeRange: (start: Instant, end: Instant) => `${formatTime(start)} – ${formatTime(end)}`,
     formatDateTime: (instant: Instant) => formatInstant(instant, timezone, `EEE d MMM, ${timePattern}`),
+    formatWallClockTime: (time: string) => formatInstant(`2000-01-01T${time}Z`, 'UTC', timePattern),
+    /** `HH:mm`, the value of a TimeField. */
+    getWallClockTime: (instant: Instant) => formatInstant(instant, timezone, 'HH:mm'),
     getDate: (instant: Instant) => getLocalDate(instant, timezone),
   };
 }

@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import type { FileAccess } from './FileAccess';
+import type { Notifier } from './Notifier';
 
 export interface SecureStore {
   getItem(key: string): Promise<string | null>;
@@ -38,6 +40,20 @@ export interface Printer {
   shareHtmlAsPdf(html: string, title: string): Promise<void>;
 }
 
+export interface PickerViewProps {
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` or `HH:mm`, without a time zone. */
+  initialValue: string;
+  onChange: (value: string) => void;
+  onDismiss: () => void;
+}
+
+export interface DateTimePicker {
+  /** True when `PickerView` opens its own dialog and calls `onChange` once, on confirmation. */
+  isDialog: boolean;
+  PickerView: ComponentType<PickerViewProps>;
+}
+
 /** What cannot run in a browser or a test. The entry point supplies an implementation. */
 export interface Device {
   secureStore: SecureStore;
@@ -45,6 +61,9 @@ export interface Device {
   camera: Camera;
   nfcReader: NfcReader;
   printer: Printer;
+  dateTimePicker: DateTimePicker;
+  files: FileAccess;
+  notifier: Notifier;
   openAppSettings(): Promise<void>;
   /** Applies the theme to system UI such as the keyboard and pickers. */
   setColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;

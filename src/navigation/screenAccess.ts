@@ -6,12 +6,12 @@ import { SCREENS } from './screenTable';
 type UserAccess = Pick<Profile, 'roles' | 'permissions'>;
 
 /** With several roles, the last matching row applies. */
-const MIDDLE_TABS: [Role, ScreenName[]][] = [
-  ['employee', ['Clock']],
-  ['manager', ['Clock']],
-  ['hr', []],
-  ['finance', []],
-  ['admin', ['Admin']],
+const MIDDLE_TABS: [Role, string[]][] = [
+  ['employee', ['Roster', 'Clock', 'Tickets']],
+  ['manager', ['Schedule', 'Clock', 'Monitor']],
+  ['hr', ['People', 'Onboarding', 'Tickets']],
+  ['finance', ['Reports', 'Monitor', 'Tickets']],
+  ['admin', ['Admin', 'Monitor', 'Reports']],
 ];
 
 export function listPermittedScreens(user: UserAccess): ScreenName[] {
@@ -23,7 +23,7 @@ export function listPermittedScreens(user: UserAccess): ScreenName[] {
 
 export function listTabs(user: UserAccess): ScreenName[] {
   const permittedScreens = listPermittedScreens(user);
-  const middleTabs = MIDDLE_TABS.findLast(([role]) => user.roles.includes(role))?.[1] ?? [];
+  const middleTabs = (MIDDLE_TABS.findLast(([role]) => user.roles.includes(role))?.[1] ?? []) as ScreenName[];
   return ['Home', ...middleTabs.filter((name) => permittedScreens.includes(name)), 'Profile'];
 }
 

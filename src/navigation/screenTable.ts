@@ -1,6 +1,4 @@
-import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import type { IconName } from '../components/Icon';
 import { AccountFormScreen } from '../screens/accounts/AccountFormScreen';
 import { AccountScreen } from '../screens/accounts/AccountScreen';
 import { AccountsScreen } from '../screens/accounts/AccountsScreen';
@@ -15,20 +13,11 @@ import { ScannerScreen } from '../screens/clock/ScannerScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MyHoursScreen } from '../screens/hours/MyHoursScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
-import type { ScreenName, ScreenProps } from '../screens/routes';
-import type { PermissionKey } from '../services/generated/api';
-import type { Tone } from '../theme/colors';
+import type { ScreenName } from '../screens/routes';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
+import type { ScreenTable } from './screenDefinition';
 
-interface ScreenDefinition<Name extends ScreenName> {
-  component: ComponentType<ScreenProps<Name>>;
-  /** Any one of these opens the screen. Omitted for a screen that everyone may open. */
-  permissions?: PermissionKey[];
-  /** Shows the screen as a tab, or otherwise as a tile on Home. */
-  entry?: { label: string; icon: IconName; selectedIcon?: IconName; tone: Tone };
-  options?: NativeStackNavigationOptions;
-}
-
-export const SCREENS: { [Name in ScreenName]: ScreenDefinition<Name> } = {
+export const SCREENS: ScreenTable<ScreenName> = {
   Home: {
     component: HomeScreen,
     entry: { label: 'Home', icon: 'home-outline', selectedIcon: 'home', tone: 'indigo' },
@@ -37,6 +26,7 @@ export const SCREENS: { [Name in ScreenName]: ScreenDefinition<Name> } = {
     component: ProfileScreen,
     entry: { label: 'Profile', icon: 'person-outline', selectedIcon: 'person', tone: 'indigo' },
   },
+  Inbox: { component: InboxScreen },
 
   // Attendance
   Clock: {

@@ -7,6 +7,7 @@ export type ScanEventType = 'check_in' | 'check_out';
 type ScreenParams = {
   Home: undefined;
   Profile: undefined;
+  Inbox: undefined;
 
   // Attendance
   Clock: undefined;
@@ -28,6 +29,8 @@ type ScreenParams = {
 export type ScreenName = keyof ScreenParams;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenParams, Name>;
 
+export type AppNavigation = NativeStackNavigationProp<ScreenParams>;
+
 export function useAppNavigation() {
-  return useNavigation<NativeStackNavigationProp<ScreenParams>>();
+  return useNavigation<AppNavigation>();
 }

@@ -17,8 +17,10 @@ export function defineJob<Payload>({ name, payloadSchema, schedule, handle }: Jo
     schedule,
     run: (context: Context, payload: unknown) => handle(context, payloadSchema.parse(payload)),
     /** Uses the caller's transaction, so the job exists only if that commits. */
-    async enqueue({ db }: Context, payload: Payload): Promise<void> {
-      await db.execute(sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`);
+    async enqueue({ db }: Context, ...payloads: Payload[]): Promise<void> {
+      await db.execute(
+        sql`select graphile_worker.add_job(${name}, value) from json_array_elements(${JSON.stringify(payloads)}::json)`,
+      );
     },
   };
 }

@@ -1,3 +1,4 @@
 import { mailSignInCodeJob } from '../modules/auth/mailSignInCodeJob.js';
+import { mailNotificationJob } from '../modules/notifications/mailNotificationJob.js';
 
-export const JOBS = [mailSignInCodeJob];
+export const JOBS = [mailSignInCodeJob, mailNotificationJob];

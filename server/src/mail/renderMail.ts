@@ -27,7 +27,7 @@ export async function renderMail({ to, subject, body, details, footer }: MailCon
         >
           <div style="font-size:15px;font-weight:800;color:#4f46e5">Shiftmark</div>
           <h1 style="font-size:22px">${subject}</h1>
-          <p style="font-size:15px;line-height:22px">${body}</p>
+          <p style="font-size:15px;line-height:22px;white-space:pre-line">${body}</p>
           ${detailBlocks}
           <p style="margin:20px 0 0;font-size:13px;color:#5b677a">${footer}</p>
         </div>

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../theme/tokens';
+import { SIZES, SPACING } from '../../theme/tokens';
 import { Icon, type IconName } from '../Icon';
+import { IconButton } from '../IconButton';
 import { InputBox } from '../Input';
-import { Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldFrame } from './FieldFrame';
@@ -15,7 +15,9 @@ interface PickerFieldProps {
   hint?: string;
   icon?: IconName;
   errorMessage?: string;
+  hasChevron?: boolean;
   onPress: () => void;
+  onClear?: () => void;
 }
 
 /** A field that shows a value and opens a picker. */
@@ -26,26 +28,37 @@ export function PickerField({
   hint,
   icon,
   errorMessage,
+  hasChevron = true,
   onPress,
+  onClear,
 }: PickerFieldProps) {
   const text = valueText || placeholder;
   return (
     <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
-      <Touchable aria-label={`${label}: ${text}`} onPress={onPress}>
-        <InputBox icon={icon} hasError={errorMessage !== undefined}>
-          <Row isFlexible style={styles.content}>
-            <Text color={valueText ? 'text' : 'secondary'} numberOfLines={2} style={styles.value}>
-              {text}
-            </Text>
-            <Icon name="chevron-down" size={18} color="secondary" />
-          </Row>
-        </InputBox>
-      </Touchable>
+      <InputBox hasError={errorMessage !== undefined}>
+        <Touchable aria-label={`${label}: ${text}`} onPress={onPress} style={styles.content}>
+          {icon && <Icon name={icon} color="secondary" />}
+          <Text color={valueText ? 'text' : 'secondary'} numberOfLines={2} style={styles.value}>
+            {text}
+          </Text>
+          {hasChevron && !onClear && <Icon name="chevron-down" size={18} color="secondary" />}
+        </Touchable>
+        {onClear && (
+          <IconButton icon="close-circle" label={`Clear ${label}`} variant="plain" onPress={onClear} />
+        )}
+      </InputBox>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
+  content: {
+    flex: 1,
+    minHeight: SIZES.field - 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingRight: SPACING.xs,
+  },
   value: { flex: 1 },
 });

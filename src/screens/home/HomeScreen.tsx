@@ -12,10 +12,12 @@ import { MINUTE_MS } from '../../utils/duration';
 import { getFirstName } from '../../utils/text';
 import { ClockView } from '../clock/ClockView';
 import { QueryView } from '../common/QueryView';
+import { InboxButton } from '../inbox/InboxButton';
 import type { ScreenProps } from '../routes';
 import { HomeTiles } from './HomeTiles';
 import { SetupSection } from './SetupSection';
 import { ShiftCard } from './ShiftCard';
+import { TodoSection } from './TodoSection';
 import { WeekCard } from './WeekCard';
 
 function getGreeting(hour: number): string {
@@ -37,9 +39,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       title={getFirstName(displayName)}
       onRefresh={() => Promise.all([queryClient.invalidateQueries(), sync.requestSync()])}
       actions={
-        <Touchable aria-label="Open profile" onPress={() => navigation.navigate('Profile')}>
-          <Avatar name={displayName} size={SIZES.touchTarget} />
-        </Touchable>
+        <>
+          <InboxButton unreadCount={query.data?.unreadNotificationCount ?? 0} />
+          <Touchable aria-label="Open profile" onPress={() => navigation.navigate('Profile')}>
+            <Avatar name={displayName} size={SIZES.touchTarget} />
+          </Touchable>
+        </>
       }
     >
       {canRecord && (
@@ -52,6 +57,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           <>
             {dashboard.setup && <SetupSection setup={dashboard.setup} />}
             {dashboard.week && <WeekCard week={dashboard.week} />}
+            <TodoSection dashboard={dashboard} />
           </>
         )}
       </QueryView>

@@ -20,6 +20,7 @@ const SetupSummarySchema = z
 /** A section is null when the user lacks its permission. */
 export const DashboardSchema = z
   .object({
+    unreadNotificationCount: z.int(),
     week: allowNull(WeekSummarySchema),
     setup: allowNull(SetupSummarySchema),
   })

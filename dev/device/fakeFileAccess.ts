@@ -1,0 +1,3 @@
+import type { FileAccess } from '../../src/device/FileAccess';
+
+export const fakeFileAccess: FileAccess = {};

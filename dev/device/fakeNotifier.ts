@@ -1,0 +1,3 @@
+import type { Notifier } from '../../src/device/Notifier';
+
+export const fakeNotifier: Notifier = {};

@@ -1,0 +1,47 @@
+import { and, arrayOverlaps, eq, inArray, or, sql } from 'drizzle-orm';
+import type { Context } from '../context.js';
+import {
+  permissions,
+  role,
+  teamMembers,
+  users,
+  type PermissionKey,
+  type Role,
+} from '../db/schema/accounts.js';
+import { isPrivilegedRole, resolvePermissions } from './permissions.js';
+
+function buildRoleCondition(roles: Role[]) {
+  return roles.length > 0 ? arrayOverlaps(users.roles, roles) : sql`false`;
+}
+
+/** The ids of the active users whose permission `key` reaches `target`. The inverse of `buildScopeCondition`. */
+export async function listPermissionHolderIds(
+  { db }: Context,
+  key: PermissionKey,
+  target: { id: string; orgId: string },
+): Promise<string[]> {
+  const overrides = await db.select().from(permissions).where(eq(permissions.orgId, target.orgId));
+  const grantingRoles = role.enumValues.filter((value) => resolvePermissions([value], overrides).has(key));
+  const targetTeamIds = db
+    .select({ id: teamMembers.teamId })
+    .from(teamMembers)
+    .where(eq(teamMembers.userId, target.id));
+  const managerIds = db
+    .select({ id: teamMembers.userId })
+    .from(teamMembers)
+    .where(and(inArray(teamMembers.teamId, targetTeamIds), eq(teamMembers.isManager, true)));
+  const rows = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(
+      and(
+        eq(users.orgId, target.orgId),
+        eq(users.active, true),
+        or(
+          buildRoleCondition(grantingRoles.filter(isPrivilegedRole)),
+          and(buildRoleCondition(grantingRoles), inArray(users.id, managerIds)),
+        ),
+      ),
+    );
+  return rows.map((row) => row.id);
+}

@@ -1,0 +1,1 @@
+export type FileAccess = object;

@@ -1,0 +1,3 @@
+import type { FileAccess } from '../FileAccess';
+
+export const nativeFileAccess: FileAccess = {};

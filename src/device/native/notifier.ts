@@ -1,0 +1,3 @@
+import type { Notifier } from '../Notifier';
+
+export const nativeNotifier: Notifier = {};

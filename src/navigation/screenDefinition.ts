@@ -1,0 +1,17 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { IconName } from '../components/Icon';
+import type { ScreenName, ScreenProps } from '../screens/routes';
+import type { PermissionKey } from '../services/generated/api';
+import type { Tone } from '../theme/colors';
+
+interface ScreenDefinition<Name extends ScreenName> {
+  component: ComponentType<ScreenProps<Name>>;
+  /** Any one of these opens the screen. Omitted for a screen that everyone may open. */
+  permissions?: PermissionKey[];
+  /** Shows the screen as a tab, or otherwise as a tile on Home. */
+  entry?: { label: string; icon: IconName; selectedIcon?: IconName; tone: Tone };
+  options?: NativeStackNavigationOptions;
+}
+
+export type ScreenTable<Names extends ScreenName> = { [Name in Names]: ScreenDefinition<Name> };

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useCurrentUser } from '../../auth/AuthContext';
+import { useTimeFormat } from '../../auth/useTimeFormat';
+import { useToday } from '../../auth/useToday';
+import { ListCard } from '../../components/Card';
+import { IconBox } from '../../components/IconBox';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import type { Dashboard } from '../../services/generated/api';
+import { useAppNavigation } from '../routes';
+import type { TodoContext } from './todoItem';
+
+const COLLAPSED_ITEM_COUNT = 5;
+
+const TODO_SOURCES = [];
+
+export function TodoSection({ dashboard }: { dashboard: Dashboard }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const context: TodoContext = {
+    dashboard,
+    currentUser: useCurrentUser(),
+    today: useToday(),
+    timeFormat: useTimeFormat(),
+    navigation: useAppNavigation(),
+  };
+  const items = TODO_SOURCES.flatMap((listTodos) => listTodos(context));
+  if (items.length === 0) return null;
+
+  const toggleAction = {
+    label: isExpanded ? 'See fewer' : `See all ${items.length}`,
+    onPress: () => setIsExpanded(!isExpanded),
+  };
+  return (
+    <Section label="To do" action={items.length > COLLAPSED_ITEM_COUNT ? toggleAction : undefined}>
+      <ListCard>
+        {(isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT)).map(
+          ({ key, icon, tone, ...rowProps }) => (
+            <ListRow key={key} leading={<IconBox icon={icon} tone={tone} />} {...rowProps} />
+          ),
+        )}
+      </ListCard>
+    </Section>
+  );
+}
