@@ -48,7 +48,15 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
 }
 
 export function buildDashboard(overrides: Partial<Dashboard> = {}): Dashboard {
-  return { unreadNotificationCount: 0, week: null, setup: null, ...overrides };
+  return {
+    unreadNotificationCount: 0,
+    week: null,
+    hr: null,
+    documents: null,
+    schedule: null,
+    setup: null,
+    ...overrides,
+  };
 }
 
 export function buildClockShift(startMs: number, durationMs = 8 * HOUR_MS): ClockShift {

@@ -8,6 +8,9 @@ import { seedAttendance } from './seedAttendance';
 import { connectClientToApp } from './seedServer';
 import { seedShifts } from './seedShifts';
 import { DEMO_ORG_CODE, TEST_LOGINS } from './testLogins';
+import { seedHr } from './seedHr';
+import { seedDocuments } from './seedDocuments';
+import { seedSchedule } from './seedSchedule';
 
 const FOREIGN_CODES: DemoCode[] = [
   {
@@ -48,6 +51,9 @@ export async function seedDemo(dependencies: Dependencies): Promise<DemoCode[]> 
       await seedAttendance(demo, user);
     }),
   );
+  await seedHr(demo);
+  await seedDocuments(demo);
+  await seedSchedule(demo);
 
   const codes = demo.checkpoints.map((checkpoint) =>
     buildDemoCode(checkpoint.status === 'active' ? 'Active' : 'Revoked', checkpoint),

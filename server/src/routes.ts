@@ -9,6 +9,10 @@ import { notificationRoutes } from './modules/notifications/routes.js';
 import { organizationRoutes } from './modules/organization/routes.js';
 import { shiftRoutes } from './modules/shifts/routes.js';
 import { timesheetRoutes } from './modules/timesheets/routes.js';
+import { hrRoutes } from './modules/hr/routes.js';
+import { employmentRoutes } from './modules/employment/routes.js';
+import { fileRoutes } from './modules/files/routes.js';
+import { documentRoutes } from './modules/documents/routes.js';
 
 export const apiRoutes = createRouter();
 
@@ -22,3 +26,7 @@ apiRoutes.route('/', shiftRoutes);
 apiRoutes.route('/', attendanceRoutes);
 apiRoutes.route('/', dashboardRoutes);
 apiRoutes.route('/', notificationRoutes);
+apiRoutes.route('/', hrRoutes);
+apiRoutes.route('/', employmentRoutes);
+apiRoutes.route('/', fileRoutes);
+apiRoutes.route('/', documentRoutes);

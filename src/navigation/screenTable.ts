@@ -16,6 +16,9 @@ import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import type { ScreenName } from '../screens/routes';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import type { ScreenTable } from './screenDefinition';
+import { HR_SCREENS } from './screens/hrScreens';
+import { DOCUMENTS_SCREENS } from './screens/documentsScreens';
+import { SCHEDULE_SCREENS } from './screens/scheduleScreens';
 
 export const SCREENS: ScreenTable<ScreenName> = {
   Home: {
@@ -41,6 +44,9 @@ export const SCREENS: ScreenTable<ScreenName> = {
     permissions: ['attendance.record'],
     entry: { label: 'My hours', icon: 'stopwatch-outline', tone: 'indigo' },
   },
+  ...HR_SCREENS,
+  ...DOCUMENTS_SCREENS,
+  ...SCHEDULE_SCREENS,
 
   // Administration
   Admin: {

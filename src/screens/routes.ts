@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CheckpointKind, Role, User } from '../services/generated/api';
+import type { HrScreenParams } from './hr/screenParams';
+import type { DocumentsScreenParams } from './documents/screenParams';
+import type { ScheduleScreenParams } from './schedule/screenParams';
 
 export type ScanEventType = 'check_in' | 'check_out';
 
@@ -24,7 +27,9 @@ type ScreenParams = {
   Team: { teamId: string };
   Sites: undefined;
   Checkpoints: { kind: CheckpointKind } | undefined;
-};
+} & HrScreenParams &
+  DocumentsScreenParams &
+  ScheduleScreenParams;
 
 export type ScreenName = keyof ScreenParams;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenParams, Name>;

@@ -1,6 +1,9 @@
 import { isAxiosError } from 'axios';
 import { getErrorResponse, isConnectionError } from './apiErrors';
 import type { ErrorCode } from './generated/api';
+import { HR_ERROR_MESSAGES } from './errorMessages/hr';
+import { DOCUMENTS_ERROR_MESSAGES } from './errorMessages/documents';
+import { SCHEDULE_ERROR_MESSAGES } from './errorMessages/schedule';
 
 const ERROR_MESSAGES: Record<ErrorCode, string> = {
   // General
@@ -31,6 +34,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   // Shifts and timesheets
   shift_overlap: 'This overlaps another shift.',
   invalid_effective_date: 'Choose the first day of a later week.',
+  ...HR_ERROR_MESSAGES,
+  ...DOCUMENTS_ERROR_MESSAGES,
+  ...SCHEDULE_ERROR_MESSAGES,
 };
 
 /** The message that a user sees for any failure. */

@@ -1,3 +1,7 @@
+import { HR_ERROR_STATUSES } from './errorCodes/hr.js';
+import { DOCUMENTS_ERROR_STATUSES } from './errorCodes/documents.js';
+import { SCHEDULE_ERROR_STATUSES } from './errorCodes/schedule.js';
+
 /** Every error code with its HTTP status. The app words each code for its users. */
 export const ERROR_STATUSES = {
   // General
@@ -28,6 +32,9 @@ export const ERROR_STATUSES = {
   // Shifts and timesheets
   shift_overlap: 409,
   invalid_effective_date: 422,
+  ...HR_ERROR_STATUSES,
+  ...DOCUMENTS_ERROR_STATUSES,
+  ...SCHEDULE_ERROR_STATUSES,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -9,10 +9,13 @@ import { Section } from '../../components/Section';
 import type { Dashboard } from '../../services/generated/api';
 import { useAppNavigation } from '../routes';
 import type { TodoContext } from './todoItem';
+import { listHrTodos } from '../hr/listHrTodos';
+import { listDocumentsTodos } from '../documents/listDocumentsTodos';
+import { listScheduleTodos } from '../schedule/listScheduleTodos';
 
 const COLLAPSED_ITEM_COUNT = 5;
 
-const TODO_SOURCES = [];
+const TODO_SOURCES = [listScheduleTodos, listDocumentsTodos, listHrTodos];
 
 export function TodoSection({ dashboard }: { dashboard: Dashboard }) {
   const [isExpanded, setIsExpanded] = useState(false);

@@ -2,12 +2,18 @@ import type { UserContext } from '../../context.js';
 import { countUnreadNotifications } from '../notifications/inbox.js';
 import { getSetupSummary } from './getSetupSummary.js';
 import { getWeekSummary } from './getWeekSummary.js';
+import { getHrSummary } from './getHrSummary.js';
+import { getDocumentsSummary } from './getDocumentsSummary.js';
+import { getScheduleSummary } from './getScheduleSummary.js';
 
 export async function getDashboard(context: UserContext) {
   const { permissions } = context.currentUser;
   return {
     unreadNotificationCount: await countUnreadNotifications(context),
     week: permissions.has('attendance.record') ? await getWeekSummary(context) : null,
+    hr: await getHrSummary(context),
+    documents: await getDocumentsSummary(context),
+    schedule: await getScheduleSummary(context),
     setup: permissions.has('organization.manage') ? await getSetupSummary(context) : null,
   };
 }

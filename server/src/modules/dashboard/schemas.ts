@@ -1,5 +1,8 @@
 import { z } from '@hono/zod-openapi';
 import { allowNull } from '../../http/schemas.js';
+import { HrSummarySchema } from './getHrSummary.js';
+import { DocumentsSummarySchema } from './getDocumentsSummary.js';
+import { ScheduleSummarySchema } from './getScheduleSummary.js';
 
 const WeekSummarySchema = z.object({ workedMin: z.int(), plannedMin: z.int() }).openapi('WeekSummary');
 
@@ -22,6 +25,9 @@ export const DashboardSchema = z
   .object({
     unreadNotificationCount: z.int(),
     week: allowNull(WeekSummarySchema),
+    hr: allowNull(HrSummarySchema),
+    documents: allowNull(DocumentsSummarySchema),
+    schedule: allowNull(ScheduleSummarySchema),
     setup: allowNull(SetupSummarySchema),
   })
   .openapi('Dashboard');

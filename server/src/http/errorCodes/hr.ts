@@ -1,0 +1,1 @@
+export const HR_ERROR_STATUSES = {} as const;

@@ -1,0 +1,1 @@
+export type DocumentsScreenParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type HrScreenParams = Record<never, never>;

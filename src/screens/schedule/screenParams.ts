@@ -1,0 +1,1 @@
+export type ScheduleScreenParams = Record<never, never>;
