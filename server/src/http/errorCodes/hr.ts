@@ -1,1 +1,3 @@
-export const HR_ERROR_STATUSES = {} as const;
+export const HR_ERROR_STATUSES = {
+  lookup_entry_in_use: 409,
+} as const;

@@ -73,6 +73,7 @@ export function deleteSite(context: UserContext, id: string): Promise<void> {
         mapConstraintErrors({
           checkpoints_site_id_sites_id_fk: inUseError,
           shifts_site_id_sites_id_fk: inUseError,
+          hr_records_main_site_id_sites_id_fk: inUseError,
         }),
       );
     await recordAuditEntry(context, {
