@@ -1,5 +1,4 @@
-import type { ClockShift, ClockSnapshot, Dashboard, Profile } from '../../src/services/generated/api';
-import { HOUR_MS } from '../../src/utils/duration';
+import type { ClockSnapshot, Dashboard, Profile } from '../../src/services/generated/api';
 
 const ORG_ID = '00000000-0000-4000-8000-000000000001';
 const USER_ID = '00000000-0000-4000-8000-000000000002';
@@ -56,23 +55,6 @@ export function buildDashboard(overrides: Partial<Dashboard> = {}): Dashboard {
     schedule: null,
     setup: null,
     ...overrides,
-  };
-}
-
-export function buildClockShift(startMs: number, durationMs = 8 * HOUR_MS): ClockShift {
-  const formatOffset = (offsetMs: number) => new Date(startMs + offsetMs).toISOString();
-  return {
-    ...SITE,
-    id: `shift-${startMs}`,
-    orgId: ORG_ID,
-    userId: USER_ID,
-    start: formatOffset(0),
-    end: formatOffset(durationMs),
-    checkOutDeadline: formatOffset(durationMs + 4 * HOUR_MS),
-    unpaidBreakMin: 30,
-    jobRole: 'Reception',
-    status: 'published',
-    updatedAt: formatOffset(0),
   };
 }
 

@@ -7,6 +7,7 @@ CREATE TYPE "public"."employment_type" AS ENUM('full_time', 'part_time', 'tempor
 CREATE TYPE "public"."notification_subject_type" AS ENUM('employee_documents', 'onboarding_run', 'onboarding_overview', 'shift', 'roster', 'attendance_day', 'ticket', 'course');--> statement-breakpoint
 CREATE TYPE "public"."checkpoint_kind" AS ENUM('qr', 'nfc');--> statement-breakpoint
 CREATE TYPE "public"."checkpoint_status" AS ENUM('active', 'revoked');--> statement-breakpoint
+CREATE TYPE "public"."shift_change_kind" AS ENUM('added', 'changed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."shift_status" AS ENUM('draft', 'published', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."exception_kind" AS ENUM('rejected_event', 'unscheduled', 'site_mismatch', 'missing_check_in', 'missing_check_out', 'excessive_break', 'absent');--> statement-breakpoint
 CREATE TYPE "public"."exception_status" AS ENUM('open', 'resolved');--> statement-breakpoint
@@ -202,7 +203,12 @@ CREATE TABLE "shifts" (
 	"end" timestamp (3) with time zone NOT NULL,
 	"unpaid_break_min" integer NOT NULL,
 	"job_role" text,
+	"note" text,
 	"status" "shift_status" DEFAULT 'draft' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"pending_change" "shift_change_kind",
+	"previous_start" timestamp (3) with time zone,
+	"previous_end" timestamp (3) with time zone,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "shifts_end_after_start" CHECK ("end" > "start")
 );

@@ -1,4 +1,5 @@
-import { buildClockShift, buildClockSnapshot } from '../../dev/fake-api/fixtures';
+import { buildClockSnapshot } from '../../dev/fake-api/fixtures';
+import { buildClockShift } from '../../dev/fake-api/shiftFixtures';
 import { HOUR_MS } from '../utils/duration';
 import {
   canStartNewSession,

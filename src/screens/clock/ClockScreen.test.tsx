@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fakeDeviceStore } from '../../../dev/device/fakeDeviceStore';
-import { buildClockShift, FAKE_NFC_CHECKPOINT } from '../../../dev/fake-api/fixtures';
+import { FAKE_NFC_CHECKPOINT } from '../../../dev/fake-api/fixtures';
+import { buildClockShift } from '../../../dev/fake-api/shiftFixtures';
 import {
   expectText,
   pressButton,

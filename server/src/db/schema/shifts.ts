@@ -5,6 +5,7 @@ import { defineUserIdColumn } from './accounts.js';
 import { defineOrgIdColumn, sites } from './organization.js';
 
 export const shiftStatus = pgEnum('shift_status', ['draft', 'published', 'cancelled']);
+export const shiftChangeKind = pgEnum('shift_change_kind', ['added', 'changed', 'cancelled']);
 
 /** The exclusion constraint `shifts_no_overlap` is defined in a SQL migration. */
 export const shifts = pgTable(
@@ -20,7 +21,15 @@ export const shifts = pgTable(
     end: defineInstantColumn().notNull(),
     unpaidBreakMin: integer().notNull(),
     jobRole: text(),
+    note: text(),
     status: shiftStatus().notNull().default('draft'),
+    /** Incremented by each edit, publication and cancellation, for optimistic locking. */
+    version: integer().notNull().default(1),
+    /** The change that the shift's user has not acknowledged. */
+    pendingChange: shiftChangeKind(),
+    /** The times before the first unacknowledged edit. Set only while `pendingChange` is `changed`. */
+    previousStart: defineInstantColumn(),
+    previousEnd: defineInstantColumn(),
     updatedAt: defineInstantColumn().notNull(),
   },
   (table) => [

@@ -1,8 +1,10 @@
 import { z } from '@hono/zod-openapi';
-import { shiftStatus } from '../../db/schema/shifts.js';
+import { shiftChangeKind, shiftStatus } from '../../db/schema/shifts.js';
 import { createPageQueryShape, createPageSchema } from '../../http/pagination.js';
 import {
+  allowNull,
   createIdListSchema,
+  createTextSchema,
   DateRangeSchema,
   IdSchema,
   InstantCursorSchema,
@@ -11,14 +13,17 @@ import {
   NameSchema,
 } from '../../http/schemas.js';
 
+export const MAX_SHIFT_MIN = 24 * 60;
+
 export const ShiftInputSchema = z
   .object({
     userId: IdSchema,
     siteId: IdSchema,
     start: InstantInputSchema,
     end: InstantInputSchema,
-    unpaidBreakMin: z.int().min(0),
+    unpaidBreakMin: z.int().min(0).max(MAX_SHIFT_MIN),
     jobRole: NameSchema.nullish(),
+    note: createTextSchema(500).nullish(),
   })
   .openapi('ShiftInput');
 export type ShiftInput = z.infer<typeof ShiftInputSchema>;
@@ -35,6 +40,11 @@ export const ShiftSchema = z
     unpaidBreakMin: z.int(),
     jobRole: z.string().nullable(),
     status: z.enum(shiftStatus.enumValues).openapi('ShiftStatus'),
+    note: z.string().nullable(),
+    version: z.int(),
+    pendingChange: allowNull(z.enum(shiftChangeKind.enumValues).openapi('ShiftChangeKind')),
+    previousStart: InstantSchema.nullable(),
+    previousEnd: InstantSchema.nullable(),
     updatedAt: InstantSchema,
   })
   .openapi('Shift');
