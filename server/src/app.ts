@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
+import { except } from 'hono/combine';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
 import { createContext, type Dependencies } from './context.js';
@@ -17,6 +18,10 @@ const limitJsonBody = bodyLimit({
   },
 });
 
+function isMultipart(contentType = ''): boolean {
+  return /^multipart\/form-data\s*;/i.test(contentType);
+}
+
 export function createApp(dependencies: Dependencies) {
   const app = new Hono<AppEnv>();
   app.use(async (c, next) => {
@@ -27,7 +32,8 @@ export function createApp(dependencies: Dependencies) {
   // Requests carry bearer tokens and no cookies, so an origin grants nothing.
   app.use(cors({ maxAge: 7200 }));
   app.use(secureHeaders({ crossOriginResourcePolicy: 'cross-origin' }));
-  app.use(limitJsonBody);
+  // Only `readUpload` reads a multipart body, and it enforces its route's own limit.
+  app.use(except((c) => isMultipart(c.req.header('content-type')), limitJsonBody));
   app.route('/', apiRoutes);
   app.notFound((c) =>
     handleError(new ApiError('not_found', `No route for ${c.req.method} ${c.req.path}`), c),

@@ -3,12 +3,14 @@ import type { Database } from './db/connection.js';
 import type { PermissionKey, Role } from './db/schema/accounts.js';
 import type { RateLimiters } from './http/rateLimiters.js';
 import type { Mailer } from './mail/mailer.js';
+import type { Storage } from './modules/files/storage.js';
 
 export interface Dependencies {
   db: Database;
   clock: () => Date;
   /** Null when SMTP_URL is unset. */
   mailer: Mailer | null;
+  storage: Storage;
   logger: Logger;
   rateLimiters: RateLimiters;
   tokenSecret: string;

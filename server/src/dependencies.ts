@@ -5,6 +5,7 @@ import { connectPool, createDatabase } from './db/connection.js';
 import { createRateLimiters } from './http/rateLimiters.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/mailer.js';
+import { createDirectoryStorage } from './modules/files/storage.js';
 
 export interface Runtime {
   config: Config;
@@ -19,6 +20,7 @@ export async function createRuntime(config: Config): Promise<Runtime> {
     db: createDatabase(pool),
     clock: () => new Date(),
     mailer: config.SMTP_URL ? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM) : null,
+    storage: createDirectoryStorage(config.STORAGE_DIRECTORY),
     logger,
     rateLimiters: createRateLimiters(pool),
     tokenSecret: config.TOKEN_SECRET,

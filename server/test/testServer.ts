@@ -1,4 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createApp } from '../src/app.js';
@@ -6,6 +9,7 @@ import { connectPool, createDatabase } from '../src/db/connection.js';
 import { createRateLimiters } from '../src/http/rateLimiters.js';
 import { buildWorkerOptions } from '../src/jobs/worker.js';
 import { createLogger } from '../src/logger.js';
+import { createDirectoryStorage } from '../src/modules/files/storage.js';
 import { buildDatabaseUrl, runAdminQuery } from './databases.js';
 
 /** Monday, 22:00 in Europe/Berlin. */
@@ -16,6 +20,7 @@ await runAdminQuery(`create database ${databaseName} template ${inject('template
 
 export const databaseUrl = buildDatabaseUrl(databaseName);
 const pool = await connectPool(databaseUrl, createLogger('silent'));
+const storageDirectory = await mkdtemp(join(tmpdir(), 'shiftmark-test-'));
 let currentTime = new Date(DEFAULT_TIME);
 
 export const db = createDatabase(pool);
@@ -24,6 +29,7 @@ export const dependencies = {
   db,
   clock: () => currentTime,
   mailer: { sendMail: async (mail) => sentMails.push(mail) },
+  storage: createDirectoryStorage(storageDirectory),
   logger: createLogger('error'),
   rateLimiters: createRateLimiters(pool),
   tokenSecret: randomBytes(32).toString('hex'),
@@ -39,6 +45,7 @@ beforeEach(async () => {
 
 afterAll(async () => {
   await pool.end();
+  await rm(storageDirectory, { recursive: true });
   await runAdminQuery(`drop database ${databaseName} with (force)`);
 });
 
