@@ -1,10 +1,18 @@
 import { createStore } from 'zustand/vanilla';
+import type { DownloadedFile, PickedFile } from '../../src/device/FileAccess';
 import type { CheckpointKind } from '../../src/services/generated/api';
 
 interface ScanListener {
   method: CheckpointKind;
   onValue: (value: string) => void;
 }
+
+export interface FileRequest {
+  mimeTypes: string[];
+  onResult: (file: PickedFile | null) => void;
+}
+
+export type SharedFile = DownloadedFile | { name: string; mime: string; text: string };
 
 export interface FakeDeviceSwitches {
   isOffline: boolean;
@@ -16,6 +24,10 @@ export interface FakeDeviceSwitches {
 interface FakeDeviceState extends FakeDeviceSwitches {
   /** Set while the scanner or the NFC reader is waiting. */
   scanListener: ScanListener | null;
+  /** Set while a photo or file picker is open. */
+  fileRequest: FileRequest | null;
+  openedPdf: DownloadedFile | null;
+  sharedFile: SharedFile | null;
   printedHtml: string | null;
   openedSettings: 'app' | 'nfc' | null;
 }
@@ -26,6 +38,9 @@ export const fakeDeviceStore = createStore<FakeDeviceState>(() => ({
   isNfcDisabled: false,
   isCameraDenied: false,
   scanListener: null,
+  fileRequest: null,
+  openedPdf: null,
+  sharedFile: null,
   printedHtml: null,
   openedSettings: null,
 }));

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { AuthController } from '../../src/auth/AuthController';
 import { fakeDeviceStore } from '../device/fakeDeviceStore';
 import { ControlPanels } from './ControlPanels';
+import { FileDialogs } from './FileDialogs';
 import { ScanPanel } from './ScanPanel';
 
 const PHONE_INSETS = { top: 48, right: 0, bottom: 34, left: 0 };
@@ -49,6 +50,7 @@ export function Preview({
         </>
       )}
       <PrintDialog />
+      <FileDialogs />
     </div>
   );
 }

@@ -17,12 +17,18 @@ beforeAll(async () => {
   ({ admin } = await createTestOrganization());
 });
 
-const buildPartHeader = (name) => `--x\r\nContent-Disposition: form-data; name="${name}"; filename="a"\r\n\r\n`;
+const buildPartHeader = (name) =>
+  `--x\r\nContent-Disposition: form-data; name="${name}"; filename="a"\r\n\r\n`;
 const readStoredFile = async (key) => buffer(await dependencies.storage.readFile(key));
 const createImage = () => sharp({ create: { width: 40, height: 20, channels: 3, background: 'red' } });
 
 function postBody(path, contentType, body) {
-  return sendRawRequest(admin, path, { method: 'POST', headers: { 'content-type': contentType }, body, duplex: 'half' });
+  return sendRawRequest(admin, path, {
+    method: 'POST',
+    headers: { 'content-type': contentType },
+    body,
+    duplex: 'half',
+  });
 }
 
 function createInfiniteBody(prefix) {
@@ -47,11 +53,15 @@ describe('POST /files', () => {
   });
 
   it('detects the type from the content', async () => {
-    expect(await uploadTestFile(admin, await createImage().png().toBuffer())).toMatchObject({ mime: 'image/png' });
+    expect(await uploadTestFile(admin, await createImage().png().toBuffer())).toMatchObject({
+      mime: 'image/png',
+    });
   });
 
   it('removes EXIF data and applies its orientation', async () => {
-    const photo = createImage().withMetadata({ orientation: 6 }).withExifMerge({ IFD3: { GPSLatitudeRef: 'N' } });
+    const photo = createImage()
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD3: { GPSLatitudeRef: 'N' } });
     const { key } = await uploadTestFile(admin, await photo.jpeg().toBuffer());
     const { exif, width, height } = await sharp(await readStoredFile(key)).metadata();
     expect({ exif, width, height }).toEqual({ exif: undefined, width: 20, height: 40 });
@@ -87,7 +97,10 @@ describe('POST /files', () => {
     ['a missing boundary', 'multipart/form-data', 'a'],
   ])('returns 400 for %s', async (_name, contentType, body) => {
     const response = await postBody('/files', contentType, body);
-    expect(await response.json()).toMatchObject({ code: 'validation_failed', fields: { file: expect.any(String) } });
+    expect(await response.json()).toMatchObject({
+      code: 'validation_failed',
+      fields: { file: expect.any(String) },
+    });
   });
 
   it('returns 401 without a token', async () => {
@@ -110,7 +123,11 @@ describe('buildDownloadResponse', () => {
     ['bytes=9999-', 416, ''],
     ['bytes=0-1,4-5', 200, TEST_PDF.toString()],
   ])('answers Range %s with %i', async (range, expectedStatus, expectedText) => {
-    const response = await buildDownloadResponse(createContext(dependencies), await uploadTestFile(admin), range);
+    const response = await buildDownloadResponse(
+      createContext(dependencies),
+      await uploadTestFile(admin),
+      range,
+    );
     expect([response.status, await response.text()]).toEqual([expectedStatus, expectedText]);
   });
 });
