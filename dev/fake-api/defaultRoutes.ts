@@ -69,6 +69,7 @@ function getClockSnapshot({ snapshot, events, serverClockOffsetMs }: FakeState):
       method,
       occurredAt: deviceTime,
       checkpointLabel: null,
+      review: null,
     }),
   );
   return {

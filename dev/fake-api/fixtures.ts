@@ -49,6 +49,8 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
 export function buildDashboard(overrides: Partial<Dashboard> = {}): Dashboard {
   return {
     unreadNotificationCount: 0,
+    monitor: null,
+    review: null,
     week: null,
     hr: null,
     documents: null,
@@ -72,6 +74,7 @@ export function buildClockSnapshot(overrides: Partial<ClockSnapshot> = {}): Cloc
     openSession: null,
     shifts: [],
     events: [],
+    correctionRequests: [],
     ...overrides,
   };
 }

@@ -1,5 +1,6 @@
 CREATE TYPE "public"."permission_key" AS ENUM('attendance.record', 'attendance.view', 'attendance.correct', 'schedule.edit', 'report.view', 'period.lock', 'period.unlock', 'hr.view', 'hr.edit', 'onboarding.manage', 'training.manage', 'account.manage', 'ticket.create', 'ticket.assign', 'organization.manage', 'checkpoint.manage', 'permission.manage', 'audit.view');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('employee', 'manager', 'hr', 'finance', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."correction_request_status" AS ENUM('pending', 'approved', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."event_type" AS ENUM('check_in', 'break_start', 'break_end', 'check_out');--> statement-breakpoint
 CREATE TYPE "public"."reject_reason" AS ENUM('checkpoint_not_approved', 'duplicate', 'clock_skew', 'period_locked', 'account_not_active');--> statement-breakpoint
 CREATE TYPE "public"."sign_in_code_kind" AS ENUM('displayed', 'mailed_invitation', 'mailed_reset');--> statement-breakpoint
@@ -9,9 +10,9 @@ CREATE TYPE "public"."checkpoint_kind" AS ENUM('qr', 'nfc');--> statement-breakp
 CREATE TYPE "public"."checkpoint_status" AS ENUM('active', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."shift_change_kind" AS ENUM('added', 'changed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."shift_status" AS ENUM('draft', 'published', 'cancelled');--> statement-breakpoint
-CREATE TYPE "public"."exception_kind" AS ENUM('rejected_event', 'unscheduled', 'site_mismatch', 'missing_check_in', 'missing_check_out', 'excessive_break', 'absent');--> statement-breakpoint
-CREATE TYPE "public"."exception_status" AS ENUM('open', 'resolved');--> statement-breakpoint
-CREATE TYPE "public"."timesheet_status" AS ENUM('open', 'approved', 'locked');--> statement-breakpoint
+CREATE TYPE "public"."exception_decision" AS ENUM('count_event', 'exclude_event', 'keep_time', 'trim_to_shifts', 'void_time', 'sick', 'leave', 'unexcused', 'keep_correction', 'keep_scan', 'keep_both');--> statement-breakpoint
+CREATE TYPE "public"."exception_kind" AS ENUM('rejected_event', 'unscheduled', 'site_mismatch', 'missing_check_in', 'missing_check_out', 'excessive_break', 'absent', 'correction_conflict');--> statement-breakpoint
+CREATE TYPE "public"."exception_status" AS ENUM('open', 'decided', 'resolved');--> statement-breakpoint
 CREATE TYPE "public"."work_session_status" AS ENUM('open', 'completed', 'unfinished', 'closed_after_deadline');--> statement-breakpoint
 CREATE TABLE "permissions" (
 	"org_id" uuid NOT NULL,
@@ -48,6 +49,20 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_identifier_required" CHECK (username is not null or email is not null)
 );
 --> statement-breakpoint
+CREATE TABLE "attendance_corrections" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "attendance_corrections_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"is_manual_event" boolean NOT NULL,
+	"type" "event_type" NOT NULL,
+	"previous_time" timestamp (3) with time zone,
+	"new_time" timestamp (3) with time zone,
+	"reason" text NOT NULL,
+	"by_user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "attendance_events" (
 	"id" uuid NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -62,6 +77,20 @@ CREATE TABLE "attendance_events" (
 	"occurred_at" timestamp (3) with time zone NOT NULL,
 	"reject_reason" "reject_reason",
 	CONSTRAINT "attendance_events_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "correction_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"event_id" uuid,
+	"type" "event_type" NOT NULL,
+	"new_time" timestamp (3) with time zone,
+	"reason" text NOT NULL,
+	"status" "correction_request_status" DEFAULT 'pending' NOT NULL,
+	"decline_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "audit_entries" (
@@ -230,7 +259,10 @@ CREATE TABLE "attendance_exceptions" (
 	"kind" "exception_kind" NOT NULL,
 	"subject_id" uuid NOT NULL,
 	"date" date NOT NULL,
-	"status" "exception_status" DEFAULT 'open' NOT NULL
+	"details" jsonb NOT NULL,
+	"available_decisions" "exception_decision"[] NOT NULL,
+	"status" "exception_status" DEFAULT 'open' NOT NULL,
+	"decision" "exception_decision"
 );
 --> statement-breakpoint
 CREATE TABLE "overtime_policies" (
@@ -244,6 +276,14 @@ CREATE TABLE "overtime_policies" (
 	CONSTRAINT "overtime_policies_org_id_effective_from_pk" PRIMARY KEY("org_id","effective_from")
 );
 --> statement-breakpoint
+CREATE TABLE "period_locks" (
+	"org_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"locked_by" uuid NOT NULL,
+	"locked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "period_locks_org_id_date_pk" PRIMARY KEY("org_id","date")
+);
+--> statement-breakpoint
 CREATE TABLE "timesheets" (
 	"org_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -253,7 +293,7 @@ CREATE TABLE "timesheets" (
 	"daily_overtime_min" integer NOT NULL,
 	"weekly_overtime_min" integer NOT NULL,
 	"late" boolean NOT NULL,
-	"status" timesheet_status DEFAULT 'open' NOT NULL,
+	"is_approved" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "timesheets_user_id_date_pk" PRIMARY KEY("user_id","date")
 );
 --> statement-breakpoint
@@ -267,6 +307,8 @@ CREATE TABLE "work_sessions" (
 	"check_in_at" timestamp (3) with time zone NOT NULL,
 	"check_out_at" timestamp (3) with time zone,
 	"deadline" timestamp (3) with time zone NOT NULL,
+	"site_id" uuid,
+	"breaks" jsonb NOT NULL,
 	"event_ids" uuid[] NOT NULL,
 	CONSTRAINT "work_sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
@@ -277,10 +319,15 @@ ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOR
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_corrections" ADD CONSTRAINT "attendance_corrections_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_corrections" ADD CONSTRAINT "attendance_corrections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_corrections" ADD CONSTRAINT "attendance_corrections_by_user_id_users_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_events" ADD CONSTRAINT "attendance_events_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_events" ADD CONSTRAINT "attendance_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_events" ADD CONSTRAINT "attendance_events_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_events" ADD CONSTRAINT "attendance_events_checkpoint_id_checkpoints_id_fk" FOREIGN KEY ("checkpoint_id") REFERENCES "public"."checkpoints"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "correction_requests" ADD CONSTRAINT "correction_requests_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "correction_requests" ADD CONSTRAINT "correction_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -311,17 +358,23 @@ ALTER TABLE "shifts" ADD CONSTRAINT "shifts_site_id_sites_id_fk" FOREIGN KEY ("s
 ALTER TABLE "attendance_exceptions" ADD CONSTRAINT "attendance_exceptions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_exceptions" ADD CONSTRAINT "attendance_exceptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "overtime_policies" ADD CONSTRAINT "overtime_policies_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "period_locks" ADD CONSTRAINT "period_locks_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "period_locks" ADD CONSTRAINT "period_locks_locked_by_users_id_fk" FOREIGN KEY ("locked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timesheets" ADD CONSTRAINT "timesheets_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timesheets" ADD CONSTRAINT "timesheets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_sessions" ADD CONSTRAINT "work_sessions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_sessions" ADD CONSTRAINT "work_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_sessions" ADD CONSTRAINT "work_sessions_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_sessions" ADD CONSTRAINT "work_sessions_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "team_members_user_index" ON "team_members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "teams_name_unique" ON "teams" USING btree ("org_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "users_username_unique" ON "users" USING btree ("org_id","username");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email_unique" ON "users" USING btree ("org_id","email");--> statement-breakpoint
 CREATE INDEX "users_name_index" ON "users" USING btree ("org_id","normalized_name","id");--> statement-breakpoint
+CREATE INDEX "attendance_corrections_event_index" ON "attendance_corrections" USING btree ("user_id","event_id");--> statement-breakpoint
 CREATE INDEX "attendance_events_time_index" ON "attendance_events" USING btree ("user_id","occurred_at");--> statement-breakpoint
+CREATE INDEX "correction_requests_user_index" ON "correction_requests" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "correction_requests_status_index" ON "correction_requests" USING btree ("org_id","status","date");--> statement-breakpoint
 CREATE INDEX "audit_entries_org_index" ON "audit_entries" USING btree ("org_id","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_index" ON "audit_entries" USING btree ("subject_id","id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
@@ -338,7 +391,11 @@ CREATE UNIQUE INDEX "sites_name_unique" ON "sites" USING btree ("org_id",lower("
 CREATE INDEX "shifts_user_index" ON "shifts" USING btree ("user_id","start");--> statement-breakpoint
 CREATE INDEX "shifts_org_index" ON "shifts" USING btree ("org_id","start","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_exceptions_subject_unique" ON "attendance_exceptions" USING btree ("user_id","kind","subject_id");--> statement-breakpoint
-CREATE INDEX "attendance_exceptions_open_index" ON "attendance_exceptions" USING btree ("user_id","date") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "attendance_exceptions_user_index" ON "attendance_exceptions" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "attendance_exceptions_org_index" ON "attendance_exceptions" USING btree ("org_id","date");--> statement-breakpoint
+CREATE INDEX "attendance_exceptions_open_index" ON "attendance_exceptions" USING btree ("org_id","date","id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "timesheets_org_index" ON "timesheets" USING btree ("org_id","date","user_id");--> statement-breakpoint
 CREATE INDEX "work_sessions_time_index" ON "work_sessions" USING btree ("user_id","check_in_at");--> statement-breakpoint
+CREATE INDEX "work_sessions_org_index" ON "work_sessions" USING btree ("org_id","date");--> statement-breakpoint
+CREATE INDEX "work_sessions_open_index" ON "work_sessions" USING btree ("org_id","deadline") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "work_sessions_date_index" ON "work_sessions" USING btree ("user_id","date");

@@ -13,6 +13,8 @@ import { hrRoutes } from './modules/hr/routes.js';
 import { employmentRoutes } from './modules/employment/routes.js';
 import { fileRoutes } from './modules/files/routes.js';
 import { documentRoutes } from './modules/documents/routes.js';
+import { correctionRoutes } from './modules/attendance/correctionRoutes.js';
+import { lockRoutes } from './modules/timesheets/lockRoutes.js';
 
 export const apiRoutes = createRouter();
 
@@ -30,3 +32,5 @@ apiRoutes.route('/', hrRoutes);
 apiRoutes.route('/', employmentRoutes);
 apiRoutes.route('/', fileRoutes);
 apiRoutes.route('/', documentRoutes);
+apiRoutes.route('/', correctionRoutes);
+apiRoutes.route('/', lockRoutes);

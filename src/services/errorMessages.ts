@@ -34,6 +34,12 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   // Shifts and timesheets
   shift_overlap: 'This overlaps another shift.',
   invalid_effective_date: 'Choose the first day of a later week.',
+  own_time: 'Someone else has to review your own time.',
+  already_decided: 'This has already been decided.',
+  period_locked: 'Period locked',
+  lock_not_confirmed: 'Some days changed while you were looking. Check the list and try again.',
+  period_not_finished: 'Only past days on which nobody is still working can be locked.',
+  time_in_future: 'This time has not come yet.',
   ...HR_ERROR_MESSAGES,
   ...DOCUMENTS_ERROR_MESSAGES,
   ...SCHEDULE_ERROR_MESSAGES,

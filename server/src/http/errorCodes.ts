@@ -32,6 +32,12 @@ export const ERROR_STATUSES = {
   // Shifts and timesheets
   shift_overlap: 409,
   invalid_effective_date: 422,
+  own_time: 403,
+  already_decided: 409,
+  period_locked: 409,
+  lock_not_confirmed: 409,
+  period_not_finished: 422,
+  time_in_future: 422,
   ...HR_ERROR_STATUSES,
   ...DOCUMENTS_ERROR_STATUSES,
   ...SCHEDULE_ERROR_STATUSES,

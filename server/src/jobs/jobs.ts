@@ -3,10 +3,12 @@ import { mailNotificationJob } from '../modules/notifications/mailNotificationJo
 import { EMPLOYMENT_JOBS } from '../modules/employment/jobs.js';
 import { FILE_JOBS } from '../modules/files/jobs.js';
 import { DOCUMENT_JOBS } from '../modules/documents/jobs.js';
+import { raiseOverdueExceptionsJob } from '../modules/timesheets/raiseOverdueExceptions.js';
 
 export const JOBS = [
   mailSignInCodeJob,
   mailNotificationJob,
+  raiseOverdueExceptionsJob,
   ...EMPLOYMENT_JOBS,
   ...FILE_JOBS,
   ...DOCUMENT_JOBS,

@@ -34,3 +34,8 @@ export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
 export function countMinutes(start: Date, end: Date): number {
   return Math.floor(end.getTime() / MINUTE_MS) - Math.floor(start.getTime() / MINUTE_MS);
 }
+
+export function listDates(from: LocalDate, to: LocalDate): LocalDate[] {
+  const dayCount = (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+  return Array.from({ length: dayCount }, (_, index) => addDaysToDate(from, index));
+}

@@ -3,7 +3,7 @@ import type { RejectReason } from '../../db/schema/attendance.js';
 import type { checkpoints } from '../../db/schema/organization.js';
 import { computeSha256 } from '../../utils/digest.js';
 import { addMs, MINUTE_MS } from '../../utils/time.js';
-import type { RecordedEvent } from '../timesheets/deriveAttendance.js';
+import type { RecordedEvent } from '../timesheets/applyCorrections.js';
 import { ATTENDANCE_LIMITS } from '../timesheets/limits.js';
 import { sortEvents } from '../timesheets/sortEvents.js';
 import type { EventInput } from './schemas.js';
@@ -70,6 +70,7 @@ export function evaluateEvent(event: EventInput, input: EvaluationInput): Record
     id: event.id,
     type: event.type,
     occurredAt: hasClockSkew(event, input) ? adjustedTime : event.deviceTime,
+    serverTime: input.now,
     siteId: input.checkpoint?.siteId ?? null,
     rejectReason: findRejectReason(event, input),
   };

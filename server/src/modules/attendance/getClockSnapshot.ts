@@ -1,6 +1,6 @@
-import { and, eq, getTableColumns, gte } from 'drizzle-orm';
+import { inArray, or, and, eq, getTableColumns, gte } from 'drizzle-orm';
 import type { UserContext } from '../../context.js';
-import { attendanceEvents } from '../../db/schema/attendance.js';
+import { attendanceCorrections, correctionRequests, attendanceEvents } from '../../db/schema/attendance.js';
 import { checkpoints } from '../../db/schema/organization.js';
 import { addDaysToDate, addMs, DAY_MS, getLocalDate } from '../../utils/time.js';
 import { listOwnPublishedShifts } from '../shifts/shiftQueries.js';
@@ -10,14 +10,17 @@ import { loadAttendanceWindow } from '../timesheets/loadAttendanceWindow.js';
 import { calculateShiftDeadline } from '../timesheets/shiftMatching.js';
 import { sortEvents } from '../timesheets/sortEvents.js';
 import { buildEventResult } from './buildEventResult.js';
+import { applyCorrections } from '../timesheets/applyCorrections.js';
+import { selectCorrectionRequests } from './correctionRequests.js';
 
 const PAST_DAY_COUNT = 14;
 const FUTURE_DAY_COUNT = 30;
 
-/** Counts rejected events too, so that a person whose check-in was rejected can still check out. */
+/** Counts undecided rejected events too, so that a person whose check-in was rejected can still check out. */
 async function findOpenSession(context: UserContext) {
   const window = await loadAttendanceWindow(context, context.currentUser, context.now);
-  const events = window.events.filter((event) => event.rejectReason !== 'duplicate');
+  const { countedEvents, rejectedEvents } = applyCorrections(window.events, window.corrections);
+  const events = [...countedEvents, ...rejectedEvents];
   const session = buildWorkSessions({ ...window, events }).workSessions.at(-1);
   if (!session || session.checkOutAt) return null;
   const { checkInAt, matchedShift, deadline, breaks } = session;
@@ -35,10 +38,45 @@ async function listRecentEvents({ db, now, currentUser }: UserContext) {
         gte(attendanceEvents.occurredAt, addMs(now, -PAST_DAY_COUNT * DAY_MS)),
       ),
     );
+  const corrections = await db
+    .select()
+    .from(attendanceCorrections)
+    .where(
+      and(
+        eq(attendanceCorrections.userId, currentUser.id),
+        inArray(
+          attendanceCorrections.eventId,
+          rows.map((row) => row.id),
+        ),
+      ),
+    )
+    .orderBy(attendanceCorrections.id);
   return sortEvents(rows).map((row) => {
-    const { type, occurredAt, method, checkpointLabel } = row;
-    return { ...buildEventResult(row), type, occurredAt, method, checkpointLabel };
+    const { type, method, checkpointLabel } = row;
+    const correction = corrections.findLast(({ eventId }) => eventId === row.id);
+    const review: 'counted' | 'voided' | null = correction
+      ? correction.newTime
+        ? 'counted'
+        : 'voided'
+      : null;
+    return {
+      ...buildEventResult(row),
+      type,
+      occurredAt: correction?.newTime ?? row.occurredAt,
+      method,
+      checkpointLabel,
+      review,
+    };
   });
+}
+
+function listRecentRequests(context: UserContext) {
+  const { userId, status, createdAt } = correctionRequests;
+  const isRecent = gte(createdAt, addMs(context.now, -PAST_DAY_COUNT * DAY_MS));
+  return selectCorrectionRequests(
+    context,
+    and(eq(userId, context.currentUser.id), or(eq(status, 'pending'), isRecent)),
+  );
 }
 
 async function buildClockSnapshot(context: UserContext) {
@@ -54,6 +92,7 @@ async function buildClockSnapshot(context: UserContext) {
     openSession: await findOpenSession(context),
     shifts: shifts.map((shift) => ({ ...shift, checkOutDeadline: calculateShiftDeadline(shifts, shift) })),
     events: await listRecentEvents(context),
+    correctionRequests: await listRecentRequests(context),
   };
 }
 

@@ -7,12 +7,14 @@ import { attendanceEvents } from '../../db/schema/attendance.js';
 import { checkpoints } from '../../db/schema/organization.js';
 import { addMs } from '../../utils/time.js';
 import { deriveAttendance } from '../timesheets/deriveAttendance.js';
-import { loadAttendanceWindow } from '../timesheets/loadAttendanceWindow.js';
+import { type AttendanceWindow, loadAttendanceWindow } from '../timesheets/loadAttendanceWindow.js';
 import { lockUsers } from '../timesheets/recalculateTimesheets.js';
 import { saveDerivedAttendance } from '../timesheets/saveDerivedAttendance.js';
 import { buildEventResult } from './buildEventResult.js';
 import { evaluateEvent, requiresScan } from './evaluateEvent.js';
 import type { EventBatch, EventInput } from './schemas.js';
+import type { RecordedEvent } from '../timesheets/applyCorrections.js';
+import { findEventDate, findEventSession, listChangedDates } from '../timesheets/eventDates.js';
 
 function loadScannedCheckpoints({ db, currentUser }: UserContext, events: EventInput[]) {
   const checkpointIds = events.flatMap((event) => event.checkpointId ?? []);
@@ -20,6 +22,17 @@ function loadScannedCheckpoints({ db, currentUser }: UserContext, events: EventI
     .select()
     .from(checkpoints)
     .where(and(eq(checkpoints.orgId, currentUser.orgId), inArray(checkpoints.id, checkpointIds)));
+}
+
+/** True when the event belongs to a locked day or would change one's figures. */
+function affectsLockedDay(window: AttendanceWindow, event: RecordedEvent): boolean {
+  if (window.lockedDates.size === 0) return false;
+  const after = deriveAttendance({ ...window, events: [...window.events, event] });
+  const dates = [
+    findEventDate(window, after.workSessions, event),
+    ...listChangedDates(deriveAttendance(window).timesheets, after.timesheets),
+  ];
+  return dates.some((date) => window.lockedDates.has(date));
 }
 
 async function storeNewEvents(
@@ -45,6 +58,12 @@ async function storeNewEvents(
       authSessionEndedAt,
       now,
     });
+    if (
+      !recordedEvent.rejectReason &&
+      affectsLockedDay({ ...window, events: recordedEvents }, recordedEvent)
+    ) {
+      recordedEvent.rejectReason = 'period_locked';
+    }
     recordedEvents.push(recordedEvent);
     const method = requiresScan(event) ? event.method : null;
     return { ...recordedEvent, deviceTime: event.deviceTime, checkpointId: checkpoint?.id, method };
@@ -52,9 +71,7 @@ async function storeNewEvents(
 
   const derived = deriveAttendance({ ...window, events: recordedEvents });
   const rows = evaluatedEvents.map((event) => {
-    const session = derived.workSessions.find((candidate) =>
-      candidate.events.some(({ id }) => id === event.id),
-    );
+    const session = findEventSession(derived.workSessions, event.id);
     return {
       ...event,
       orgId: currentUser.orgId,

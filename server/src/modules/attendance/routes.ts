@@ -4,6 +4,10 @@ import { createRouter, describeBody, describeResponses } from '../../http/router
 import { getClockSnapshot } from './getClockSnapshot.js';
 import { ingestEvents } from './ingestEvents.js';
 import { ClockSnapshotSchema, EventBatchResultSchema, EventBatchSchema } from './schemas.js';
+import { AttendanceDaySchema, DayParamsSchema } from './correctionSchemas.js';
+import { getAttendanceDay } from './getAttendanceDay.js';
+import { getMonitor, listMonitorTeams } from './getMonitor.js';
+import { MonitorPageSchema, MonitorQuerySchema, MonitorTeamPageSchema } from './monitorSchemas.js';
 
 export const attendanceRoutes = createRouter();
 
@@ -28,4 +32,39 @@ attendanceRoutes.openapi(
     responses: describeResponses(ClockSnapshotSchema),
   }),
   async (c) => c.json(await getClockSnapshot(c.var.context), 200),
+);
+
+attendanceRoutes.openapi(
+  createRoute({
+    operationId: 'getMonitor',
+    method: 'get',
+    path: '/attendance/monitor',
+    ...requirePermission('attendance.view'),
+    request: { query: MonitorQuerySchema },
+    responses: describeResponses(MonitorPageSchema),
+  }),
+  async (c) => c.json(await getMonitor(c.var.context, c.req.valid('query')), 200),
+);
+
+attendanceRoutes.openapi(
+  createRoute({
+    operationId: 'listMonitorTeams',
+    method: 'get',
+    path: '/attendance/monitor/teams',
+    ...requirePermission('attendance.view'),
+    responses: describeResponses(MonitorTeamPageSchema),
+  }),
+  async (c) => c.json(await listMonitorTeams(c.var.context), 200),
+);
+
+attendanceRoutes.openapi(
+  createRoute({
+    operationId: 'getAttendanceDay',
+    method: 'get',
+    path: '/attendance/days/{userId}/{date}',
+    ...requirePermission('attendance.record', 'attendance.view', 'attendance.correct'),
+    request: { params: DayParamsSchema },
+    responses: describeResponses(AttendanceDaySchema),
+  }),
+  async (c) => c.json(await getAttendanceDay(c.var.context, c.req.valid('param')), 200),
 );

@@ -1,11 +1,9 @@
 import { z } from '@hono/zod-openapi';
-import { eventType, rejectReason } from '../../db/schema/attendance.js';
 import { allowNull, IdSchema, InstantInputSchema, InstantSchema } from '../../http/schemas.js';
 import { CheckpointKindSchema } from '../organization/schemas.js';
 import { ShiftSchema } from '../shifts/schemas.js';
-
-const EventTypeSchema = z.enum(eventType.enumValues).openapi('EventType');
-const RejectReasonSchema = z.enum(rejectReason.enumValues).openapi('RejectReason');
+import { CorrectionRequestSchema } from './correctionSchemas.js';
+import { BreakIntervalSchema, EventTypeSchema, RejectReasonSchema } from './eventSchemas.js';
 
 const EventInputSchema = z
   .object({
@@ -45,6 +43,7 @@ const AttendanceEventSchema = z
     occurredAt: InstantSchema,
     method: allowNull(CheckpointKindSchema),
     checkpointLabel: z.string().nullable(),
+    review: allowNull(z.enum(['counted', 'voided']).openapi('EventReview')),
   })
   .openapi('AttendanceEvent');
 
@@ -53,9 +52,7 @@ const OpenSessionSchema = z
     checkInAt: InstantSchema,
     shiftId: z.uuid().nullable().openapi({ description: 'The shift that the check-in matched.' }),
     deadline: InstantSchema,
-    breaks: z.array(
-      z.object({ start: InstantSchema, end: InstantSchema.nullable() }).openapi('BreakInterval'),
-    ),
+    breaks: z.array(BreakIntervalSchema),
   })
   .openapi('OpenSession');
 
@@ -79,5 +76,6 @@ export const ClockSnapshotSchema = z
       z.object({ ...ShiftSchema.shape, checkOutDeadline: InstantSchema }).openapi('ClockShift'),
     ),
     events: z.array(AttendanceEventSchema),
+    correctionRequests: z.array(CorrectionRequestSchema),
   })
   .openapi('ClockSnapshot');

@@ -5,11 +5,14 @@ import { getWeekSummary } from './getWeekSummary.js';
 import { getHrSummary } from './getHrSummary.js';
 import { getDocumentsSummary } from './getDocumentsSummary.js';
 import { getScheduleSummary } from './getScheduleSummary.js';
+import { getMonitorCounts, getReviewSummary } from './getAttendanceSummary.js';
 
 export async function getDashboard(context: UserContext) {
   const { permissions } = context.currentUser;
   return {
     unreadNotificationCount: await countUnreadNotifications(context),
+    monitor: permissions.has('attendance.view') ? await getMonitorCounts(context) : null,
+    review: permissions.has('attendance.correct') ? await getReviewSummary(context) : null,
     week: permissions.has('attendance.record') ? await getWeekSummary(context) : null,
     hr: await getHrSummary(context),
     documents: await getDocumentsSummary(context),

@@ -3,6 +3,8 @@ import { allowNull } from '../../http/schemas.js';
 import { HrSummarySchema } from './getHrSummary.js';
 import { DocumentsSummarySchema } from './getDocumentsSummary.js';
 import { ScheduleSummarySchema } from './getScheduleSummary.js';
+import { MonitorCountsSchema } from '../attendance/monitorSchemas.js';
+import { ReviewSummarySchema } from './getAttendanceSummary.js';
 
 const WeekSummarySchema = z.object({ workedMin: z.int(), plannedMin: z.int() }).openapi('WeekSummary');
 
@@ -24,6 +26,8 @@ const SetupSummarySchema = z
 export const DashboardSchema = z
   .object({
     unreadNotificationCount: z.int(),
+    monitor: allowNull(MonitorCountsSchema),
+    review: allowNull(ReviewSummarySchema),
     week: allowNull(WeekSummarySchema),
     hr: allowNull(HrSummarySchema),
     documents: allowNull(DocumentsSummarySchema),

@@ -26,14 +26,20 @@ export interface WorkSessionInput {
   now: Date;
 }
 
-function getStatus(checkOutAt: Date | null, deadline: Date, isLatest: boolean, now: Date): WorkSessionStatus {
-  if (checkOutAt) return checkOutAt > deadline ? 'closed_after_deadline' : 'completed';
+function getStatus(
+  { checkOutAt, events }: EventSequence,
+  deadline: Date,
+  isLatest: boolean,
+  now: Date,
+): WorkSessionStatus {
+  if (checkOutAt)
+    return checkOutAt > deadline && !events.at(-1)?.isCorrected ? 'closed_after_deadline' : 'completed';
   return isLatest && now < deadline ? 'open' : 'unfinished';
 }
 
 function buildWorkSession(
   sequence: EventSequence,
-  isLatest: boolean,
+  nextSequence: EventSequence | undefined,
   { shifts, policies, now }: WorkSessionInput,
 ): WorkSession {
   const { checkIn, checkOutAt, matchedShift } = sequence;
@@ -41,9 +47,12 @@ function buildWorkSession(
   const deadline = matchedShift
     ? calculateShiftDeadline(shifts, matchedShift)
     : addMs(checkInAt, ATTENDANCE_LIMITS.unscheduledDeadlineMin * MINUTE_MS);
-  // A session superseded by a later check-in has no known extent, so it must not claim that check-in's shift.
-  const extentEnd = min([checkOutAt ?? (isLatest ? now : checkInAt), deadline]);
-  const overlappedShifts = shifts.filter((shift) => shift.start < extentEnd && shift.end > checkInAt);
+  const extentEnd = min([checkOutAt ?? nextSequence?.checkIn.occurredAt ?? now, deadline]);
+  // Without a check-out, the session must not claim the shift of the check-in that superseded it.
+  const supersedingShift = checkOutAt ? null : nextSequence?.matchedShift;
+  const overlappedShifts = shifts.filter(
+    (shift) => shift.start < extentEnd && shift.end > checkInAt && shift !== supersedingShift,
+  );
   const shift = matchedShift ?? overlappedShifts[0] ?? null;
   return {
     ...sequence,
@@ -53,14 +62,14 @@ function buildWorkSession(
     overlappedShifts,
     deadline,
     date: getPolicyDate(policies, shift?.start ?? checkInAt),
-    status: getStatus(checkOutAt, deadline, isLatest, now),
+    status: getStatus(sequence, deadline, !nextSequence, now),
   };
 }
 
 export function buildWorkSessions(input: WorkSessionInput) {
   const { sequences, unpairedEvents } = pairEvents(input.events, input.shifts);
-  const workSessions = sequences.map((sequence) =>
-    buildWorkSession(sequence, sequence === sequences.at(-1), input),
+  const workSessions = sequences.map((sequence, index) =>
+    buildWorkSession(sequence, sequences[index + 1], input),
   );
   return { workSessions, unpairedEvents };
 }

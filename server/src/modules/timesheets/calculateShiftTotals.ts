@@ -1,7 +1,7 @@
 import { groupBy, sumBy } from 'es-toolkit';
-import { addMs, countMinutes, MINUTE_MS, type LocalDate } from '../../utils/time.js';
+import { countMinutes, type LocalDate } from '../../utils/time.js';
 import type { WorkSession } from './buildWorkSessions.js';
-import { ATTENDANCE_LIMITS } from './limits.js';
+import { isLateForShift } from './shiftMatching.js';
 
 /** The minutes of one shift, or of one unscheduled work session. */
 export interface ShiftTotals {
@@ -31,7 +31,7 @@ function sumSessions({ id, date, shift, checkInAt }: WorkSession, sessions: Work
   // Includes the gaps between work sessions.
   const recordedBreakMin = spanMin - sumBy(completedSessions, countActiveMinutes);
   const breakMin = Math.min(spanMin, Math.max(recordedBreakMin, unpaidBreakMin));
-  const late = shift !== null && checkInAt > addMs(shift.start, ATTENDANCE_LIMITS.lateAfterMin * MINUTE_MS);
+  const late = shift !== null && isLateForShift(shift, checkInAt);
   return { firstSessionId: id, date, workedMin: spanMin - breakMin, breakMin, unpaidBreakMin, late };
 }
 

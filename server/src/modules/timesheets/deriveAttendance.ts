@@ -1,30 +1,31 @@
-import type { RejectReason } from '../../db/schema/attendance.js';
+import { applyCorrections, type Correction, type RecordedEvent } from './applyCorrections.js';
 import { buildWorkSessions, type WorkSessionInput } from './buildWorkSessions.js';
 import { calculateShiftTotals } from './calculateShiftTotals.js';
 import { calculateTimesheets } from './calculateTimesheets.js';
-import { findExceptions } from './findExceptions.js';
-import type { ClockEvent } from './pairEvents.js';
-
-export interface RecordedEvent extends ClockEvent {
-  rejectReason: RejectReason | null;
-}
+import { findEventExceptions } from './exceptions/findEventExceptions.js';
+import { findSessionExceptions } from './exceptions/findSessionExceptions.js';
+import { findAbsences, findExcessiveBreaks } from './exceptions/findShiftExceptions.js';
 
 export interface AttendanceInput extends WorkSessionInput {
   events: RecordedEvent[];
+  corrections: Correction[];
 }
 
-/** The only pay calculation: one user's events and shifts in; work sessions, timesheets and exceptions out. */
+/** The only pay calculation: one user's events, corrections and shifts in; work sessions, timesheets and exceptions out. */
 export function deriveAttendance(input: AttendanceInput) {
-  const acceptedEvents = input.events.filter((event) => event.rejectReason === null);
-  const rejectedEvents = input.events.filter(
-    (event) => event.rejectReason !== null && event.rejectReason !== 'duplicate',
-  );
-  const { workSessions, unpairedEvents } = buildWorkSessions({ ...input, events: acceptedEvents });
+  const { countedEvents, rejectedEvents, conflicts } = applyCorrections(input.events, input.corrections);
+  const { workSessions, unpairedEvents } = buildWorkSessions({ ...input, events: countedEvents });
   const shiftTotals = calculateShiftTotals(workSessions);
   return {
+    countedEvents,
     workSessions,
     timesheets: calculateTimesheets(shiftTotals, input.policies),
-    exceptions: findExceptions({ ...input, workSessions, shiftTotals, unpairedEvents, rejectedEvents }),
+    exceptions: [
+      ...workSessions.flatMap(findSessionExceptions),
+      ...findEventExceptions(input, { unpairedEvents, rejectedEvents, conflicts }),
+      ...findExcessiveBreaks(shiftTotals),
+      ...findAbsences(input, workSessions),
+    ],
   };
 }
 

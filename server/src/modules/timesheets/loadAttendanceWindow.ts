@@ -1,7 +1,7 @@
 import { min } from 'date-fns/min';
 import { and, desc, eq, gt, gte, inArray, lt, or } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { attendanceEvents } from '../../db/schema/attendance.js';
+import { attendanceCorrections, attendanceEvents } from '../../db/schema/attendance.js';
 import { checkpoints } from '../../db/schema/organization.js';
 import { shifts } from '../../db/schema/shifts.js';
 import { workSessions } from '../../db/schema/timesheets.js';
@@ -9,6 +9,8 @@ import { addMs, DAY_MS, type LocalDate } from '../../utils/time.js';
 import type { AttendanceInput } from './deriveAttendance.js';
 import { getPolicyDate, getWeekStart } from './policyCalendar.js';
 import { loadPolicies } from './policyQueries.js';
+import { CONFLICT_WINDOW_MS } from './applyCorrections.js';
+import { loadLockedDates } from './periodLocks.js';
 
 /** Exceeds the distance between an event and its shift's start: a 24-hour shift plus the deadline. */
 const MARGIN_MS = 2 * DAY_MS;
@@ -22,6 +24,7 @@ export interface UserReference {
 export interface AttendanceWindow extends AttendanceInput {
   user: UserReference;
   fromDate: LocalDate;
+  lockedDates: Set<LocalDate>;
 }
 
 type StoredWorkSession = typeof workSessions.$inferSelect;
@@ -37,9 +40,9 @@ async function findSessionBefore({ db }: Context, userId: string, instant: Date)
 }
 
 function loadEvents({ db }: Context, userId: string, firstSession: StoredWorkSession | undefined) {
-  const { id, type, occurredAt, rejectReason } = attendanceEvents;
+  const { id, type, occurredAt, serverTime, rejectReason } = attendanceEvents;
   return db
-    .select({ id, type, occurredAt, rejectReason, siteId: checkpoints.siteId })
+    .select({ id, type, occurredAt, serverTime, rejectReason, siteId: checkpoints.siteId })
     .from(attendanceEvents)
     .leftJoin(checkpoints, eq(checkpoints.id, attendanceEvents.checkpointId))
     .where(
@@ -50,6 +53,29 @@ function loadEvents({ db }: Context, userId: string, firstSession: StoredWorkSes
         firstSession && or(gt(occurredAt, firstSession.checkInAt), inArray(id, firstSession.eventIds)),
       ),
     );
+}
+
+async function loadCorrections({ db }: Context, userId: string, firstSession: StoredWorkSession | undefined) {
+  const { eventId, type, isManualEvent, previousTime, newTime, createdAt } = attendanceCorrections;
+  const rows = await db
+    .select({ eventId, type, isManualEvent, previousTime, newTime, createdAt })
+    .from(attendanceCorrections)
+    .where(
+      and(
+        eq(attendanceCorrections.userId, userId),
+        firstSession && or(gte(previousTime, firstSession.checkInAt), gte(newTime, firstSession.checkInAt)),
+      ),
+    )
+    .orderBy(attendanceCorrections.id);
+  // An event that was moved to before the window is absent from it, like a voided one.
+  return rows.map((row) => {
+    const precedesWindow =
+      firstSession &&
+      row.newTime &&
+      row.newTime <= firstSession.checkInAt &&
+      !firstSession.eventIds.includes(row.eventId);
+    return precedesWindow ? { ...row, newTime: null, previousTime: row.newTime } : row;
+  });
 }
 
 function loadPublishedShifts(
@@ -79,15 +105,24 @@ export async function loadAttendanceWindow(
   changedAt: Date,
 ): Promise<AttendanceWindow> {
   const policies = await loadPolicies(context, user.orgId);
-  const previousSession = await findSessionBefore(context, user.id, changedAt);
+  // A change can start or end a conflict with a slightly earlier event.
+  const earliestChange = addMs(changedAt, -CONFLICT_WINDOW_MS);
+  const previousSession = await findSessionBefore(context, user.id, earliestChange);
   const wasOpen =
-    previousSession && (previousSession.checkOutAt === null || previousSession.checkOutAt >= changedAt);
-  const affectedFrom = min([wasOpen ? previousSession.checkInAt : changedAt, context.now]);
+    previousSession && (previousSession.checkOutAt === null || previousSession.checkOutAt >= earliestChange);
+  const affectedFrom = min([wasOpen ? previousSession.checkInAt : earliestChange, context.now]);
   const fromDate = getWeekStart(policies, getPolicyDate(policies, addMs(affectedFrom, -MARGIN_MS)));
 
   // Pairing is stateful, so it restarts at a stored check-in that precedes the window.
   const firstSession = await findSessionBefore(context, user.id, addMs(new Date(fromDate), -MARGIN_MS));
-  const events = await loadEvents(context, user.id, firstSession);
-  const publishedShifts = await loadPublishedShifts(context, user.id, firstSession);
-  return { user, fromDate, policies, events, shifts: publishedShifts, now: context.now };
+  return {
+    user,
+    fromDate,
+    policies,
+    now: context.now,
+    events: await loadEvents(context, user.id, firstSession),
+    corrections: await loadCorrections(context, user.id, firstSession),
+    shifts: await loadPublishedShifts(context, user.id, firstSession),
+    lockedDates: await loadLockedDates(context, user.orgId, fromDate),
+  };
 }

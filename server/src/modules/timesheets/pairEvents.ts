@@ -10,6 +10,8 @@ export interface ClockEvent {
   occurredAt: Date;
   /** The site of the scanned checkpoint. */
   siteId: string | null;
+  /** A manager added, retimed or confirmed the event. */
+  isCorrected?: boolean;
 }
 
 /** A check-in with the events that follow it. */

@@ -4,6 +4,7 @@ import { users } from '../../db/schema/accounts.js';
 import { deriveAttendance } from './deriveAttendance.js';
 import { loadAttendanceWindow, type UserReference } from './loadAttendanceWindow.js';
 import { saveDerivedAttendance } from './saveDerivedAttendance.js';
+import { createPeriodLockedError } from './periodLocks.js';
 
 /** Serializes changes to each user's attendance inputs. The fixed order prevents deadlocks. */
 export function lockUsers({ db }: Context, condition: SQL): Promise<UserReference[]> {
@@ -22,5 +23,6 @@ export async function recalculateTimesheets(
   changedAt: Date,
 ): Promise<void> {
   const window = await loadAttendanceWindow(context, user, changedAt);
-  await saveDerivedAttendance(context, window, deriveAttendance(window));
+  const { blockedDate } = await saveDerivedAttendance(context, window, deriveAttendance(window));
+  if (blockedDate) throw createPeriodLockedError(blockedDate);
 }

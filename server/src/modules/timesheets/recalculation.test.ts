@@ -9,13 +9,16 @@ import {
   publishTestShift,
   uploadEvents,
 } from '../../../test/attendanceFactories.js';
-import { createTestUser, createTestWorkplace } from '../../../test/factories.js';
+import { expectSuccess, createTestUser, createTestWorkplace } from '../../../test/factories.js';
 import { db, dependencies, setTime } from '../../../test/testServer.js';
-import { attendanceEvents } from '../../db/schema/attendance.js';
+import { attendanceCorrections, attendanceEvents } from '../../db/schema/attendance.js';
 import { shifts } from '../../db/schema/shifts.js';
 import { HOUR_MS } from '../../utils/time.js';
 import { deriveAttendance } from './deriveAttendance.js';
 import { loadPolicies } from './policyQueries.js';
+import { buildChange, postCorrection } from '../../../test/correctionFactories.js';
+import { createContext } from '../../context.js';
+import { recalculateTimesheets } from './recalculateTimesheets.js';
 
 const formatTime = (dayIndex, hour) =>
   new Date(Date.parse('2026-06-01') + (dayIndex * 24 + hour) * HOUR_MS).toISOString();
@@ -32,6 +35,7 @@ const operationsArbitrary = fc.uniqueArray(
       'check_out',
       'check_out',
     ),
+    source: fc.constantFrom('scan', 'scan', 'scan', 'add', 'retime', 'void'),
     dayIndex: dayIndexArbitrary,
     hour: fc.constantFrom(2, 6, 14, 18, 23),
   }),
@@ -47,31 +51,77 @@ async function deriveFromAllRows({ employee, checkpoint }) {
   return deriveAttendance({
     events: events.map((event) => ({ ...event, siteId: null })),
     shifts: await db.select().from(shifts).where(eq(shifts.userId, employee.id)).orderBy(shifts.start),
+    corrections: await db
+      .select()
+      .from(attendanceCorrections)
+      .where(eq(attendanceCorrections.userId, employee.id))
+      .orderBy(attendanceCorrections.id),
     policies: await loadPolicies({ db }, checkpoint.orgId),
     now: dependencies.clock(),
   });
 }
 
-it('stores the result of a full calculation for any arrival order of events and shifts', async () => {
+/** Creates an employee and applies `operations` in order. A retime or void targets the oldest unchanged scan. */
+async function createHistory(baseWorkplace, operations) {
+  const workplace = {
+    ...baseWorkplace,
+    employee: await createTestUser(baseWorkplace, { teamIds: [baseWorkplace.team.id] }),
+  };
+  const scans = [];
+  for (const { type, source, dayIndex, hour } of operations) {
+    const time = formatTime(dayIndex, hour);
+    if (type === 'shift') {
+      await publishTestShift(workplace, formatTime(dayIndex, 18), formatTime(dayIndex, 26), {
+        unpaidBreakMin: 30,
+      });
+    } else if (source === 'scan' || scans.length === 0) {
+      scans.push(...(await uploadEvents(workplace.employee, [buildEvent(workplace, type, time)])));
+    } else {
+      const change = buildChange(
+        type,
+        source === 'void' ? null : time,
+        source === 'add' ? null : scans.shift().id,
+      );
+      await expectSuccess(postCorrection(workplace, change));
+    }
+  }
+  return workplace;
+}
+
+async function assertForRandomHistories(numRuns, assertion) {
   setTime('2026-07-01T12:00:00Z');
   const baseWorkplace = await createTestWorkplace();
+  const property = fc.asyncProperty(operationsArbitrary, async (operations) =>
+    assertion(await createHistory(baseWorkplace, operations)),
+  );
+  await fc.assert(property, { seed: 20260601, numRuns, endOnFailure: true });
+}
 
-  const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
-    const workplace = { ...baseWorkplace, employee: await createTestUser(baseWorkplace) };
-    for (const { type, dayIndex, hour } of operations) {
-      if (type === 'shift')
-        await publishTestShift(workplace, formatTime(dayIndex, 18), formatTime(dayIndex, 26), {
-          unpaidBreakMin: 30,
-        });
-      else await uploadEvents(workplace.employee, [buildEvent(workplace, type, formatTime(dayIndex, hour))]);
-    }
+it(
+  'stores the result of a full calculation for any arrival order of events, corrections and shifts',
+  () =>
+    assertForRandomHistories(20, async (workplace) => {
+      const expected = await deriveFromAllRows(workplace);
+      const expectedExceptions = expected.exceptions.map(({ kind, date }) => ({ kind, date }));
+      expect(await getTimesheets(workplace)).toMatchObject(expected.timesheets);
+      expect(sortBy(await getOpenExceptions(workplace), ['date', 'kind'])).toEqual(
+        sortBy(expectedExceptions, ['date', 'kind']),
+      );
+    }),
+  300_000,
+);
 
-    const expected = await deriveFromAllRows(workplace);
-    const expectedExceptions = expected.exceptions.map(({ kind, date }) => ({ kind, date }));
-    expect(await getTimesheets(workplace)).toMatchObject(expected.timesheets);
-    expect(sortBy(await getOpenExceptions(workplace), ['date', 'kind'])).toEqual(
-      sortBy(expectedExceptions, ['date', 'kind']),
-    );
-  });
-  await fc.assert(property, { seed: 20260601, numRuns: 20, endOnFailure: true });
-}, 180_000);
+it(
+  'changes nothing when recalculating from the start',
+  () =>
+    assertForRandomHistories(5, async (workplace) => {
+      const expectedTimesheets = await getTimesheets(workplace);
+      await recalculateTimesheets(
+        createContext(dependencies),
+        { id: workplace.employee.id, orgId: workplace.checkpoint.orgId },
+        new Date('2026-01-01'),
+      );
+      expect(await getTimesheets(workplace)).toEqual(expectedTimesheets);
+    }),
+  300_000,
+);

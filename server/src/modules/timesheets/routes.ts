@@ -6,11 +6,16 @@ import { createPolicyVersion } from './createPolicyVersion.js';
 import { listTimesheets } from './listTimesheets.js';
 import { loadPolicies } from './policyQueries.js';
 import {
+  ApprovalInputSchema,
+  ApprovalQuerySchema,
+  ApprovalResultSchema,
+  UserTimesheetsPageSchema,
   OvertimePolicyPageSchema,
   OvertimePolicySchema,
   TimesheetPageSchema,
   TimesheetQuerySchema,
 } from './schemas.js';
+import { approveTimesheets, listTimesheetsByUser } from './approvals.js';
 
 export const timesheetRoutes = createRouter();
 
@@ -48,4 +53,28 @@ timesheetRoutes.openapi(
     responses: describeResponses(OvertimePolicySchema),
   }),
   async (c) => c.json(await createPolicyVersion(c.var.context, c.req.valid('json')), 200),
+);
+
+timesheetRoutes.openapi(
+  createRoute({
+    operationId: 'listTimesheetsByUser',
+    method: 'get',
+    path: '/timesheets/by-user',
+    ...requirePermission('attendance.correct'),
+    request: { query: ApprovalQuerySchema },
+    responses: describeResponses(UserTimesheetsPageSchema),
+  }),
+  async (c) => c.json(await listTimesheetsByUser(c.var.context, c.req.valid('query')), 200),
+);
+
+timesheetRoutes.openapi(
+  createRoute({
+    operationId: 'approveTimesheets',
+    method: 'post',
+    path: '/timesheets/approve',
+    ...requirePermission('attendance.correct'),
+    request: { body: describeBody(ApprovalInputSchema) },
+    responses: describeResponses(ApprovalResultSchema),
+  }),
+  async (c) => c.json(await approveTimesheets(c.var.context, c.req.valid('json')), 200),
 );

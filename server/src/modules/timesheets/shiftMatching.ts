@@ -35,3 +35,7 @@ export function calculateShiftDeadline(shifts: PublishedShift[], shift: Publishe
     ? calculateShiftDeadline(shifts, adjacentShift)
     : addMs(shift.end, ATTENDANCE_LIMITS.checkOutDeadlineMin * MINUTE_MS);
 }
+
+export function isLateForShift(shift: { start: Date }, checkInAt: Date): boolean {
+  return checkInAt > addMs(shift.start, ATTENDANCE_LIMITS.lateAfterMin * MINUTE_MS);
+}

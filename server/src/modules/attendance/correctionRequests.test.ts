@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, expect, it } from 'vitest';
+import { getTimesheets, publishTestShift, recordEvents } from '../../../test/attendanceFactories.js';
+import { buildChange } from '../../../test/correctionFactories.js';
+import { createTestUser, createTestWorkplace } from '../../../test/factories.js';
+
+const PATH = '/attendance/correction-requests';
+let workplace;
+let request;
+
+beforeEach(async () => {
+  workplace = await createTestWorkplace();
+  await publishTestShift(workplace, '08:00', '16:00');
+  await recordEvents(workplace, ['check_in', '08:00']);
+  request = {
+    id: randomUUID(),
+    date: '2026-06-01',
+    reason: 'Battery was flat',
+    ...buildChange('check_out', '16:10'),
+  };
+  await workplace.employee.post(PATH, request);
+});
+
+const listOwnRequests = async () =>
+  (await workplace.employee.get('/attendance/clock')).body.correctionRequests;
+
+it('stores a repeated request once', async () => {
+  await workplace.employee.post(PATH, request);
+  expect(await listOwnRequests()).toMatchObject([{ status: 'pending' }]);
+});
+
+it('applies the correction on approval', async () => {
+  await workplace.manager.post(`${PATH}/${request.id}/approve`);
+  expect(await getTimesheets(workplace)).toMatchObject([{ workedMin: 490, openExceptionKinds: [] }]);
+});
+
+it('shows the employee why a request was declined', async () => {
+  await workplace.manager.post(`${PATH}/${request.id}/decline`, { reason: 'You left at noon' });
+  expect(await listOwnRequests()).toMatchObject([{ status: 'declined', declineReason: 'You left at noon' }]);
+});
+
+it('returns 409 for a second decision', async () => {
+  await workplace.manager.post(`${PATH}/${request.id}/decline`, { reason: 'No' });
+  expect(await workplace.manager.post(`${PATH}/${request.id}/approve`)).toMatchObject({ status: 409 });
+});
+
+it("is not listed for another team's manager", async () => {
+  const otherManager = await createTestUser(workplace, { roles: ['manager'] });
+  expect((await otherManager.get(PATH)).body.items).toEqual([]);
+});

@@ -1,0 +1,100 @@
+import { and, between, count, eq, gt, gte, min, not, sql } from 'drizzle-orm';
+import type { UserContext } from '../../context.js';
+import { getSingleRow } from '../../db/queries.js';
+import { users } from '../../db/schema/accounts.js';
+import { shifts } from '../../db/schema/shifts.js';
+import { attendanceExceptions, timesheets, workSessions } from '../../db/schema/timesheets.js';
+import { addDaysToDate, getLocalDate, getStartOfDate, type LocalDate } from '../../utils/time.js';
+import { buildLockedCondition, loadLockedDates } from './periodLocks.js';
+import type { DateRange } from './schemas.js';
+
+const MAX_LISTED_DAY_COUNT = 200;
+
+/** Today, or an earlier date of the range whose shift or work session is still running. */
+async function findFirstRunningDate(
+  { db, now, currentUser: { orgId, timezone } }: UserContext,
+  from: LocalDate,
+): Promise<LocalDate> {
+  const today = getLocalDate(now, timezone);
+  const sessionRows = await db
+    .select({ date: min(workSessions.date) })
+    .from(workSessions)
+    .where(
+      and(
+        eq(workSessions.orgId, orgId),
+        gte(workSessions.date, from),
+        eq(workSessions.status, 'open'),
+        gt(workSessions.deadline, now),
+      ),
+    );
+  const shiftRows = await db
+    .select({ start: min(shifts.start) })
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.orgId, orgId),
+        gte(shifts.start, getStartOfDate(from, timezone)),
+        eq(shifts.status, 'published'),
+        gt(shifts.end, now),
+      ),
+    );
+  const dates = [
+    getSingleRow(sessionRows).date ?? today,
+    getLocalDate(getSingleRow(shiftRows).start ?? now, timezone),
+  ];
+  return dates.reduce((earliest, date) => (date < earliest ? date : earliest), today);
+}
+
+async function listUnresolvedDays({ db, currentUser: { orgId } }: UserContext, { from, to }: DateRange) {
+  const isInRange = (table: typeof timesheets | typeof attendanceExceptions) =>
+    and(eq(table.orgId, orgId), between(table.date, from, to), not(buildLockedCondition(table)));
+  const isUnapproved = and(isInRange(timesheets), eq(timesheets.isApproved, false));
+  const isOpenException = and(isInRange(attendanceExceptions), eq(attendanceExceptions.status, 'open'));
+  const days = db
+    .select({
+      userId: attendanceExceptions.userId,
+      date: attendanceExceptions.date,
+      exceptionId: sql<string | null>`id`.as('exception_id'),
+    })
+    .from(attendanceExceptions)
+    .where(isOpenException)
+    .unionAll(
+      db
+        .select({
+          userId: timesheets.userId,
+          date: timesheets.date,
+          exceptionId: sql<string | null>`null`.as('exception_id'),
+        })
+        .from(timesheets)
+        .where(isUnapproved),
+    )
+    .as('days');
+  const unresolvedDays = await db
+    .select({
+      userId: users.id,
+      displayName: users.displayName,
+      date: days.date,
+      openExceptionCount: count(days.exceptionId),
+    })
+    .from(days)
+    .innerJoin(users, eq(users.id, days.userId))
+    .groupBy(users.id, days.date)
+    .orderBy(sql`count(exception_id) = 0`, days.date, users.normalizedName)
+    .limit(MAX_LISTED_DAY_COUNT);
+  return {
+    unresolvedDays,
+    unapprovedDayCount: await db.$count(timesheets, isUnapproved),
+    openExceptionCount: await db.$count(attendanceExceptions, isOpenException),
+  };
+}
+
+export async function getLockChecklist(context: UserContext, { from, to }: DateRange) {
+  const lastFinishedDate = addDaysToDate(await findFirstRunningDate(context, from), -1);
+  const lockableTo = to < lastFinishedDate ? to : lastFinishedDate;
+  const lockedDates = await loadLockedDates(context, context.currentUser.orgId, from);
+  return {
+    lockableTo: lockableTo >= from ? lockableTo : null,
+    lockedDates: [...lockedDates].filter((date) => date <= to).sort(),
+    ...(await listUnresolvedDays(context, { from, to: lockableTo })),
+  };
+}
