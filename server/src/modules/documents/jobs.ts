@@ -1,1 +1,20 @@
-export const DOCUMENT_JOBS = [];
+import { z } from 'zod';
+import { defineJob } from '../../jobs/defineJob.js';
+import { listOrganizationDates } from '../../jobs/listOrganizationDates.js';
+import { sendExpiryReminders } from './sendExpiryReminders.js';
+
+/** In the organization's time zone. */
+const FIRST_REMINDER_HOUR = 8;
+
+export const sendExpiryRemindersJob = defineJob({
+  name: 'send_document_expiry_reminders',
+  schedule: '5 * * * *',
+  payloadSchema: z.unknown(),
+  async handle(context) {
+    for (const { orgId, today, hoursSinceMidnight } of await listOrganizationDates(context)) {
+      if (hoursSinceMidnight >= FIRST_REMINDER_HOUR) await sendExpiryReminders(context, orgId, today);
+    }
+  },
+});
+
+export const DOCUMENT_JOBS = [sendExpiryRemindersJob];

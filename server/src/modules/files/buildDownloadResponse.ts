@@ -20,7 +20,7 @@ export async function buildDownloadResponse(
   if (range && range.start > range.end) {
     return new Response(null, { status: 416, headers: { 'Content-Range': `bytes */${size}` } });
   }
-  return new Response(Readable.toWeb(await storage.readFile(key, range)), {
+  return new Response(Readable.toWeb(await storage.readFile(key, range)) as ReadableStream, {
     status: range ? 206 : 200,
     headers: {
       'Accept-Ranges': 'bytes',
