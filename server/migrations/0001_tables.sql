@@ -4,6 +4,9 @@ CREATE TYPE "public"."correction_request_status" AS ENUM('pending', 'approved', 
 CREATE TYPE "public"."event_type" AS ENUM('check_in', 'break_start', 'break_end', 'check_out');--> statement-breakpoint
 CREATE TYPE "public"."reject_reason" AS ENUM('checkpoint_not_approved', 'duplicate', 'clock_skew', 'period_locked', 'account_not_active');--> statement-breakpoint
 CREATE TYPE "public"."sign_in_code_kind" AS ENUM('displayed', 'mailed_invitation', 'mailed_reset');--> statement-breakpoint
+CREATE TYPE "public"."document_category" AS ENUM('identity', 'contract', 'certificate', 'screening', 'other');--> statement-breakpoint
+CREATE TYPE "public"."document_requirement" AS ENUM('everyone', 'job_titles', 'optional');--> statement-breakpoint
+CREATE TYPE "public"."review_status" AS ENUM('pending_review', 'verified', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."employment_type" AS ENUM('full_time', 'part_time', 'temporary', 'casual', 'apprentice', 'contractor');--> statement-breakpoint
 CREATE TYPE "public"."notification_subject_type" AS ENUM('employee_documents', 'onboarding_run', 'onboarding_overview', 'shift', 'roster', 'attendance_day', 'ticket', 'course');--> statement-breakpoint
 CREATE TYPE "public"."checkpoint_kind" AS ENUM('qr', 'nfc');--> statement-breakpoint
@@ -137,6 +140,44 @@ CREATE TABLE "sign_in_codes" (
 	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sign_in_codes_user_id_kind_pk" PRIMARY KEY("user_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "document_type_job_titles" (
+	"org_id" uuid NOT NULL,
+	"document_type_id" uuid NOT NULL,
+	"job_title_id" uuid NOT NULL,
+	CONSTRAINT "document_type_job_titles_document_type_id_job_title_id_pk" PRIMARY KEY("document_type_id","job_title_id")
+);
+--> statement-breakpoint
+CREATE TABLE "document_types" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"category" "document_category" NOT NULL,
+	"instructions" text,
+	"requirement" "document_requirement" NOT NULL,
+	"has_expiry" boolean NOT NULL,
+	"is_visible_to_employee" boolean NOT NULL,
+	"is_archived" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "document_versions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"document_type_id" uuid NOT NULL,
+	"version_number" integer NOT NULL,
+	"file_key" uuid NOT NULL,
+	"expiry_date" date,
+	"uploader_id" uuid NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	"review_status" "review_status" NOT NULL,
+	"reviewer_id" uuid,
+	"reviewed_at" timestamp (3) with time zone,
+	"rejection_reason" text,
+	"last_reminder_days" integer,
+	"is_latest" boolean DEFAULT false NOT NULL,
+	"is_latest_verified" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "files" (
@@ -336,6 +377,16 @@ ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREI
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_type_job_titles" ADD CONSTRAINT "document_type_job_titles_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_type_job_titles" ADD CONSTRAINT "document_type_job_titles_document_type_id_document_types_id_fk" FOREIGN KEY ("document_type_id") REFERENCES "public"."document_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_type_job_titles" ADD CONSTRAINT "document_type_job_titles_job_title_id_job_titles_id_fk" FOREIGN KEY ("job_title_id") REFERENCES "public"."job_titles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_types" ADD CONSTRAINT "document_types_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_versions" ADD CONSTRAINT "document_versions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_versions" ADD CONSTRAINT "document_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_versions" ADD CONSTRAINT "document_versions_document_type_id_document_types_id_fk" FOREIGN KEY ("document_type_id") REFERENCES "public"."document_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_versions" ADD CONSTRAINT "document_versions_file_key_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_versions" ADD CONSTRAINT "document_versions_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_versions" ADD CONSTRAINT "document_versions_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -378,6 +429,10 @@ CREATE INDEX "correction_requests_status_index" ON "correction_requests" USING b
 CREATE INDEX "audit_entries_org_index" ON "audit_entries" USING btree ("org_id","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_index" ON "audit_entries" USING btree ("subject_id","id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "document_types_name_unique" ON "document_types" USING btree ("org_id",lower("name"));--> statement-breakpoint
+CREATE UNIQUE INDEX "document_versions_number_unique" ON "document_versions" USING btree ("user_id","document_type_id","version_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "document_versions_file_unique" ON "document_versions" USING btree ("file_key");--> statement-breakpoint
+CREATE INDEX "document_versions_expiry_index" ON "document_versions" USING btree ("org_id","expiry_date");--> statement-breakpoint
 CREATE INDEX "files_unattached_index" ON "files" USING btree ("created_at") WHERE attached_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "departments_name_unique" ON "departments" USING btree ("org_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "hr_records_employee_number_unique" ON "hr_records" USING btree ("org_id",lower("employee_number"));--> statement-breakpoint

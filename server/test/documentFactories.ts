@@ -46,5 +46,9 @@ export async function createUserContext(client) {
 export async function createDocumentWorkplace() {
   const workplace = await createTestWorkplace();
   const hr = await createTestUser(workplace, { roles: ['hr'], displayName: 'Hana Sato' });
-  return { ...workplace, hr, type: await createTestDocumentType(hr, { name: 'Work permit', hasExpiry: true }) };
+  return {
+    ...workplace,
+    hr,
+    type: await createTestDocumentType(hr, { name: 'Work permit', hasExpiry: true }),
+  };
 }

@@ -1,12 +1,29 @@
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, integer, pgEnum, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { defineIdColumn, defineInstantColumn } from '../columns.js';
 import { defineUserIdColumn } from './accounts.js';
 import { files } from './files.js';
 import { jobTitles } from './hr.js';
 import { defineOrgIdColumn } from './organization.js';
 
-export const documentCategory = pgEnum('document_category', ['identity', 'contract', 'certificate', 'screening', 'other']);
+export const documentCategory = pgEnum('document_category', [
+  'identity',
+  'contract',
+  'certificate',
+  'screening',
+  'other',
+]);
 export const documentRequirement = pgEnum('document_requirement', ['everyone', 'job_titles', 'optional']);
 export const reviewStatus = pgEnum('review_status', ['pending_review', 'verified', 'rejected']);
 
@@ -69,7 +86,11 @@ export const documentVersions = pgTable(
     isLatestVerified: boolean().notNull().default(false),
   },
   (table) => [
-    uniqueIndex('document_versions_number_unique').on(table.userId, table.documentTypeId, table.versionNumber),
+    uniqueIndex('document_versions_number_unique').on(
+      table.userId,
+      table.documentTypeId,
+      table.versionNumber,
+    ),
     uniqueIndex('document_versions_file_unique').on(table.fileKey),
     index('document_versions_expiry_index').on(table.orgId, table.expiryDate),
   ],

@@ -22,7 +22,11 @@ export function buildDocumentStateQuery({ db, now, currentUser }: UserContext, u
   const today = getLocalDate(now, currentUser.timezone);
   const term = buildEffectiveTermQuery(users.id, today);
   const matchVersion = (version: typeof latest | typeof verified) =>
-    and(eq(version.orgId, currentUser.orgId), eq(version.userId, users.id), eq(version.documentTypeId, documentTypes.id));
+    and(
+      eq(version.orgId, currentUser.orgId),
+      eq(version.userId, users.id),
+      eq(version.documentTypeId, documentTypes.id),
+    );
 
   const isTracked = sql`(${users.active} and not ${documentTypes.isArchived})`;
   const isRequired = sql<boolean>`(${isTracked} and
@@ -59,7 +63,10 @@ export function buildDocumentStateQuery({ db, now, currentUser }: UserContext, u
     .innerJoin(documentTypes, eq(documentTypes.orgId, users.orgId))
     .leftJoin(
       documentTypeJobTitles,
-      and(eq(documentTypeJobTitles.documentTypeId, documentTypes.id), eq(documentTypeJobTitles.jobTitleId, term.jobTitleId)),
+      and(
+        eq(documentTypeJobTitles.documentTypeId, documentTypes.id),
+        eq(documentTypeJobTitles.jobTitleId, term.jobTitleId),
+      ),
     )
     .leftJoin(latest, and(matchVersion(latest), latest.isLatest))
     .leftJoin(verified, and(matchVersion(verified), verified.isLatestVerified))

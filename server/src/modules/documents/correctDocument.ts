@@ -8,13 +8,21 @@ import { deleteFiles } from '../files/files.js';
 import { assertCanReview } from './documentAccess.js';
 import { changeDocumentVersion, recordDocumentChange } from './documentChanges.js';
 
-export function setDocumentExpiry(context: UserContext, versionId: string, expiryDate: LocalDate): Promise<void> {
+export function setDocumentExpiry(
+  context: UserContext,
+  versionId: string,
+  expiryDate: LocalDate,
+): Promise<void> {
   return changeDocumentVersion(context, versionId, async (context, document) => {
     const { access, type, version } = document;
     assertCanReview(access);
-    if (!type.hasExpiry) throw createFieldError('validation_failed', 'expiryDate', `documentTypeId=${type.id} has no expiry`);
+    if (!type.hasExpiry)
+      throw createFieldError('validation_failed', 'expiryDate', `documentTypeId=${type.id} has no expiry`);
     if (version.expiryDate === expiryDate) return;
-    await context.db.update(documentVersions).set({ expiryDate, lastReminderDays: null }).where(eq(documentVersions.id, versionId));
+    await context.db
+      .update(documentVersions)
+      .set({ expiryDate, lastReminderDays: null })
+      .where(eq(documentVersions.id, versionId));
     await recordDocumentChange(context, 'updated', document, listFieldChanges(version, { expiryDate }));
   });
 }

@@ -21,12 +21,20 @@ function buildProblemCountColumns({ problem }: DocumentStateQuery) {
 
 /** Totals over everyone that the current user's `hr.view` reaches. */
 export async function countDocumentProblems(context: UserContext): Promise<DocumentProblemCounts> {
-  const state = buildDocumentStateQuery(context, buildScopeCondition(context.currentUser, 'hr.view', users.id));
-  return getSingleRow(await context.db.select(buildProblemCountColumns(state)).from(state).where(isNotNull(state.problem)));
+  const state = buildDocumentStateQuery(
+    context,
+    buildScopeCondition(context.currentUser, 'hr.view', users.id),
+  );
+  return getSingleRow(
+    await context.db.select(buildProblemCountColumns(state)).from(state).where(isNotNull(state.problem)),
+  );
 }
 
 /** Omits users without a problem. The caller has authorized `userIds`. */
-export async function countDocumentProblemsByUser(context: UserContext, userIds: string[]): Promise<Map<string, DocumentProblemCounts>> {
+export async function countDocumentProblemsByUser(
+  context: UserContext,
+  userIds: string[],
+): Promise<Map<string, DocumentProblemCounts>> {
   const state = buildDocumentStateQuery(context, inArray(users.id, userIds));
   const rows = await context.db
     .select({ userId: state.userId, ...buildProblemCountColumns(state) })
@@ -47,6 +55,12 @@ export async function countOwnDocumentProblems(context: UserContext) {
       expiredCount: buildCountColumn(state.status, 'expired'),
     })
     .from(state)
-    .where(and(state.isVisibleToEmployee, not(state.isArchived), sql`(${state.isRequired} or ${state.status} <> 'missing')`));
+    .where(
+      and(
+        state.isVisibleToEmployee,
+        not(state.isArchived),
+        sql`(${state.isRequired} or ${state.status} <> 'missing')`,
+      ),
+    );
   return getSingleRow(rows);
 }

@@ -1,6 +1,13 @@
 import { and, eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { buildDocumentTypeInput, createDocumentWorkplace, createTestDocumentType, getTestDocument, postDocument, uploadTestDocument } from '../../../test/documentFactories.js';
+import {
+  buildDocumentTypeInput,
+  createDocumentWorkplace,
+  createTestDocumentType,
+  getTestDocument,
+  postDocument,
+  uploadTestDocument,
+} from '../../../test/documentFactories.js';
 import { createTestUser, expectSuccess } from '../../../test/factories.js';
 import { sendRawRequest, TEST_PDF } from '../../../test/fileFactories.js';
 import { anonymousClient, db } from '../../../test/testServer.js';
@@ -45,10 +52,17 @@ describe.each([
   it.each([
     ['download', (client) => downloadFile(client, version)],
     ['list', (client) => client.get(`/hr/${employee.id}/documents`)],
-    ['upload', (client) => client.post(`/hr/${employee.id}/documents`, { documentTypeId: type.id, fileKey: version.file.key })],
+    [
+      'upload',
+      (client) =>
+        client.post(`/hr/${employee.id}/documents`, { documentTypeId: type.id, fileKey: version.file.key }),
+    ],
     ['verify', (client) => client.post(`/document-versions/${version.id}/verify`)],
     ['reject', (client) => client.post(`/document-versions/${version.id}/reject`, { reason: 'No' })],
-    ['expiry change', (client) => client.patch(`/document-versions/${version.id}`, { expiryDate: '2031-01-01' })],
+    [
+      'expiry change',
+      (client) => client.patch(`/document-versions/${version.id}`, { expiryDate: '2031-01-01' }),
+    ],
     ['delete', (client) => client.delete(`/document-versions/${version.id}`)],
     ['type update', (client) => client.put(`/document-types/${type.id}`, type)],
   ])('on %s', async (_operation, sendRequest) => {
@@ -57,7 +71,9 @@ describe.each([
 });
 
 it('lists no problem of another organization', async () => {
-  expect((await clients.foreignHr.get('/document-problems', { filter: 'pending_review' })).body.items).toEqual([]);
+  expect(
+    (await clients.foreignHr.get('/document-problems', { filter: 'pending_review' })).body.items,
+  ).toEqual([]);
 });
 
 it('returns 404 for a job title of another organization', async () => {
@@ -92,7 +108,10 @@ describe('an HR-only type', () => {
   });
 
   it('is not counted on the dashboard of the employee', async () => {
-    expect((await employee.get('/dashboard')).body.documents).toMatchObject({ own: { expiredCount: 0 }, employees: null });
+    expect((await employee.get('/dashboard')).body.documents).toMatchObject({
+      own: { expiredCount: 0 },
+      employees: null,
+    });
   });
 
   it('returns 404 for a download by the employee', async () => {
@@ -115,7 +134,10 @@ describe('an own document of an HR user', () => {
 
   it('is verified and marked in the audit log when no other reviewer exists', async () => {
     expect((await uploadTestDocument(hr, hr, type)).reviewStatus).toBe('verified');
-    const [entry] = await db.select().from(auditEntries).where(and(eq(auditEntries.subjectId, hr.id), eq(auditEntries.action, 'document.uploaded')));
+    const [entry] = await db
+      .select()
+      .from(auditEntries)
+      .where(and(eq(auditEntries.subjectId, hr.id), eq(auditEntries.action, 'document.uploaded')));
     expect(entry.changes).toContainEqual({ field: 'isSelfReview', oldValue: null, newValue: true });
   });
 });

@@ -32,7 +32,8 @@ export async function requireDocumentAccess(context: UserContext, userId: string
     .where(and(eq(users.id, userId), eq(users.orgId, currentUser.orgId)));
   const { displayName, hasViewScope, hasEditScope } = requireFound(row, 'User', userId);
   const isOwner = userId === currentUser.id;
-  if (!isOwner && !hasViewScope) throw new ApiError('forbidden', `Permission hr.view does not reach userId=${userId}`);
+  if (!isOwner && !hasViewScope)
+    throw new ApiError('forbidden', `Permission hr.view does not reach userId=${userId}`);
 
   const canEdit = hasViewScope && hasEditScope;
   const canReview = canEdit && !(isOwner && (await hasOtherReviewer(context)));

@@ -25,7 +25,10 @@ export function changeDocumentVersion(
 
 async function refreshDocumentState({ db }: Context, userId: string, documentTypeId: string): Promise<void> {
   const { versionNumber, reviewStatus } = documentVersions;
-  const isSameDocument = and(eq(documentVersions.userId, userId), eq(documentVersions.documentTypeId, documentTypeId));
+  const isSameDocument = and(
+    eq(documentVersions.userId, userId),
+    eq(documentVersions.documentTypeId, documentTypeId),
+  );
   const selectMaxNumber = () => db.select({ value: max(versionNumber) }).from(documentVersions);
   const latestNumber = selectMaxNumber().where(isSameDocument);
   const latestVerifiedNumber = selectMaxNumber().where(and(isSameDocument, eq(reviewStatus, 'verified')));

@@ -1,5 +1,10 @@
 import { beforeAll, expect, it } from 'vitest';
-import { createDocumentWorkplace, createTestDocumentType, createUserContext, uploadTestDocument } from '../../../test/documentFactories.js';
+import {
+  createDocumentWorkplace,
+  createTestDocumentType,
+  createUserContext,
+  uploadTestDocument,
+} from '../../../test/documentFactories.js';
 import { createTestUser, expectSuccess } from '../../../test/factories.js';
 import { countDocumentProblemsByUser } from './countDocumentProblems.js';
 import { getDocumentCompliance } from './getDocumentCompliance.js';
@@ -28,11 +33,21 @@ const listProblems = (query) => expectSuccess(hr.get('/document-problems', query
 const getUserIds = ({ items }) => items.map((item) => item.userId);
 
 it('counts each problem once on the dashboard of HR', async () => {
-  expect((await hr.get('/dashboard')).body.documents.employees).toEqual({ pendingReviewCount: 1, missingCount: 2, expiringCount: 1, expiredCount: 1 });
+  expect((await hr.get('/dashboard')).body.documents.employees).toEqual({
+    pendingReviewCount: 1,
+    missingCount: 2,
+    expiringCount: 1,
+    expiredCount: 1,
+  });
 });
 
 it('counts a rejected upload, and no optional type, on the dashboard of its owner', async () => {
-  expect((await rejectedUser.get('/dashboard')).body.documents.own).toEqual({ rejectedCount: 1, missingCount: 0, expiringCount: 0, expiredCount: 0 });
+  expect((await rejectedUser.get('/dashboard')).body.documents.own).toEqual({
+    rejectedCount: 1,
+    missingCount: 0,
+    expiringCount: 0,
+    expiredCount: 0,
+  });
 });
 
 it('lists pending reviews with their upload time', async () => {
@@ -42,7 +57,10 @@ it('lists pending reviews with their upload time', async () => {
 });
 
 it('lists expired and expiring documents by date', async () => {
-  expect(getUserIds(await listProblems({ filter: 'expiring' }))).toEqual([expiredUser.id, rejectedRenewalUser.id]);
+  expect(getUserIds(await listProblems({ filter: 'expiring' }))).toEqual([
+    expiredUser.id,
+    rejectedRenewalUser.id,
+  ]);
 });
 
 it('pages missing documents by name', async () => {
@@ -53,11 +71,16 @@ it('pages missing documents by name', async () => {
 });
 
 it('searches user and type names, ignoring case and accents', async () => {
-  expect(getUserIds(await listProblems({ filter: 'expiring', search: 'MULLER permit' }))).toEqual([expiredUser.id]);
+  expect(getUserIds(await listProblems({ filter: 'expiring', search: 'MULLER permit' }))).toEqual([
+    expiredUser.id,
+  ]);
 });
 
 it('counts problems for the requested users only', async () => {
-  const countsByUser = await countDocumentProblemsByUser(await createUserContext(hr), [hr.id, expiredUser.id]);
+  const countsByUser = await countDocumentProblemsByUser(await createUserContext(hr), [
+    hr.id,
+    expiredUser.id,
+  ]);
   expect(Object.fromEntries(countsByUser)).toEqual({
     [expiredUser.id]: { pendingReviewCount: 0, missingCount: 0, expiringCount: 0, expiredCount: 1 },
   });

@@ -13,7 +13,16 @@ import { listDocumentTypes } from './documentTypes.js';
 const reviewers = alias(users, 'reviewers');
 
 export function listDocumentVersions({ db, currentUser }: UserContext, condition: SQL) {
-  const { id, documentTypeId, versionNumber, expiryDate, uploadedAt, reviewStatus, reviewedAt, rejectionReason } = documentVersions;
+  const {
+    id,
+    documentTypeId,
+    versionNumber,
+    expiryDate,
+    uploadedAt,
+    reviewStatus,
+    reviewedAt,
+    rejectionReason,
+  } = documentVersions;
   return db
     .select({
       id,
@@ -47,7 +56,13 @@ export async function listEmployeeDocuments(context: UserContext, userId: string
     const state = states.find(({ documentTypeId }) => documentTypeId === type.id);
     const versions = allVersions.filter(({ documentTypeId }) => documentTypeId === type.id);
     if (!state || !isTypeVisible(access, type) || (type.isArchived && versions.length === 0)) return [];
-    return { type, versions, status: state.status, isRequired: state.isRequired, expiryDate: state.expiryDate };
+    return {
+      type,
+      versions,
+      status: state.status,
+      isRequired: state.isRequired,
+      expiryDate: state.expiryDate,
+    };
   });
   const { displayName, isOwner, canEdit, canReview } = access;
   return { displayName, canUpload: isOwner || canEdit, canReview, items };
@@ -63,7 +78,8 @@ export async function getDocumentVersion(context: UserContext, id: string) {
     .where(and(eq(documentVersions.id, id), eq(documentVersions.orgId, context.currentUser.orgId)));
   const document = requireFound(row, 'DocumentVersion', id);
   const access = await requireDocumentAccess(context, document.version.userId);
-  if (!isTypeVisible(access, document.type)) throw new ApiError('not_found', `DocumentVersion not found: id=${id}`);
+  if (!isTypeVisible(access, document.type))
+    throw new ApiError('not_found', `DocumentVersion not found: id=${id}`);
   return { ...document, access };
 }
 

@@ -40,5 +40,6 @@ documentTypeRoutes.openapi(
     request: { params: IdParamsSchema, body: describeBody(DocumentTypeInputSchema) },
     responses: describeResponses(DocumentTypeSchema),
   }),
-  async (c) => c.json(await updateDocumentType(c.var.context, c.req.valid('param').id, c.req.valid('json')), 200),
+  async (c) =>
+    c.json(await updateDocumentType(c.var.context, c.req.valid('param').id, c.req.valid('json')), 200),
 );

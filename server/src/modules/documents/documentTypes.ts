@@ -33,7 +33,11 @@ function mapNameConflict(name: string) {
   });
 }
 
-async function replaceJobTitles({ db, currentUser: { orgId } }: UserContext, documentTypeId: string, input: DocumentTypeInput) {
+async function replaceJobTitles(
+  { db, currentUser: { orgId } }: UserContext,
+  documentTypeId: string,
+  input: DocumentTypeInput,
+) {
   await db.delete(documentTypeJobTitles).where(eq(documentTypeJobTitles.documentTypeId, documentTypeId));
   if (input.requirement !== 'job_titles' || input.jobTitleIds.length === 0) return;
   const rows = await db
@@ -41,7 +45,10 @@ async function replaceJobTitles({ db, currentUser: { orgId } }: UserContext, doc
     .from(jobTitles)
     .where(and(eq(jobTitles.orgId, orgId), inArray(jobTitles.id, input.jobTitleIds)))
     .for('key share');
-  const [unknownId] = difference(input.jobTitleIds, rows.map((row) => row.jobTitleId));
+  const [unknownId] = difference(
+    input.jobTitleIds,
+    rows.map((row) => row.jobTitleId),
+  );
   if (unknownId) throw createFieldError('not_found', 'jobTitleIds', `JobTitle not found: id=${unknownId}`);
   await db.insert(documentTypeJobTitles).values(rows.map((row) => ({ ...row, orgId, documentTypeId })));
 }
@@ -55,7 +62,11 @@ export function createDocumentType(context: UserContext, input: DocumentTypeInpu
       .catch(mapNameConflict(input.name));
     const { id } = getSingleRow(rows);
     await replaceJobTitles(context, id, input);
-    await recordAuditEntry(context, { action: 'document_type.created', subjectId: id, changes: listFieldChanges({}, input) });
+    await recordAuditEntry(context, {
+      action: 'document_type.created',
+      subjectId: id,
+      changes: listFieldChanges({}, input),
+    });
     return getDocumentType(context, id);
   });
 }
@@ -70,7 +81,11 @@ export function updateDocumentType(context: UserContext, id: string, input: Docu
       .catch(mapNameConflict(input.name));
     await replaceJobTitles(context, id, input);
     const newType = await getDocumentType(context, id);
-    await recordAuditEntry(context, { action: 'document_type.updated', subjectId: id, changes: listFieldChanges(oldType, newType) });
+    await recordAuditEntry(context, {
+      action: 'document_type.updated',
+      subjectId: id,
+      changes: listFieldChanges(oldType, newType),
+    });
     return newType;
   });
 }

@@ -1,5 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildDocumentTypeInput, createDocumentWorkplace, createTestDocumentType, getTestDocument, postDocument, uploadTestDocument } from '../../../test/documentFactories.js';
+import {
+  buildDocumentTypeInput,
+  createDocumentWorkplace,
+  createTestDocumentType,
+  getTestDocument,
+  postDocument,
+  uploadTestDocument,
+} from '../../../test/documentFactories.js';
 import { expectSuccess } from '../../../test/factories.js';
 import { sendRawRequest, uploadTestFile } from '../../../test/fileFactories.js';
 import { advanceTime, db, dependencies, runPendingJobs, setTime } from '../../../test/testServer.js';
@@ -50,7 +57,10 @@ describe('upload', () => {
   it('keeps earlier versions, and the verified expiry date while a renewal is pending', async () => {
     await uploadTestDocument(hr, employee, type, '2026-06-20');
     await uploadTestDocument(employee, employee, type);
-    expect(await getDocument()).toMatchObject({ expiryDate: '2026-06-20', versions: [{ versionNumber: 2 }, { versionNumber: 1 }] });
+    expect(await getDocument()).toMatchObject({
+      expiryDate: '2026-06-20',
+      versions: [{ versionNumber: 2 }, { versionNumber: 1 }],
+    });
   });
 
   it('numbers concurrent uploads consecutively', async () => {
@@ -87,18 +97,29 @@ describe('review', () => {
 
   it('verifies the version and names the reviewer', async () => {
     await expectSuccess(verifyVersion(version));
-    expect(await getDocument()).toMatchObject({ status: 'verified', versions: [{ reviewerName: 'Hana Sato' }] });
+    expect(await getDocument()).toMatchObject({
+      status: 'verified',
+      versions: [{ reviewerName: 'Hana Sato' }],
+    });
   });
 
   it('rejects the version with a reason', async () => {
     await expectSuccess(rejectVersion(version));
-    expect(await getDocument()).toMatchObject({ status: 'rejected', versions: [{ rejectionReason: 'Blurred' }] });
+    expect(await getDocument()).toMatchObject({
+      status: 'rejected',
+      versions: [{ rejectionReason: 'Blurred' }],
+    });
   });
 
   it('notifies the employee of a rejection', async () => {
     await expectSuccess(rejectVersion(version));
     expect((await employee.get('/notifications')).body.items).toMatchObject([
-      { title: 'Work permit was returned', body: 'Blurred', subjectType: 'employee_documents', subjectId: employee.id },
+      {
+        title: 'Work permit was returned',
+        body: 'Blurred',
+        subjectType: 'employee_documents',
+        subjectId: employee.id,
+      },
     ]);
   });
 

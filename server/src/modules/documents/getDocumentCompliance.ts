@@ -12,7 +12,10 @@ export interface DocumentCompliance {
 }
 
 /** Omits users of whom no document is required. The caller has authorized `userIds`. */
-export async function getDocumentCompliance(context: UserContext, userIds: string[]): Promise<Map<string, DocumentCompliance>> {
+export async function getDocumentCompliance(
+  context: UserContext,
+  userIds: string[],
+): Promise<Map<string, DocumentCompliance>> {
   const state = buildDocumentStateQuery(context, inArray(users.id, userIds));
   const rows = await context.db
     .select({

@@ -9,8 +9,14 @@ import { buildDocumentStateQuery } from './buildDocumentStateQuery.js';
 import type { DocumentProblemQuery } from './schemas.js';
 
 /** Reviews sort by upload time, expiring documents by date, and missing ones by the user's name. */
-export async function listDocumentProblems(context: UserContext, { filter, search, cursor, limit }: DocumentProblemQuery) {
-  const state = buildDocumentStateQuery(context, buildScopeCondition(context.currentUser, 'hr.view', users.id));
+export async function listDocumentProblems(
+  context: UserContext,
+  { filter, search, cursor, limit }: DocumentProblemQuery,
+) {
+  const state = buildDocumentStateQuery(
+    context,
+    buildScopeCondition(context.currentUser, 'hr.view', users.id),
+  );
   const { userId, displayName, documentTypeId, documentTypeName, status, expiryDate, uploadedAt } = state;
   const sortColumn = {
     pending_review: sql`${uploadedAt} at time zone 'UTC'`,
@@ -20,12 +26,24 @@ export async function listDocumentProblems(context: UserContext, { filter, searc
   const sortKey = sql<string>`concat(${sortColumn}, ' ', ${userId}) collate "C"`;
 
   const rows = await context.db
-    .select({ userId, displayName, documentTypeId, documentTypeName, status, expiryDate, uploadedAt, sortKey })
+    .select({
+      userId,
+      displayName,
+      documentTypeId,
+      documentTypeName,
+      status,
+      expiryDate,
+      uploadedAt,
+      sortKey,
+    })
     .from(state)
     .where(
       and(
         inArray(state.problem, filter === 'expiring' ? ['expiring', 'expired'] : [filter]),
-        buildSearchCondition(sql`${state.normalizedName} || ' ' || normalize_text(${documentTypeName})`, search),
+        buildSearchCondition(
+          sql`${state.normalizedName} || ' ' || normalize_text(${documentTypeName})`,
+          search,
+        ),
         buildCursorCondition([sortKey, documentTypeId], cursor),
       ),
     )

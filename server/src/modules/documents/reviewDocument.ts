@@ -16,7 +16,10 @@ async function saveReview(context: UserContext, document: LoadedVersion, review:
   assertCanReview(document.access);
   const { id, isLatest, reviewStatus } = document.version;
   if (!isLatest || reviewStatus !== 'pending_review') {
-    throw new ApiError('document_not_pending', `Cannot review id=${id}: reviewStatus=${reviewStatus} isLatest=${isLatest}`);
+    throw new ApiError(
+      'document_not_pending',
+      `Cannot review id=${id}: reviewStatus=${reviewStatus} isLatest=${isLatest}`,
+    );
   }
   await context.db
     .update(documentVersions)

@@ -6,7 +6,15 @@ import { listEmployeeDocuments } from './documentQueries.js';
 import { documentTypeRoutes } from './documentTypeRoutes.js';
 import { documentVersionRoutes } from './documentVersionRoutes.js';
 import { listDocumentProblems } from './listDocumentProblems.js';
-import { DocumentProblemCountsSchema, DocumentProblemPageSchema, DocumentProblemQuerySchema, DocumentUploadInputSchema, DocumentVersionSchema, EmployeeDocumentListSchema, UserIdParamsSchema } from './schemas.js';
+import {
+  DocumentProblemCountsSchema,
+  DocumentProblemPageSchema,
+  DocumentProblemQuerySchema,
+  DocumentUploadInputSchema,
+  DocumentVersionSchema,
+  EmployeeDocumentListSchema,
+  UserIdParamsSchema,
+} from './schemas.js';
 import { uploadDocument } from './uploadDocument.js';
 
 export const documentRoutes = createRouter();
@@ -35,7 +43,8 @@ documentRoutes.openapi(
     request: { params: UserIdParamsSchema, body: describeBody(DocumentUploadInputSchema) },
     responses: describeResponses(DocumentVersionSchema),
   }),
-  async (c) => c.json(await uploadDocument(c.var.context, c.req.valid('param').userId, c.req.valid('json')), 200),
+  async (c) =>
+    c.json(await uploadDocument(c.var.context, c.req.valid('param').userId, c.req.valid('json')), 200),
 );
 
 documentRoutes.openapi(

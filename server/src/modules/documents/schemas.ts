@@ -1,7 +1,16 @@
 import { z } from '@hono/zod-openapi';
 import { documentCategory, documentRequirement, reviewStatus } from '../../db/schema/documents.js';
 import { createPageQueryShape, createPageSchema } from '../../http/pagination.js';
-import { createIdListSchema, createTextSchema, DateSchema, IdSchema, InstantSchema, NameCursorSchema, NameSchema, SearchSchema } from '../../http/schemas.js';
+import {
+  createIdListSchema,
+  createTextSchema,
+  DateSchema,
+  IdSchema,
+  InstantSchema,
+  NameCursorSchema,
+  NameSchema,
+  SearchSchema,
+} from '../../http/schemas.js';
 import { FileRefSchema } from '../files/schemas.js';
 
 const DocumentTypeFieldsSchema = z.object({
@@ -16,7 +25,8 @@ const DocumentTypeFieldsSchema = z.object({
 });
 
 export const DocumentTypeInputSchema = DocumentTypeFieldsSchema.refine(
-  ({ requirement, jobTitleIds, isArchived }) => isArchived || requirement !== 'job_titles' || jobTitleIds.length > 0,
+  ({ requirement, jobTitleIds, isArchived }) =>
+    isArchived || requirement !== 'job_titles' || jobTitleIds.length > 0,
   { path: ['jobTitleIds'], message: 'Expected at least 1 id when requirement=job_titles' },
 ).openapi('DocumentTypeInput');
 export type DocumentTypeInput = z.infer<typeof DocumentTypeInputSchema>;
@@ -45,7 +55,10 @@ export const DocumentVersionSchema = z
   })
   .openapi('DocumentVersion');
 
-const VerifiedExpiryDateSchema = z.iso.date().nullable().openapi({ description: 'Of the latest verified version.' });
+const VerifiedExpiryDateSchema = z.iso
+  .date()
+  .nullable()
+  .openapi({ description: 'Of the latest verified version.' });
 
 const EmployeeDocumentSchema = z
   .object({
@@ -73,7 +86,9 @@ export const DocumentUploadInputSchema = z
   .openapi('DocumentUploadInput');
 export type DocumentUploadInput = z.infer<typeof DocumentUploadInputSchema>;
 
-export const DocumentRejectionInputSchema = z.object({ reason: createTextSchema(500) }).openapi('DocumentRejectionInput');
+export const DocumentRejectionInputSchema = z
+  .object({ reason: createTextSchema(500) })
+  .openapi('DocumentRejectionInput');
 export const DocumentExpiryInputSchema = z.object({ expiryDate: DateSchema }).openapi('DocumentExpiryInput');
 
 export const DocumentProblemQuerySchema = z.object({
@@ -99,6 +114,11 @@ const DocumentProblemSchema = z
 export const DocumentProblemPageSchema = createPageSchema('DocumentProblemPage', DocumentProblemSchema);
 
 export const DocumentProblemCountsSchema = z
-  .object({ pendingReviewCount: z.int(), missingCount: z.int(), expiringCount: z.int(), expiredCount: z.int() })
+  .object({
+    pendingReviewCount: z.int(),
+    missingCount: z.int(),
+    expiringCount: z.int(),
+    expiredCount: z.int(),
+  })
   .openapi('DocumentProblemCounts');
 export type DocumentProblemCounts = z.infer<typeof DocumentProblemCountsSchema>;

@@ -51,7 +51,9 @@ it('sends nothing before 08:00', async () => {
 
 it('reminds again after the expiry date changes', async () => {
   await runJob(30);
-  await expectSuccess(hr.patch(`/document-versions/${version.id}`, { expiryDate: addDaysToDate(EXPIRY_DATE, 30) }));
+  await expectSuccess(
+    hr.patch(`/document-versions/${version.id}`, { expiryDate: addDaysToDate(EXPIRY_DATE, 30) }),
+  );
   await runJob(0);
   expect(await listTitles(employee)).toEqual(Array(2).fill('Work permit expires in 30 days'));
 });
@@ -65,7 +67,10 @@ it('reminds only HR of an HR-only document', async () => {
 
 it.each([
   ['a renewal is verified', () => uploadTestDocument(hr, employee, type)],
-  ['the type is archived', () => expectSuccess(hr.put(`/document-types/${type.id}`, { ...type, isArchived: true }))],
+  [
+    'the type is archived',
+    () => expectSuccess(hr.put(`/document-types/${type.id}`, { ...type, isArchived: true })),
+  ],
   ['the user is deactivated', () => db.update(users).set({ active: false }).where(eq(users.id, employee.id))],
 ])('sends nothing after %s', async (_name, applyChange) => {
   await applyChange();

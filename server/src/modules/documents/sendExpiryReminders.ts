@@ -23,7 +23,11 @@ function listExpiringVersions({ db }: Context, orgId: string, today: LocalDate) 
     .where(
       and(
         eq(documentVersions.orgId, orgId),
-        between(documentVersions.expiryDate, addDaysToDate(today, -MAX_DELAY_DAYS), addDaysToDate(today, EXPIRY_WARNING_DAYS)),
+        between(
+          documentVersions.expiryDate,
+          addDaysToDate(today, -MAX_DELAY_DAYS),
+          addDaysToDate(today, EXPIRY_WARNING_DAYS),
+        ),
         documentVersions.isLatestVerified,
         documentTypes.hasExpiry,
         not(documentTypes.isArchived),
@@ -57,7 +61,11 @@ export async function sendExpiryReminders(context: Context, orgId: string, today
 
     await runInTransaction(context, async (context) => {
       if (type.isVisibleToEmployee) {
-        await notifyUsers(context, [userId], { ...subject, title, body: `${body} Upload the new one if you have not yet.` });
+        await notifyUsers(context, [userId], {
+          ...subject,
+          title,
+          body: `${body} Upload the new one if you have not yet.`,
+        });
       }
       const reviewerIds = await listPermissionHolderIds(context, 'hr.edit', { id: userId, orgId });
       await notifyUsers(context, reviewerIds, { ...subject, title: `${displayName}: ${title}`, body });

@@ -11,7 +11,11 @@ import { getDocumentType } from './documentTypes.js';
 import type { DocumentUploadInput } from './schemas.js';
 
 /** Adds a version. A reviewer's upload is verified at once, and any other is pending review. */
-export function uploadDocument(context: UserContext, userId: string, { documentTypeId, fileKey, expiryDate }: DocumentUploadInput) {
+export function uploadDocument(
+  context: UserContext,
+  userId: string,
+  { documentTypeId, fileKey, expiryDate }: DocumentUploadInput,
+) {
   return runInTransaction(context, async (context) => {
     const { db, now, currentUser } = context;
     const access = await requireDocumentAccess(context, userId);
@@ -23,7 +27,11 @@ export function uploadDocument(context: UserContext, userId: string, { documentT
       throw new ApiError('forbidden', `Permission hr.edit does not reach userId=${userId}`);
     }
     if (type.hasExpiry && !expiryDate) {
-      throw createFieldError('expiry_date_required', 'expiryDate', `Required for documentTypeId=${documentTypeId}`);
+      throw createFieldError(
+        'expiry_date_required',
+        'expiryDate',
+        `Required for documentTypeId=${documentTypeId}`,
+      );
     }
 
     await lockUserDocuments(context, userId);
