@@ -6,8 +6,12 @@ import { ApiError } from '../../http/errors.js';
 import { isPrivilegedRole } from '../../http/permissions.js';
 
 /** Without this, `account.manage` could create or take over an account with wider permissions. */
+export function canManageRoles(currentUser: CurrentUser, roles: Role[]): boolean {
+  return !roles.some(isPrivilegedRole) || currentUser.permissions.has('permission.manage');
+}
+
 export function assertCanManageRoles(currentUser: CurrentUser, roles: Role[]): void {
-  if (roles.some(isPrivilegedRole) && !currentUser.permissions.has('permission.manage')) {
+  if (!canManageRoles(currentUser, roles)) {
     throw new ApiError(
       'privileged_account',
       `Managing an account with roles=${roles.join(',')} requires permission.manage`,

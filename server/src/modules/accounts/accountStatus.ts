@@ -1,35 +1,19 @@
 import { eq } from 'drizzle-orm';
-import { runInTransaction, type UserContext } from '../../context.js';
-import { users } from '../../db/schema/accounts.js';
-import { recordAuditEntry } from '../audit/recordAuditEntry.js';
+import type { Context } from '../../context.js';
+import { users, type Role } from '../../db/schema/accounts.js';
 import { endUserAuthSessions } from '../auth/authSessions.js';
 import { deleteSignInCodes } from '../auth/signInCodes.js';
-import { assertCanManageRoles, assertNotLastAdmin } from './accountGuards.js';
-import { getUserForUpdate } from './userQueries.js';
+import { assertNotLastAdmin } from './accountGuards.js';
 
-export function deactivateUser(context: UserContext, id: string) {
-  return runInTransaction(context, async (context) => {
-    const user = await getUserForUpdate(context, id);
-    assertCanManageRoles(context.currentUser, user.roles);
-    if (!user.active) return user;
+// The employment module authorizes and audits both changes, and holds the user's lock.
 
-    await assertNotLastAdmin(context, user);
-    await context.db.update(users).set({ active: false }).where(eq(users.id, id));
-    await endUserAuthSessions(context, id);
-    await deleteSignInCodes(context, id);
-    await recordAuditEntry(context, { action: 'account.deactivated', subjectId: id });
-    return { ...user, active: false };
-  });
+export async function deactivateAccount(context: Context, user: { id: string; orgId: string; roles: Role[] }): Promise<void> {
+  await assertNotLastAdmin(context, user);
+  await context.db.update(users).set({ active: false }).where(eq(users.id, user.id));
+  await endUserAuthSessions(context, user.id);
+  await deleteSignInCodes(context, [user.id]);
 }
 
-export function reactivateUser(context: UserContext, id: string) {
-  return runInTransaction(context, async (context) => {
-    const user = await getUserForUpdate(context, id);
-    assertCanManageRoles(context.currentUser, user.roles);
-    if (user.active) return user;
-
-    await context.db.update(users).set({ active: true }).where(eq(users.id, id));
-    await recordAuditEntry(context, { action: 'account.reactivated', subjectId: id });
-    return { ...user, active: true };
-  });
+export async function activateAccount({ db }: Context, userId: string): Promise<void> {
+  await db.update(users).set({ active: true }).where(eq(users.id, userId));
 }

@@ -2,8 +2,8 @@ import { createRoute } from '@hono/zod-openapi';
 import { requirePermission, requireSignIn } from '../../http/requirePermission.js';
 import { createRouter, describeBody, describeResponses } from '../../http/router.js';
 import { IdParamsSchema } from '../../http/schemas.js';
-import { deactivateUser, reactivateUser } from './accountStatus.js';
 import { getProfile } from './getProfile.js';
+import { invitationRoutes } from './invitationRoutes.js';
 import { issueSignInCode } from './issueSignInCode.js';
 import { createUser, updateUser } from './saveUser.js';
 import {
@@ -17,6 +17,8 @@ import {
 import { getUser, listUsers } from './userQueries.js';
 
 export const accountRoutes = createRouter();
+
+accountRoutes.route('/', invitationRoutes);
 
 accountRoutes.openapi(
   createRoute({
@@ -87,28 +89,4 @@ accountRoutes.openapi(
     responses: describeResponses(SignInCodeSchema),
   }),
   async (c) => c.json(await issueSignInCode(c.var.context, c.req.valid('param').id), 200),
-);
-
-accountRoutes.openapi(
-  createRoute({
-    operationId: 'deactivateUser',
-    method: 'post',
-    path: '/users/{id}/deactivate',
-    ...requirePermission('account.manage'),
-    request: { params: IdParamsSchema },
-    responses: describeResponses(UserSchema),
-  }),
-  async (c) => c.json(await deactivateUser(c.var.context, c.req.valid('param').id), 200),
-);
-
-accountRoutes.openapi(
-  createRoute({
-    operationId: 'reactivateUser',
-    method: 'post',
-    path: '/users/{id}/reactivate',
-    ...requirePermission('account.manage'),
-    request: { params: IdParamsSchema },
-    responses: describeResponses(UserSchema),
-  }),
-  async (c) => c.json(await reactivateUser(c.var.context, c.req.valid('param').id), 200),
 );

@@ -9,7 +9,7 @@ import { assertCanManageRoles, assertNotLastAdmin } from './accountGuards.js';
 import type { UserInput } from './schemas.js';
 import { getUser, getUserForUpdate } from './userQueries.js';
 
-const mapIdentifierConflict = mapConstraintErrors({
+export const mapIdentifierConflict = mapConstraintErrors({
   users_username_unique: createFieldError('username_taken', 'username', 'Another account has this username'),
   users_email_unique: createFieldError('email_taken', 'email', 'Another account has this email'),
 });
@@ -83,7 +83,7 @@ export function updateUser(
     await db.update(users).set(values).where(eq(users.id, id)).catch(mapIdentifierConflict);
     await setUserTeams(context, user, teamIds);
     // A code that was mailed to the previous address must stop working.
-    if (email !== user.email) await deleteSignInCodes(context, id);
+    if (email !== user.email) await deleteSignInCodes(context, [id]);
     if (changes.length > 0)
       await recordAuditEntry(context, { action: 'account.updated', subjectId: id, changes });
     return getUser(context, id);

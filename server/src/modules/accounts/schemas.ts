@@ -14,7 +14,7 @@ import {
 const RoleSchema = z.enum(role.enumValues).openapi('Role');
 
 /** Excludes "@", so that a username never equals another account's e-mail address. */
-const UsernameSchema = z
+export const UsernameSchema = z
   .string()
   .trim()
   .toLowerCase()

@@ -1,8 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import type { Context, UserContext } from '../../context.js';
+import { buildRowSource } from '../../db/bulkRows.js';
 import { auditEntries, type FieldChange } from '../../db/schema/audit.js';
 
-interface AuditEntryInput {
+export interface AuditEntryInput {
   action: typeof auditEntries.$inferInsert.action;
   subjectId: string;
   changes?: FieldChange[];
@@ -18,13 +19,14 @@ export function listFieldChanges(
     .filter((change) => !isEqual(change.oldValue, change.newValue));
 }
 
-export async function recordAuditEntry(
-  { db, now, currentUser }: UserContext,
-  entry: AuditEntryInput,
-): Promise<void> {
-  await db
-    .insert(auditEntries)
-    .values({ changes: [], ...entry, orgId: currentUser.orgId, actorId: currentUser.id, createdAt: now });
+export async function recordAuditEntries({ db, now, currentUser }: UserContext, entries: AuditEntryInput[]): Promise<void> {
+  const { orgId, id: actorId } = currentUser;
+  const rows = entries.map(({ action, subjectId, changes = [] }) => ({ action, subjectId, changes, orgId, actorId, createdAt: now }));
+  await db.insert(auditEntries).select(buildRowSource(auditEntries, rows));
+}
+
+export function recordAuditEntry(context: UserContext, entry: AuditEntryInput): Promise<void> {
+  return recordAuditEntries(context, [entry]);
 }
 
 /** For server commands and jobs, which have no actor. */

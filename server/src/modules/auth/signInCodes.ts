@@ -1,12 +1,19 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 import { runInTransaction, type Context } from '../../context.js';
+import { buildRowSource, buildUpsertSet } from '../../db/bulkRows.js';
+import { getSingleRow } from '../../db/queries.js';
 import { signInCodes } from '../../db/schema/auth.js';
 import { computeHmac } from '../../utils/digest.js';
 import { addMs, HOUR_MS, MINUTE_MS } from '../../utils/time.js';
 
 const CODE_LENGTH = 8;
 const MAX_ATTEMPT_COUNT = 5;
+
+interface CodeOwner {
+  id: string;
+  orgId: string;
+}
 
 interface SignInCodeOptions {
   kind: typeof signInCodes.$inferInsert.kind;
@@ -22,23 +29,32 @@ export function calculateCodeExpiry(now: Date, isInvitation: boolean): Date {
   return addMs(now, isInvitation ? 72 * HOUR_MS : 10 * MINUTE_MS);
 }
 
-export async function createSignInCode(
-  context: Context,
-  user: { id: string; orgId: string },
-  { kind, isInvitation }: SignInCodeOptions,
-) {
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+/** Replaces each user's code of the same kind. */
+export async function createSignInCodes<User extends CodeOwner>(context: Context, users: User[], { kind, isInvitation }: SignInCodeOptions) {
   const expiresAt = calculateCodeExpiry(context.now, isInvitation);
-  const values = { codeHash: hashCode(context, user.id, code), expiresAt, attemptCount: 0 };
+  const codes = users.map((user) => ({ user, code: String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0') }));
+  const rows = codes.map(({ user, code }) => ({
+    orgId: user.orgId,
+    userId: user.id,
+    kind,
+    codeHash: hashCode(context, user.id, code),
+    expiresAt,
+    attemptCount: 0,
+  }));
   await context.db
     .insert(signInCodes)
-    .values({ ...values, orgId: user.orgId, userId: user.id, kind })
-    .onConflictDoUpdate({ target: [signInCodes.userId, signInCodes.kind], set: values });
-  return { code, expiresAt };
+    .select(buildRowSource(signInCodes, rows))
+    .onConflictDoUpdate({ target: [signInCodes.userId, signInCodes.kind], set: buildUpsertSet(['codeHash', 'expiresAt', 'attemptCount']) });
+  return { codes, expiresAt };
 }
 
-export async function deleteSignInCodes({ db }: Context, userId: string): Promise<void> {
-  await db.delete(signInCodes).where(eq(signInCodes.userId, userId));
+export async function createSignInCode(context: Context, user: CodeOwner, options: SignInCodeOptions) {
+  const { codes, expiresAt } = await createSignInCodes(context, [user], options);
+  return { code: getSingleRow(codes).code, expiresAt };
+}
+
+export async function deleteSignInCodes({ db }: Context, userIds: string[]): Promise<void> {
+  await db.delete(signInCodes).where(inArray(signInCodes.userId, userIds));
 }
 
 export function consumeSignInCode(context: Context, userId: string, code: string): Promise<boolean> {
@@ -57,7 +73,7 @@ export function consumeSignInCode(context: Context, userId: string, code: string
       .returning();
     const codeHash = hashCode(context, userId, code);
     const isMatch = validCodes.some((validCode) => validCode.codeHash === codeHash);
-    if (isMatch) await deleteSignInCodes(context, userId);
+    if (isMatch) await deleteSignInCodes(context, [userId]);
     return isMatch;
   });
 }

@@ -1,8 +1,18 @@
 import { z } from '@hono/zod-openapi';
 import type { UserContext } from '../../context.js';
+import { countPeople } from '../employment/peopleQueries.js';
 
-export const HrSummarySchema = z.object({}).openapi('HrSummary');
+/** Counts only, because the app persists the dashboard on the phone. */
+export const HrSummarySchema = z
+  .object({ probationEndingCount: z.int(), contractEndingCount: z.int(), incompleteCount: z.int() })
+  .openapi('HrSummary');
 
-export async function getHrSummary(_context: UserContext) {
-  return null;
+export async function getHrSummary(context: UserContext) {
+  if (!context.currentUser.permissions.has('hr.view')) return null;
+  const counts = await countPeople(context, {});
+  return {
+    probationEndingCount: counts.probation_ending,
+    contractEndingCount: counts.contract_ending,
+    incompleteCount: counts.incomplete,
+  };
 }

@@ -1,1 +1,53 @@
-export const EMPLOYMENT_JOBS = [];
+import { and, eq, lt, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { runInTransaction, type Context } from '../../context.js';
+import { users } from '../../db/schema/accounts.js';
+import { hrRecords } from '../../db/schema/hr.js';
+import { ApiError } from '../../http/errors.js';
+import { defineJob } from '../../jobs/defineJob.js';
+import { listOrganizationDates } from '../../jobs/listOrganizationDates.js';
+import type { LocalDate } from '../../utils/time.js';
+import { deactivateAccount } from '../accounts/accountStatus.js';
+import { recordSystemAuditEntry } from '../audit/recordAuditEntry.js';
+import { cancelShiftsAfter } from '../shifts/cancelShiftsAfter.js';
+import { lockUsers } from '../timesheets/recalculateTimesheets.js';
+
+function listDueUsers({ db }: Context, userCondition: SQL, today: LocalDate) {
+  return db
+    .select({ id: users.id, orgId: users.orgId, roles: users.roles })
+    .from(users)
+    .innerJoin(hrRecords, eq(hrRecords.userId, users.id))
+    .where(and(userCondition, eq(users.active, true), lt(hrRecords.lastWorkingDate, today)));
+}
+
+function deactivateDueUser(context: Context, userId: string, today: LocalDate): Promise<void> {
+  return runInTransaction(context, async (context) => {
+    // Read again under the lock, because HR can withdraw the departure concurrently.
+    await lockUsers(context, eq(users.id, userId));
+    const [user] = await listDueUsers(context, eq(users.id, userId), today);
+    if (!user) return;
+    await deactivateAccount(context, user);
+    await cancelShiftsAfter(context, user, context.now);
+    await recordSystemAuditEntry(context, user.orgId, { action: 'account.deactivated', subjectId: userId });
+  });
+}
+
+const deactivateTerminatedUsersJob = defineJob({
+  name: 'deactivate_terminated_users',
+  // Every time zone's midnight falls on a quarter hour.
+  schedule: '*/15 * * * *',
+  payloadSchema: z.unknown(),
+  async handle(context) {
+    for (const { orgId, today } of await listOrganizationDates(context)) {
+      for (const { id: userId } of await listDueUsers(context, eq(users.orgId, orgId), today)) {
+        await deactivateDueUser(context, userId, today).catch((error: unknown) => {
+          // A refusal such as last_admin must not block other users. The next run tries again.
+          if (!(error instanceof ApiError)) throw error;
+          context.logger.warn({ userId, code: error.code }, 'Scheduled deactivation refused');
+        });
+      }
+    }
+  },
+});
+
+export const EMPLOYMENT_JOBS = [deactivateTerminatedUsersJob];
