@@ -6,8 +6,10 @@ export const HR_ERROR_MESSAGES = {
   date_before_start: 'This date is before the start date.',
   birth_date_in_future: 'A date of birth must be in the past.',
   import_file_unreadable: 'This file cannot be read. Save it as CSV or Excel (.xlsx), without a password.',
-  import_quote_unclosed: 'A cell in this file opens a quotation mark and never closes it. Save it again from your spreadsheet.',
+  import_quote_unclosed:
+    'A cell in this file opens a quotation mark and never closes it. Save it again from your spreadsheet.',
   import_file_empty: 'This file has no people in it. It needs a row of headings, then a row for each person.',
-  import_limit_exceeded: 'A file can hold up to 10,000 people and 200 columns. Split it and import each part.',
-  import_options_incomplete: 'Match the name column and choose how dates are written first.',
+  import_limit_exceeded:
+    'A file can hold up to 10,000 people and 200 columns. Split it and import each part.',
+  import_date_order_required: 'Choose whether the day or the month comes first in dates.',
 };

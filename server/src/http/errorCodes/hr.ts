@@ -9,5 +9,5 @@ export const HR_ERROR_STATUSES = {
   import_quote_unclosed: 422,
   import_file_empty: 422,
   import_limit_exceeded: 422,
-  import_options_incomplete: 422,
+  import_date_order_required: 422,
 } as const;

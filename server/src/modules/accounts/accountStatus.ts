@@ -7,7 +7,10 @@ import { assertNotLastAdmin } from './accountGuards.js';
 
 // The employment module authorizes and audits both changes, and holds the user's lock.
 
-export async function deactivateAccount(context: Context, user: { id: string; orgId: string; roles: Role[] }): Promise<void> {
+export async function deactivateAccount(
+  context: Context,
+  user: { id: string; orgId: string; roles: Role[] },
+): Promise<void> {
   await assertNotLastAdmin(context, user);
   await context.db.update(users).set({ active: false }).where(eq(users.id, user.id));
   await endUserAuthSessions(context, user.id);

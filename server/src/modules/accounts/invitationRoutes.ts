@@ -24,7 +24,9 @@ invitationRoutes.openapi(
     path: '/invitations/counts',
     ...requirePermission('account.manage'),
     request: { query: z.object(inviteeFilterShape) },
-    responses: describeResponses(z.object({ totalCount: z.int(), mailableCount: z.int() }).openapi('InviteeCounts')),
+    responses: describeResponses(
+      z.object({ totalCount: z.int(), mailableCount: z.int() }).openapi('InviteeCounts'),
+    ),
   }),
   async (c) => c.json(await countInvitees(c.var.context, c.req.valid('query')), 200),
 );
@@ -48,7 +50,9 @@ invitationRoutes.openapi(
     path: '/invitations/codes',
     ...requirePermission('account.manage'),
     request: {
-      body: describeBody(z.object({ ...inviteeFilterShape, excludesMailable: z.boolean() }).openapi('InvitationCodeInput')),
+      body: describeBody(
+        z.object({ ...inviteeFilterShape, excludesMailable: z.boolean() }).openapi('InvitationCodeInput'),
+      ),
     },
     responses: describeResponses(InvitationCodeListSchema),
   }),

@@ -34,26 +34,51 @@ function isMailable({ mailer }: Context, user: { email: string | null }): boolea
 
 export async function countInvitees(context: UserContext, filter: InviteeFilter) {
   const invitees = await listInvitees(context, filter);
-  return { totalCount: invitees.length, mailableCount: invitees.filter((user) => isMailable(context, user)).length };
+  return {
+    totalCount: invitees.length,
+    mailableCount: invitees.filter((user) => isMailable(context, user)).length,
+  };
 }
 
 export function mailInvitations(context: UserContext, filter: InviteeFilter) {
   return runInTransaction(context, async (context) => {
     const recipients = (await listInvitees(context, filter)).filter((user) => isMailable(context, user));
-    await mailSignInCodeJob.enqueue(context, ...recipients.map(({ id }) => ({ userId: id, isInvitation: true })));
-    await recordAuditEntries(context, recipients.map(({ id }) => ({ action: 'account.code_mailed', subjectId: id })));
+    await mailSignInCodeJob.enqueue(
+      context,
+      ...recipients.map(({ id }) => ({ userId: id, isInvitation: true })),
+    );
+    await recordAuditEntries(
+      context,
+      recipients.map(({ id }) => ({ action: 'account.code_mailed', subjectId: id })),
+    );
     return { mailedCount: recipients.length };
   });
 }
 
-export function issueInvitationCodes(context: UserContext, filter: InviteeFilter & { excludesMailable: boolean }) {
+export function issueInvitationCodes(
+  context: UserContext,
+  filter: InviteeFilter & { excludesMailable: boolean },
+) {
   return runInTransaction(context, async (context) => {
-    const invitees = (await listInvitees(context, filter)).filter((user) => !(filter.excludesMailable && isMailable(context, user)));
-    const { codes, expiresAt } = await createSignInCodes(context, sortBy(invitees, ['normalizedName']), { kind: 'displayed', isInvitation: true });
-    await recordAuditEntries(context, invitees.map(({ id }) => ({ action: 'account.code_displayed', subjectId: id })));
+    const invitees = (await listInvitees(context, filter)).filter(
+      (user) => !(filter.excludesMailable && isMailable(context, user)),
+    );
+    const { codes, expiresAt } = await createSignInCodes(context, sortBy(invitees, ['normalizedName']), {
+      kind: 'displayed',
+      isInvitation: true,
+    });
+    await recordAuditEntries(
+      context,
+      invitees.map(({ id }) => ({ action: 'account.code_displayed', subjectId: id })),
+    );
     return {
       expiresAt,
-      codes: codes.map(({ user: { displayName, username, email }, code }) => ({ displayName, username, email, code })),
+      codes: codes.map(({ user: { displayName, username, email }, code }) => ({
+        displayName,
+        username,
+        email,
+        code,
+      })),
     };
   });
 }

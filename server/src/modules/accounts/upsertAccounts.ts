@@ -1,12 +1,15 @@
 import { omit } from 'es-toolkit';
 import type { UserContext } from '../../context.js';
-import { buildRowSource, buildUpsertSet } from '../../db/bulkRows.js';
+import { insertRows } from '../../db/insertRows.js';
 import { teamMembers, users } from '../../db/schema/accounts.js';
 import { listFieldChanges, recordAuditEntries } from '../audit/recordAuditEntry.js';
 import { deleteSignInCodes } from '../auth/signInCodes.js';
 import { mapIdentifierConflict } from './saveUser.js';
 
-export type Account = Pick<typeof users.$inferSelect, 'id' | 'displayName' | 'username' | 'email' | 'roles' | 'active'> & {
+export type Account = Pick<
+  typeof users.$inferSelect,
+  'id' | 'displayName' | 'username' | 'email' | 'roles' | 'active'
+> & {
   teamIds: string[];
 };
 
@@ -24,19 +27,28 @@ export async function upsertAccounts(context: UserContext, updates: AccountUpdat
   const { db, now, currentUser } = context;
   const { orgId } = currentUser;
   const effectiveUpdates = updates
-    .map((update) => ({ ...update, changes: listFieldChanges(update.oldAccount ?? {}, omit(update.account, ['id', 'active'])) }))
+    .map((update) => ({
+      ...update,
+      changes: listFieldChanges(update.oldAccount ?? {}, omit(update.account, ['id', 'active'])),
+    }))
     .filter(({ changes }) => changes.length > 0);
   const accounts = effectiveUpdates.map(({ account }) => ({ ...account, orgId, createdAt: now }));
-  const memberships = accounts.flatMap(({ id, teamIds }) => teamIds.map((teamId) => ({ orgId, teamId, userId: id, isManager: false })));
-  const emailUpdates = effectiveUpdates.filter(({ oldAccount, account }) => oldAccount && oldAccount.email !== account.email);
+  const memberships = accounts.flatMap(({ id, teamIds }) =>
+    teamIds.map((teamId) => ({ orgId, teamId, userId: id, isManager: false })),
+  );
+  const emailUpdates = effectiveUpdates.filter(
+    ({ oldAccount, account }) => oldAccount && oldAccount.email !== account.email,
+  );
 
-  await db
-    .insert(users)
-    .select(buildRowSource(users, accounts))
-    .onConflictDoUpdate({ target: users.id, set: buildUpsertSet(['displayName', 'username', 'email']) })
-    .catch(mapIdentifierConflict);
-  await db.insert(teamMembers).select(buildRowSource(teamMembers, memberships)).onConflictDoNothing();
-  await deleteSignInCodes(context, emailUpdates.map(({ account }) => account.id));
+  await insertRows(db, users, accounts, {
+    targetKeys: ['id'],
+    updatedKeys: ['displayName', 'username', 'email'],
+  }).catch(mapIdentifierConflict);
+  await insertRows(db, teamMembers, memberships, { targetKeys: ['teamId', 'userId'] });
+  await deleteSignInCodes(
+    context,
+    emailUpdates.map(({ account }) => account.id),
+  );
   await recordAuditEntries(
     context,
     effectiveUpdates.map(({ oldAccount, account, changes }) => ({

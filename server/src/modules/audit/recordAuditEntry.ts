@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { Context, UserContext } from '../../context.js';
-import { buildRowSource } from '../../db/bulkRows.js';
+import { insertRows } from '../../db/insertRows.js';
 import { auditEntries, type FieldChange } from '../../db/schema/audit.js';
 
 export interface AuditEntryInput {
@@ -19,10 +19,20 @@ export function listFieldChanges(
     .filter((change) => !isEqual(change.oldValue, change.newValue));
 }
 
-export async function recordAuditEntries({ db, now, currentUser }: UserContext, entries: AuditEntryInput[]): Promise<void> {
+export async function recordAuditEntries(
+  { db, now, currentUser }: UserContext,
+  entries: AuditEntryInput[],
+): Promise<void> {
   const { orgId, id: actorId } = currentUser;
-  const rows = entries.map(({ action, subjectId, changes = [] }) => ({ action, subjectId, changes, orgId, actorId, createdAt: now }));
-  await db.insert(auditEntries).select(buildRowSource(auditEntries, rows));
+  const rows = entries.map(({ action, subjectId, changes = [] }) => ({
+    action,
+    subjectId,
+    changes,
+    orgId,
+    actorId,
+    createdAt: now,
+  }));
+  await insertRows(db, auditEntries, rows);
 }
 
 export function recordAuditEntry(context: UserContext, entry: AuditEntryInput): Promise<void> {

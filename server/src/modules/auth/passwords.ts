@@ -39,7 +39,7 @@ export async function setPassword(context: UserContext, input: PasswordInput): P
     await context.db.update(credentials).set({ passwordHash }).where(eq(credentials.userId, userId));
     await context.db.update(authSessions).set({ mustChoosePassword: false }).where(isCurrentSession);
     await endUserAuthSessions(context, userId, authSessionId);
-    await deleteSignInCodes(context, userId);
+    await deleteSignInCodes(context, [userId]);
     await recordAuditEntry(context, { action: 'account.password_changed', subjectId: userId });
   });
 }

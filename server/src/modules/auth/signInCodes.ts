@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 import { runInTransaction, type Context } from '../../context.js';
-import { buildRowSource, buildUpsertSet } from '../../db/bulkRows.js';
+import { insertRows } from '../../db/insertRows.js';
 import { getSingleRow } from '../../db/queries.js';
 import { signInCodes } from '../../db/schema/auth.js';
 import { computeHmac } from '../../utils/digest.js';
@@ -30,9 +30,16 @@ export function calculateCodeExpiry(now: Date, isInvitation: boolean): Date {
 }
 
 /** Replaces each user's code of the same kind. */
-export async function createSignInCodes<User extends CodeOwner>(context: Context, users: User[], { kind, isInvitation }: SignInCodeOptions) {
+export async function createSignInCodes<User extends CodeOwner>(
+  context: Context,
+  users: User[],
+  { kind, isInvitation }: SignInCodeOptions,
+) {
   const expiresAt = calculateCodeExpiry(context.now, isInvitation);
-  const codes = users.map((user) => ({ user, code: String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0') }));
+  const codes = users.map((user) => ({
+    user,
+    code: String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0'),
+  }));
   const rows = codes.map(({ user, code }) => ({
     orgId: user.orgId,
     userId: user.id,
@@ -41,10 +48,10 @@ export async function createSignInCodes<User extends CodeOwner>(context: Context
     expiresAt,
     attemptCount: 0,
   }));
-  await context.db
-    .insert(signInCodes)
-    .select(buildRowSource(signInCodes, rows))
-    .onConflictDoUpdate({ target: [signInCodes.userId, signInCodes.kind], set: buildUpsertSet(['codeHash', 'expiresAt', 'attemptCount']) });
+  await insertRows(context.db, signInCodes, rows, {
+    targetKeys: ['userId', 'kind'],
+    updatedKeys: ['codeHash', 'expiresAt', 'attemptCount'],
+  });
   return { codes, expiresAt };
 }
 

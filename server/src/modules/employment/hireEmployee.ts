@@ -22,7 +22,9 @@ export function hireEmployee(context: UserContext, input: HireInput) {
       teamIds,
     });
     const person = await loadPerson(context, user.id);
-    await saveRecordUpdates(context, [{ person, values, term: { ...term, effectiveFrom: values.startDate } }]);
+    await saveRecordUpdates(context, [
+      { person, values, term: { ...term, effectiveFrom: values.startDate } },
+    ]);
     return { user, signInCode: shouldInvite ? await issueSignInCode(context, user.id) : null };
   });
 }

@@ -1,5 +1,5 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { mapValues, pick } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import type { UserContext } from '../../context.js';
 import { buildSearchCondition, getSingleRow } from '../../db/queries.js';
 import { teamMembers, users } from '../../db/schema/accounts.js';
@@ -34,7 +34,10 @@ function buildStatusConditions(term: ReturnType<typeof buildEffectiveTermQuery>,
 }
 
 /** The parts that the list, its counts and the export share, so that all three have the same scope. */
-function buildQueryParts(context: UserContext, { status, search, departmentId, teamId, siteId }: PeopleFilter) {
+function buildQueryParts(
+  context: UserContext,
+  { status, search, departmentId, teamId, siteId }: PeopleFilter,
+) {
   const { db, currentUser } = context;
   const today = getToday(context);
   const term = buildEffectiveTermQuery(users.id, today);
@@ -47,7 +50,12 @@ function buildQueryParts(context: UserContext, { status, search, departmentId, t
     buildSearchCondition(searchText, search),
     departmentId ? eq(term.departmentId, departmentId) : undefined,
     siteId ? eq(hrRecords.mainSiteId, siteId) : undefined,
-    teamId ? inArray(users.id, db.select({ id: teamMembers.userId }).from(teamMembers).where(eq(teamMembers.teamId, teamId))) : undefined,
+    teamId
+      ? inArray(
+          users.id,
+          db.select({ id: teamMembers.userId }).from(teamMembers).where(eq(teamMembers.teamId, teamId)),
+        )
+      : undefined,
   );
   return { term, statusConditions, condition };
 }
@@ -66,7 +74,12 @@ export async function listPersonIds(context: UserContext, filter: PeopleFilter):
 export async function countPeople(context: UserContext, filter: Omit<PeopleFilter, 'status'>) {
   const { term, statusConditions, condition } = buildQueryParts(context, filter);
   const rows = await context.db
-    .select(mapValues(statusConditions, (statusCondition) => sql<number>`(count(*) filter (where ${statusCondition}))::int`))
+    .select(
+      mapValues(
+        statusConditions,
+        (statusCondition) => sql<number>`(count(*) filter (where ${statusCondition}))::int`,
+      ),
+    )
     .from(users)
     .leftJoin(hrRecords, eq(hrRecords.userId, users.id))
     .leftJoinLateral(term, sql`true`)
@@ -78,8 +91,12 @@ export async function listPeople(context: UserContext, { cursor, limit, ...filte
   const { term, condition } = buildQueryParts(context, filter);
   const rows = await context.db
     .select({
-      user: pick(users, ['id', 'displayName', 'normalizedName', 'active']),
-      ...pick(hrRecords, ['employeeNumber', 'startDate', 'probationEndDate', 'contractEndDate', 'lastWorkingDate']),
+      user: users,
+      employeeNumber: hrRecords.employeeNumber,
+      startDate: hrRecords.startDate,
+      probationEndDate: hrRecords.probationEndDate,
+      contractEndDate: hrRecords.contractEndDate,
+      lastWorkingDate: hrRecords.lastWorkingDate,
       jobTitle: term.jobTitle,
       department: term.department,
     })

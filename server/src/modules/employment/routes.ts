@@ -11,10 +11,12 @@ import {
   PeopleQuerySchema,
   PersonPageSchema,
 } from './schemas.js';
+import { spreadsheetRoutes } from './spreadsheet/routes.js';
 import { terminationRoutes } from './terminationRoutes.js';
 
 export const employmentRoutes = createRouter();
 
+employmentRoutes.route('/', spreadsheetRoutes);
 employmentRoutes.route('/', terminationRoutes);
 
 employmentRoutes.openapi(

@@ -1,6 +1,13 @@
 import { z } from '@hono/zod-openapi';
 import { createPageQueryShape, createPageSchema } from '../../http/pagination.js';
-import { allowNull, createTextSchema, DateSchema, IdSchema, NameCursorSchema, SearchSchema } from '../../http/schemas.js';
+import {
+  allowNull,
+  createTextSchema,
+  DateSchema,
+  IdSchema,
+  NameCursorSchema,
+  SearchSchema,
+} from '../../http/schemas.js';
 import { SignInCodeSchema, UserInputSchema, UserSchema } from '../accounts/schemas.js';
 import { personShape, RecordValuesSchema, TermValuesSchema } from '../hr/schemas.js';
 
@@ -30,13 +37,20 @@ export type PeopleFilter = z.infer<typeof PeopleFilterSchema>;
 export const PeopleQuerySchema = PeopleFilterSchema.extend(createPageQueryShape(NameCursorSchema));
 export type PeopleQuery = z.infer<typeof PeopleQuerySchema>;
 
-export const PersonPageSchema = createPageSchema('PersonSummaryPage', z.object({ ...personShape }).openapi('PersonSummary'));
+export const PersonPageSchema = createPageSchema(
+  'PersonSummaryPage',
+  z.object({ ...personShape }).openapi('PersonSummary'),
+);
 
 export const PeopleExportSchema = z
-  .object({ fileName: z.string(), content: z.string().openapi({ description: 'CSV with a byte-order mark.' }) })
+  .object({
+    fileName: z.string(),
+    content: z.string().openapi({ description: 'CSV with a byte-order mark.' }),
+  })
   .openapi('PeopleExport');
 
-const { employeeNumber, phone, mainSiteId, probationEndDate, contractEndDate } = RecordValuesSchema.partial().shape;
+const { employeeNumber, phone, mainSiteId, probationEndDate, contractEndDate } =
+  RecordValuesSchema.partial().shape;
 const employmentShape = {
   startDate: DateSchema,
   probationEndDate,
@@ -45,21 +59,31 @@ const employmentShape = {
 };
 
 export const HireInputSchema = z
-  .object({ ...UserInputSchema.shape, ...employmentShape, employeeNumber, phone, mainSiteId, shouldInvite: z.boolean() })
+  .object({
+    ...UserInputSchema.shape,
+    ...employmentShape,
+    employeeNumber,
+    phone,
+    mainSiteId,
+    shouldInvite: z.boolean(),
+  })
   .openapi('HireInput', { description: 'Without username, one is derived from displayName.' });
 export type HireInput = z.infer<typeof HireInputSchema>;
 
-export const HireResultSchema = z.object({ user: UserSchema, signInCode: allowNull(SignInCodeSchema) }).openapi('HireResult');
+export const HireResultSchema = z
+  .object({ user: UserSchema, signInCode: allowNull(SignInCodeSchema) })
+  .openapi('HireResult');
 
 export const RehireInputSchema = z.object(employmentShape).openapi('RehireInput');
 export type RehireInput = z.infer<typeof RehireInputSchema>;
 
 export const TerminationQuerySchema = z.object({ lastWorkingDate: DateSchema.optional() });
 
-export const TerminationInputSchema = TerminationQuerySchema.extend({ reason: createTextSchema(1000).nullish() }).openapi(
-  'TerminationInput',
-  { description: 'Without lastWorkingDate, or with a past one, the account is deactivated at once.' },
-);
+export const TerminationInputSchema = TerminationQuerySchema.extend({
+  reason: createTextSchema(1000).nullish(),
+}).openapi('TerminationInput', {
+  description: 'Without lastWorkingDate, or with a past one, the account is deactivated at once.',
+});
 export type TerminationInput = z.infer<typeof TerminationInputSchema>;
 
 export const TerminationEffectsSchema = z

@@ -15,7 +15,10 @@ import { cancelShiftsAfter, countShiftsAfter } from '../shifts/cancelShiftsAfter
 import type { TerminationInput } from './schemas.js';
 
 /** Never earlier than `now`, so a backdated departure leaves past shifts and hours unchanged. */
-function calculateDeactivationTime({ now, currentUser }: UserContext, lastWorkingDate: LocalDate | undefined): Date {
+function calculateDeactivationTime(
+  { now, currentUser }: UserContext,
+  lastWorkingDate: LocalDate | undefined,
+): Date {
   if (!lastWorkingDate) return now;
   const endOfDay = getStartOfDate(addDaysToDate(lastWorkingDate, 1), currentUser.timezone);
   return endOfDay > now ? endOfDay : now;
@@ -24,13 +27,23 @@ function calculateDeactivationTime({ now, currentUser }: UserContext, lastWorkin
 /** The teams of manager `userId` that have no other manager after `date`. */
 async function listUnmanagedTeamNames({ db, currentUser }: UserContext, userId: string, date: LocalDate) {
   const isManager = and(eq(teamMembers.orgId, currentUser.orgId), eq(teamMembers.isManager, true));
-  const managedTeamIds = db.select({ id: teamMembers.teamId }).from(teamMembers).where(and(isManager, eq(teamMembers.userId, userId)));
+  const managedTeamIds = db
+    .select({ id: teamMembers.teamId })
+    .from(teamMembers)
+    .where(and(isManager, eq(teamMembers.userId, userId)));
   const otherManagersTeamIds = db
     .select({ id: teamMembers.teamId })
     .from(teamMembers)
     .innerJoin(users, eq(users.id, teamMembers.userId))
     .leftJoin(hrRecords, eq(hrRecords.userId, users.id))
-    .where(and(isManager, ne(users.id, userId), eq(users.active, true), or(isNull(hrRecords.lastWorkingDate), gt(hrRecords.lastWorkingDate, date))));
+    .where(
+      and(
+        isManager,
+        ne(users.id, userId),
+        eq(users.active, true),
+        or(isNull(hrRecords.lastWorkingDate), gt(hrRecords.lastWorkingDate, date)),
+      ),
+    );
   const rows = await db
     .select({ name: teams.name })
     .from(teams)
@@ -39,12 +52,20 @@ async function listUnmanagedTeamNames({ db, currentUser }: UserContext, userId: 
   return rows.map((team) => team.name);
 }
 
-export async function getTerminationEffects(context: UserContext, userId: string, lastWorkingDate: LocalDate | undefined) {
+export async function getTerminationEffects(
+  context: UserContext,
+  userId: string,
+  lastWorkingDate: LocalDate | undefined,
+) {
   const user = context.currentUser.permissions.has('account.manage')
     ? await getUser(context, userId)
     : await requireUserInScope(context, 'hr.edit', userId);
   return {
-    cancelledShiftCount: await countShiftsAfter(context, user, calculateDeactivationTime(context, lastWorkingDate)),
+    cancelledShiftCount: await countShiftsAfter(
+      context,
+      user,
+      calculateDeactivationTime(context, lastWorkingDate),
+    ),
     unmanagedTeamNames: await listUnmanagedTeamNames(context, userId, lastWorkingDate ?? getToday(context)),
   };
 }
@@ -53,7 +74,11 @@ export async function getTerminationEffects(context: UserContext, userId: string
  * Records a departure and cancels the later shifts. The account is deactivated at once, or by
  * `deactivateTerminatedUsersJob` after `lastWorkingDate`. An inactive user is left unchanged.
  */
-export function terminateEmployment(context: UserContext, userId: string, { lastWorkingDate, reason }: TerminationInput = {}) {
+export function terminateEmployment(
+  context: UserContext,
+  userId: string,
+  { lastWorkingDate, reason }: TerminationInput = {},
+) {
   return runInTransaction(context, async (context) => {
     const user = await getUserForUpdate(context, userId);
     assertCanManageRoles(context.currentUser, user.roles);

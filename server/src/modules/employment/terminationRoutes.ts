@@ -6,7 +6,12 @@ import { requireUserInScope } from '../../http/scope.js';
 import { UserSchema } from '../accounts/schemas.js';
 import { UserIdParamsSchema } from '../hr/schemas.js';
 import { rehireEmployee, reinstateEmployment } from './reinstateEmployment.js';
-import { RehireInputSchema, TerminationEffectsSchema, TerminationInputSchema, TerminationQuerySchema } from './schemas.js';
+import {
+  RehireInputSchema,
+  TerminationEffectsSchema,
+  TerminationInputSchema,
+  TerminationQuerySchema,
+} from './schemas.js';
 import { getTerminationEffects, terminateEmployment } from './terminateEmployment.js';
 
 export const terminationRoutes = createRouter();
@@ -20,7 +25,15 @@ terminationRoutes.openapi(
     request: { params: IdParamsSchema, query: TerminationQuerySchema },
     responses: describeResponses(TerminationEffectsSchema),
   }),
-  async (c) => c.json(await getTerminationEffects(c.var.context, c.req.valid('param').id, c.req.valid('query').lastWorkingDate), 200),
+  async (c) =>
+    c.json(
+      await getTerminationEffects(
+        c.var.context,
+        c.req.valid('param').id,
+        c.req.valid('query').lastWorkingDate,
+      ),
+      200,
+    ),
 );
 
 terminationRoutes.openapi(
@@ -29,7 +42,10 @@ terminationRoutes.openapi(
     method: 'post',
     path: '/hr/{userId}/deactivate',
     ...requirePermission('hr.edit'),
-    request: { params: UserIdParamsSchema, body: { ...describeBody(TerminationInputSchema), required: false } },
+    request: {
+      params: UserIdParamsSchema,
+      body: { ...describeBody(TerminationInputSchema), required: false },
+    },
     responses: describeResponses(UserSchema),
   }),
   async (c) => {

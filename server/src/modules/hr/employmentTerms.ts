@@ -15,7 +15,12 @@ function findStartedTerm(terms: EmploymentTerm[], date: LocalDate) {
 /** The in-memory equivalent of `buildEffectiveTermQuery`. */
 export function getTermValues(terms: EmploymentTerm[], date: LocalDate): TermValues {
   const term = findStartedTerm(terms, date) ?? terms[0];
-  const { jobTitleId = null, departmentId = null, employmentType = null, contractHoursWeek = null } = term ?? {};
+  const {
+    jobTitleId = null,
+    departmentId = null,
+    employmentType = null,
+    contractHoursWeek = null,
+  } = term ?? {};
   return { jobTitleId, departmentId, employmentType, contractHoursWeek };
 }
 
@@ -44,8 +49,14 @@ export function removeTerm(terms: EmploymentTerm[], effectiveFrom: LocalDate): E
 }
 
 /** A first term that began on the start date moves with it, unless it would pass the second term. */
-export function moveFirstTerm(terms: EmploymentTerm[], oldStartDate: LocalDate | null, newStartDate: LocalDate): EmploymentTerm[] {
+export function moveFirstTerm(
+  terms: EmploymentTerm[],
+  oldStartDate: LocalDate | null,
+  newStartDate: LocalDate,
+): EmploymentTerm[] {
   const [firstTerm, ...laterTerms] = terms;
-  const canMove = firstTerm?.effectiveFrom === oldStartDate && laterTerms.every((term) => term.effectiveFrom > newStartDate);
+  const canMove =
+    firstTerm?.effectiveFrom === oldStartDate &&
+    laterTerms.every((term) => term.effectiveFrom > newStartDate);
   return canMove ? [{ ...firstTerm, effectiveFrom: newStartDate }, ...laterTerms] : terms;
 }

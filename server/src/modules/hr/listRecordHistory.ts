@@ -13,12 +13,17 @@ const ACTION_PATTERNS = ['hr_record.%', 'account.%', 'document.%', 'onboarding%'
 
 function formatValues(field: string, value: unknown, resolveName: NameResolver): string[] {
   if (Array.isArray(value)) return value.flatMap((item) => formatValues(field, item, resolveName));
-  if (field === 'emergencyContacts' && isPlainObject(value)) return [compact([value.name, value.relationship, value.phone]).join(' · ')];
+  if (field === 'emergencyContacts' && isPlainObject(value))
+    return [compact([value.name, value.relationship, value.phone]).join(' · ')];
   if (typeof value === 'string') return [/Ids?$/.test(field) ? (resolveName(value) ?? '(deleted)') : value];
   return value === null ? [] : [JSON.stringify(value)];
 }
 
-export async function listRecordHistory(context: UserContext, userId: string, { cursor, limit }: HistoryQuery) {
+export async function listRecordHistory(
+  context: UserContext,
+  userId: string,
+  { cursor, limit }: HistoryQuery,
+) {
   await requireUserInScope(context, 'hr.view', userId);
   const { id, action, changes, createdAt } = auditEntries;
   const rows = await context.db

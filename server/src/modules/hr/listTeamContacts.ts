@@ -7,12 +7,18 @@ import { buildCursorCondition, buildPage } from '../../http/pagination.js';
 import type { TeamContactQuery } from './schemas.js';
 
 /** The phone and emergency contacts of the members of the teams that the current user manages. */
-export async function listTeamContacts({ db, currentUser }: UserContext, { search, cursor, limit }: TeamContactQuery) {
+export async function listTeamContacts(
+  { db, currentUser }: UserContext,
+  { search, cursor, limit }: TeamContactQuery,
+) {
   const managedTeamIds = db
     .select({ id: teamMembers.teamId })
     .from(teamMembers)
     .where(and(eq(teamMembers.userId, currentUser.id), eq(teamMembers.isManager, true)));
-  const memberIds = db.select({ id: teamMembers.userId }).from(teamMembers).where(inArray(teamMembers.teamId, managedTeamIds));
+  const memberIds = db
+    .select({ id: teamMembers.userId })
+    .from(teamMembers)
+    .where(inArray(teamMembers.teamId, managedTeamIds));
   const rows = await db
     .select({ user: users, phone: hrRecords.phone, emergencyContacts: hrRecords.emergencyContacts })
     .from(users)

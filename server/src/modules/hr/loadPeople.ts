@@ -40,7 +40,10 @@ export const EMPTY_RECORD_VALUES: RecordValues = {
 export async function loadPeople({ db, currentUser }: UserContext, userCondition?: SQL): Promise<Person[]> {
   const condition = and(eq(users.orgId, currentUser.orgId), userCondition);
   const rows = await db
-    .select({ user: pick(users, ['id', 'displayName', 'username', 'email', 'roles', 'active']), record: hrRecords })
+    .select({
+      user: pick(users, ['id', 'displayName', 'username', 'email', 'roles', 'active']),
+      record: hrRecords,
+    })
     .from(users)
     .leftJoin(hrRecords, eq(hrRecords.userId, users.id))
     .where(condition)

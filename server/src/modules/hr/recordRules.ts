@@ -2,7 +2,10 @@ import type { UserContext } from '../../context.js';
 import { getLocalDate, type LocalDate } from '../../utils/time.js';
 import type { RecordValues } from './loadPeople.js';
 
-type StatusInput = Pick<RecordValues, 'startDate' | 'probationEndDate'> & { active: boolean; jobTitle: string | null };
+type StatusInput = Pick<RecordValues, 'startDate' | 'probationEndDate'> & {
+  active: boolean;
+  jobTitle: string | null;
+};
 
 export function getToday({ now, currentUser }: UserContext): LocalDate {
   return getLocalDate(now, currentUser.timezone);
@@ -22,10 +25,12 @@ export function deriveStatusFields(person: StatusInput, today: LocalDate) {
 }
 
 export function findDateError(values: RecordValues, today: LocalDate) {
-  if (values.dateOfBirth && values.dateOfBirth >= today) return { field: 'dateOfBirth', code: 'birth_date_in_future' } as const;
+  if (values.dateOfBirth && values.dateOfBirth >= today)
+    return { field: 'dateOfBirth', code: 'birth_date_in_future' } as const;
   for (const field of ['probationEndDate', 'contractEndDate'] as const) {
     const endDate = values[field];
-    if (endDate && values.startDate && endDate < values.startDate) return { field, code: 'date_before_start' } as const;
+    if (endDate && values.startDate && endDate < values.startDate)
+      return { field, code: 'date_before_start' } as const;
   }
   return undefined;
 }

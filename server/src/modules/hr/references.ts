@@ -25,7 +25,10 @@ export type NameResolver = (id: string | null) => string | null;
 export async function listReferences({ db, currentUser }: UserContext): Promise<Reference[]> {
   const references: Reference[] = [];
   for (const { kind, table } of REFERENCE_TYPES) {
-    const rows = await db.select({ id: table.id, name: table.name }).from(table).where(eq(table.orgId, currentUser.orgId));
+    const rows = await db
+      .select({ id: table.id, name: table.name })
+      .from(table)
+      .where(eq(table.orgId, currentUser.orgId));
     for (const row of rows) references.push({ kind, ...row });
   }
   return references;

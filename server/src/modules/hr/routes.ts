@@ -43,7 +43,8 @@ hrRoutes.openapi(
     request: { params: UserIdParamsSchema, body: describeBody(HrRecordInputSchema) },
     responses: describeResponses(HrRecordSchema),
   }),
-  async (c) => c.json(await updateHrRecord(c.var.context, c.req.valid('param').userId, c.req.valid('json')), 200),
+  async (c) =>
+    c.json(await updateHrRecord(c.var.context, c.req.valid('param').userId, c.req.valid('json')), 200),
 );
 
 hrRoutes.openapi(
@@ -70,7 +71,8 @@ hrRoutes.openapi(
     request: { params: UserIdParamsSchema, query: HistoryQuerySchema },
     responses: describeResponses(HistoryPageSchema),
   }),
-  async (c) => c.json(await listRecordHistory(c.var.context, c.req.valid('param').userId, c.req.valid('query')), 200),
+  async (c) =>
+    c.json(await listRecordHistory(c.var.context, c.req.valid('param').userId, c.req.valid('query')), 200),
 );
 
 hrRoutes.openapi(

@@ -1,6 +1,6 @@
 import { inArray } from 'drizzle-orm';
 import type { UserContext } from '../../context.js';
-import { buildRowSource, buildUpsertSet } from '../../db/bulkRows.js';
+import { insertRows } from '../../db/insertRows.js';
 import { employmentTerms, hrRecords } from '../../db/schema/hr.js';
 import { createFieldError, mapConstraintErrors } from '../../http/errors.js';
 import type { LocalDate } from '../../utils/time.js';
@@ -8,6 +8,8 @@ import { listFieldChanges, recordAuditEntries, type AuditEntryInput } from '../a
 import { getTermValues, moveFirstTerm, removeTerm, setTerm, type TermInput } from './employmentTerms.js';
 import { EMPTY_RECORD_VALUES, type Person, type RecordValues } from './loadPeople.js';
 import { findDateError, getToday } from './recordRules.js';
+
+const RECORD_FIELDS = Object.keys(EMPTY_RECORD_VALUES) as (keyof RecordValues)[];
 
 export interface RecordUpdate {
   /** The state before the update, loaded under the user's lock. */
@@ -24,13 +26,17 @@ export interface RecordUpdate {
 export function applyRecordUpdate({ person, values = {}, term, removedTermDate }: RecordUpdate): Person {
   let { terms } = person;
   // A rehire's new start date leaves the terms of the earlier employment in place.
-  if (values.startDate && person.account.active) terms = moveFirstTerm(terms, person.values.startDate, values.startDate);
+  if (values.startDate && person.account.active)
+    terms = moveFirstTerm(terms, person.values.startDate, values.startDate);
   if (term) terms = setTerm(terms, term);
   if (removedTermDate) terms = removeTerm(terms, removedTermDate);
   return { ...person, version: person.version + 1, values: { ...person.values, ...values }, terms };
 }
 
-function buildAuditEntries({ person, values = {}, term, removedTermDate, action }: RecordUpdate, result: Person) {
+function buildAuditEntries(
+  { person, values = {}, term, removedTermDate, action }: RecordUpdate,
+  result: Person,
+) {
   const subjectId = person.account.id;
   const entries: AuditEntryInput[] = [];
   const changes = listFieldChanges(person.values, values);
@@ -39,7 +45,10 @@ function buildAuditEntries({ person, values = {}, term, removedTermDate, action 
 
   const effectiveFrom = term?.effectiveFrom ?? removedTermDate;
   if (!effectiveFrom) return entries;
-  const termChanges = listFieldChanges(getTermValues(person.terms, effectiveFrom), getTermValues(result.terms, effectiveFrom));
+  const termChanges = listFieldChanges(
+    getTermValues(person.terms, effectiveFrom),
+    getTermValues(result.terms, effectiveFrom),
+  );
   if (termChanges.length > 0 || removedTermDate) {
     entries.push({
       action: removedTermDate ? 'hr_record.term_removed' : 'hr_record.term_saved',
@@ -63,24 +72,44 @@ export async function saveRecordUpdates(context: UserContext, updates: RecordUpd
   for (const update of updates) {
     const person = applyRecordUpdate(update);
     const error = findDateError(person.values, today);
-    if (error) throw createFieldError(error.code, error.field, `Invalid ${error.field}=${person.values[error.field]}: ${error.code}`);
+    if (error)
+      throw createFieldError(
+        error.code,
+        error.field,
+        `Invalid ${error.field}=${person.values[error.field]}: ${error.code}`,
+      );
     const entries = buildAuditEntries(update, person);
     if (entries.length > 0 || update.hasAccountChange) people.push(person);
     auditEntries.push(...entries);
   }
 
-  const recordRows = people.map(({ account, version, values }) => ({ ...values, orgId, userId: account.id, version }));
-  const termRows = people.flatMap(({ account, terms }) => terms.map((term) => ({ ...term, orgId, userId: account.id })));
-  await db
-    .insert(hrRecords)
-    .select(buildRowSource(hrRecords, recordRows))
-    .onConflictDoUpdate({ target: hrRecords.userId, set: buildUpsertSet(['version', ...Object.keys(EMPTY_RECORD_VALUES)]) })
-    .catch(
-      mapConstraintErrors({
-        hr_records_employee_number_unique: createFieldError('employee_number_taken', 'employeeNumber', 'Another record has this employeeNumber'),
-      }),
-    );
-  await db.delete(employmentTerms).where(inArray(employmentTerms.userId, recordRows.map((row) => row.userId)));
-  await db.insert(employmentTerms).select(buildRowSource(employmentTerms, termRows));
+  const recordRows = people.map(({ account, version, values }) => ({
+    ...values,
+    orgId,
+    userId: account.id,
+    version,
+  }));
+  const termRows = people.flatMap(({ account, terms }) =>
+    terms.map((term) => ({ ...term, orgId, userId: account.id })),
+  );
+  await insertRows(db, hrRecords, recordRows, {
+    targetKeys: ['userId'],
+    updatedKeys: ['version', ...RECORD_FIELDS],
+  }).catch(
+    mapConstraintErrors({
+      hr_records_employee_number_unique: createFieldError(
+        'employee_number_taken',
+        'employeeNumber',
+        'Another record has this employeeNumber',
+      ),
+    }),
+  );
+  await db.delete(employmentTerms).where(
+    inArray(
+      employmentTerms.userId,
+      recordRows.map((row) => row.userId),
+    ),
+  );
+  await insertRows(db, employmentTerms, termRows);
   await recordAuditEntries(context, auditEntries);
 }

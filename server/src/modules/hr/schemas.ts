@@ -20,10 +20,14 @@ export const UserIdParamsSchema = z.object({ userId: IdSchema });
 
 const EmploymentTypeSchema = z.enum(employmentType.enumValues).openapi('EmploymentType');
 
-export const PhoneSchema = createTextSchema(40).regex(/\d.*\d.*\d/, 'Expected at least 3 digits');
+export const PhoneSchema = createTextSchema(40).regex(/^(\D*\d){3}/, 'Expected at least 3 digits');
 
 /** Rounded to the column's scale, so that saving the same value again changes nothing. */
-export const ContractHoursSchema = z.number().min(0).max(168).overwrite((hours) => round(hours, 2));
+export const ContractHoursSchema = z
+  .number()
+  .min(0)
+  .max(168)
+  .overwrite((hours) => round(hours, 2));
 
 const EmergencyContactSchema = z
   .object({ name: NameSchema, relationship: NameSchema.nullable(), phone: PhoneSchema })
@@ -57,7 +61,10 @@ export const HrRecordInputSchema = z
     ...RecordValuesSchema.partial().shape,
     displayName: NameSchema.optional(),
     teamIds: createIdListSchema(100).optional(),
-    term: z.object({ effectiveFrom: DateSchema, ...TermValuesSchema.partial().shape }).openapi('EmploymentTermInput').optional(),
+    term: z
+      .object({ effectiveFrom: DateSchema, ...TermValuesSchema.partial().shape })
+      .openapi('EmploymentTermInput')
+      .optional(),
   })
   .openapi('HrRecordInput', { description: 'An omitted field is kept, and null clears it.' });
 export type HrRecordInput = z.infer<typeof HrRecordInputSchema>;
@@ -70,7 +77,12 @@ export const personShape = {
   displayName: z.string(),
   status: z.enum(['pending_start', 'probation', 'employed', 'terminated']).openapi('EmploymentStatus'),
   isIncomplete: z.boolean(),
-  ...RecordValuesSchema.pick({ employeeNumber: true, startDate: true, probationEndDate: true, contractEndDate: true }).shape,
+  ...RecordValuesSchema.pick({
+    employeeNumber: true,
+    startDate: true,
+    probationEndDate: true,
+    contractEndDate: true,
+  }).shape,
   lastWorkingDate: z.iso.date().nullable(),
   ...termNameShape,
 };
@@ -86,7 +98,11 @@ export const HrRecordSchema = z
     teamNames: z.array(z.string()),
     managerNames: z.array(z.string()),
     terminationReason: z.string().nullable(),
-    terms: z.array(z.object({ effectiveFrom: z.iso.date(), ...TermValuesSchema.shape, ...termNameShape }).openapi('EmploymentTerm')),
+    terms: z.array(
+      z
+        .object({ effectiveFrom: z.iso.date(), ...TermValuesSchema.shape, ...termNameShape })
+        .openapi('EmploymentTerm'),
+    ),
     canViewAll: z.boolean().openapi({ description: 'When false, notes and terminationReason are null.' }),
     canEditAll: z.boolean(),
   })
@@ -112,7 +128,10 @@ export const HistoryPageSchema = createPageSchema(
     .openapi('RecordHistoryEntry'),
 );
 
-export const TeamContactQuerySchema = z.object({ search: SearchSchema, ...createPageQueryShape(NameCursorSchema) });
+export const TeamContactQuerySchema = z.object({
+  search: SearchSchema,
+  ...createPageQueryShape(NameCursorSchema),
+});
 export type TeamContactQuery = z.infer<typeof TeamContactQuerySchema>;
 
 export const TeamContactPageSchema = createPageSchema(

@@ -15,7 +15,9 @@ const SELF_SERVICE_FIELDS = ['phone', 'personalEmail', 'address', 'emergencyCont
 export function updateHrRecord(context: UserContext, userId: string, { version, ...input }: HrRecordInput) {
   return runInTransaction(context, async (context) => {
     const { displayName, teamIds, term, ...values } = input;
-    const isSelfService = userId === context.currentUser.id && Object.keys(input).every((field) => SELF_SERVICE_FIELDS.includes(field));
+    const isSelfService =
+      userId === context.currentUser.id &&
+      Object.keys(input).every((field) => SELF_SERVICE_FIELDS.includes(field));
     if (!isSelfService) await requireUserInScope(context, 'hr.edit', userId);
     if (teamIds) assertCanManageAccounts(context.currentUser);
 
@@ -27,7 +29,11 @@ export function updateHrRecord(context: UserContext, userId: string, { version, 
     const { account } = person;
     const hasAccountChange = displayName !== undefined || teamIds !== undefined;
     if (hasAccountChange)
-      await updateUser(context, userId, { ...account, displayName: displayName ?? account.displayName, teamIds: teamIds ?? account.teamIds });
+      await updateUser(context, userId, {
+        ...account,
+        displayName: displayName ?? account.displayName,
+        teamIds: teamIds ?? account.teamIds,
+      });
     await saveRecordUpdates(context, [{ person, values, term, hasAccountChange }]);
     return getHrRecord(context, userId);
   });
@@ -37,7 +43,11 @@ export function deleteEmploymentTerm(context: UserContext, userId: string, effec
   return runInTransaction(context, async (context) => {
     await requireUserInScope(context, 'hr.edit', userId);
     const person = await loadPersonForUpdate(context, userId);
-    requireFound(person.terms.find((term) => term.effectiveFrom === effectiveFrom), 'EmploymentTerm', effectiveFrom);
+    requireFound(
+      person.terms.find((term) => term.effectiveFrom === effectiveFrom),
+      'EmploymentTerm',
+      effectiveFrom,
+    );
     await saveRecordUpdates(context, [{ person, removedTermDate: effectiveFrom }]);
     return getHrRecord(context, userId);
   });

@@ -1,0 +1,37 @@
+import { stringify } from 'csv-stringify/sync';
+import { without } from 'es-toolkit';
+import type { UserContext } from '../../../context.js';
+import { listFieldChanges, recordAuditEntry } from '../../audit/recordAuditEntry.js';
+import { loadPeople } from '../../hr/loadPeople.js';
+import { getToday } from '../../hr/recordRules.js';
+import { loadNameResolver } from '../../hr/references.js';
+import { listPersonIds } from '../peopleQueries.js';
+import type { PeopleFilter } from '../schemas.js';
+import { FIELD_HEADERS, IMPORT_FIELDS } from './fields.js';
+import { formatPersonCells } from './formatPersonCells.js';
+
+/** HR-only notes are left out, because exports are passed on to others. */
+const EXPORT_FIELDS = without(IMPORT_FIELDS, 'firstName', 'lastName', 'preferredName', 'notes');
+
+export async function exportPeople(context: UserContext, filter: PeopleFilter) {
+  const today = getToday(context);
+  const userIds = new Set(await listPersonIds(context, filter));
+  const resolveName = await loadNameResolver(context);
+  const rows = (await loadPeople(context))
+    .filter(({ account }) => userIds.has(account.id))
+    .map((person) => formatPersonCells(person, resolveName, today));
+  await recordAuditEntry(context, {
+    action: 'people.exported',
+    subjectId: context.currentUser.orgId,
+    changes: listFieldChanges({}, { rowCount: rows.length }),
+  });
+  const content = stringify(rows, {
+    columns: EXPORT_FIELDS.map((key) => ({ key, header: FIELD_HEADERS[key][0] })),
+    header: true,
+    bom: true,
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    quoted_match: /[\r\n;]/,
+  });
+  return { fileName: `people-${today}.csv`, content };
+}

@@ -1,0 +1,82 @@
+import { eq } from 'drizzle-orm';
+import { countBy, omit } from 'es-toolkit';
+import { runInTransaction, type UserContext } from '../../../context.js';
+import { insertRows } from '../../../db/insertRows.js';
+import { teams, users } from '../../../db/schema/accounts.js';
+import { departments, jobTitles } from '../../../db/schema/hr.js';
+import { ApiError, createFieldError, mapConstraintErrors } from '../../../http/errors.js';
+import { upsertAccounts } from '../../accounts/upsertAccounts.js';
+import { listFieldChanges, recordAuditEntries } from '../../audit/recordAuditEntry.js';
+import type { Reference } from '../../hr/references.js';
+import { saveRecordUpdates } from '../../hr/saveRecordUpdates.js';
+import { lockUsers } from '../../timesheets/recalculateTimesheets.js';
+import { planImport } from './planImport.js';
+import type { Table } from './readTable.js';
+import type { ImportOptions } from './schemas.js';
+
+const REFERENCE_TABLES = { job_title: jobTitles, department: departments, team: teams };
+
+async function insertReferences(context: UserContext, references: Reference[]): Promise<void> {
+  const { orgId } = context.currentUser;
+  for (const [kind, table] of Object.entries(REFERENCE_TABLES)) {
+    const rows = references
+      .filter((reference) => reference.kind === kind)
+      .map(({ id, name }) => ({ id, orgId, name }));
+    await insertRows(context.db, table, rows).catch(
+      mapConstraintErrors({
+        [`${kind}s_name_unique`]: new ApiError(
+          'name_taken',
+          `A ${kind} of the same name was created concurrently`,
+        ),
+      }),
+    );
+  }
+  await recordAuditEntries(
+    context,
+    references.map(({ kind, id, name }) => ({
+      action: `${kind}.created`,
+      subjectId: id,
+      changes: listFieldChanges({}, { name }),
+    })),
+  );
+}
+
+export async function previewImport(context: UserContext, table: Table, options: ImportOptions) {
+  const { columns, ambiguousDate, rows, addedReferences } = await planImport(context, table, options);
+  return {
+    columns,
+    ambiguousDate,
+    rows,
+    addedReferences: addedReferences.map((reference) => omit(reference, ['id'])),
+  };
+}
+
+/** Writes the new and changed rows in one transaction, and skips the invalid ones. */
+export function importPeople(context: UserContext, table: Table, options: ImportOptions) {
+  return runInTransaction(context, async (context) => {
+    // Serializes the import with record edits and with other imports.
+    await lockUsers(context, eq(users.orgId, context.currentUser.orgId));
+    const { ambiguousDate, rows, addedReferences, updates } = await planImport(context, table, options);
+    if (ambiguousDate && !options.dateOrder)
+      throw createFieldError(
+        'import_date_order_required',
+        'dateOrder',
+        `dateOrder is required for date=${ambiguousDate.text}`,
+      );
+
+    await insertReferences(context, addedReferences);
+    await upsertAccounts(context, updates);
+    await saveRecordUpdates(
+      context,
+      updates.map((update) => update.record),
+    );
+    const counts: Partial<Record<string, number>> = countBy(rows, (row) => row.outcome);
+    return {
+      importedAt: context.now,
+      newCount: counts.new ?? 0,
+      changedCount: counts.changed ?? 0,
+      unchangedCount: counts.unchanged ?? 0,
+      invalidCount: counts.invalid ?? 0,
+    };
+  });
+}
