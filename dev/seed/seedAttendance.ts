@@ -36,6 +36,14 @@ function buildShiftEvents(shift: Shift, checkpoint: Checkpoint): EventInput[] {
   }));
 }
 
+/** Irregular days, by username and by how many ended shifts ago they lie. */
+const INCIDENTS: Record<string, Record<number, (events: EventInput[]) => EventInput[]>> = {
+  'carla.ruiz': { 2: (events) => events.filter(({ type }) => type !== 'check_out') },
+  'priya.nair': { 2: () => [], 12: () => [], 13: () => [] },
+  'dev.patel': { 2: (events) => events.map((event) => (event.type === 'check_out' ? { ...event, secret: 'outdated' } : event)) },
+  'nina.roth': { 9: () => [] },
+};
+
 export async function seedAttendance(demo: DemoOrganization, user: DemoUser): Promise<void> {
   const { items: timesheets } = await listTimesheets({ ...getSeedRange(demo), userId: user.id }, user.auth);
   const lastDate = timesheets.at(-1)?.date ?? '';
@@ -47,13 +55,16 @@ export async function seedAttendance(demo: DemoOrganization, user: DemoUser): Pr
       : date >= lastDate;
   };
 
-  for (const shift of await listUserShifts(demo, user)) {
+  const shifts = await listUserShifts(demo, user);
+  const endedCount = shifts.filter((shift) => Date.parse(shift.end) < Date.now()).length;
+  for (const [index, shift] of shifts.entries()) {
     const checkpoint = demo.checkpoints.findLast(
       ({ siteId, status }) => siteId === shift.siteId && status === 'active',
     );
     if (!checkpoint || shift.status !== 'published' || !needsEvents(shift)) continue;
-    const hasEnded = Date.parse(shift.end) < Date.now();
-    for (const event of buildShiftEvents(shift, checkpoint)) {
+    const hasEnded = index < endedCount;
+    const events = buildShiftEvents(shift, checkpoint);
+    for (const event of INCIDENTS[user.username]?.[endedCount - index]?.(events) ?? events) {
       if (!hasEnded && Date.parse(event.deviceTime) > Date.now()) break;
       const time = new Date(Math.min(Date.parse(event.deviceTime), Date.now()));
       const deviceTime = time.toISOString();

@@ -11,6 +11,7 @@ import { DEMO_ORG_CODE, TEST_LOGINS } from './testLogins';
 import { seedHr } from './seedHr';
 import { seedDocuments } from './seedDocuments';
 import { seedSchedule } from './seedSchedule';
+import { seedReviews } from './seedReviews';
 
 const FOREIGN_CODES: DemoCode[] = [
   {
@@ -54,6 +55,7 @@ export async function seedDemo(dependencies: Dependencies): Promise<DemoCode[]> 
   await seedHr(demo);
   await seedDocuments(demo);
   await seedSchedule(demo);
+  await seedReviews(demo);
 
   const codes = demo.checkpoints.map((checkpoint) =>
     buildDemoCode(checkpoint.status === 'active' ? 'Active' : 'Revoked', checkpoint),

@@ -46,7 +46,7 @@ export class AuthController {
     const [profile] = await Promise.all([readCachedProfile(), this.tokenStore.load(), this.queue.load()]);
     if (profile?.id === this.tokenStore.getUserId()) {
       const session = new UserSession(profile, this);
-      await session.timeClock.load();
+      await session.loadStoredData();
       this.store.setState({ session });
     } else {
       // Keychain entries survive an uninstall on iOS, and Android can lose them while the cache remains.
@@ -57,6 +57,7 @@ export class AuthController {
   async signIn(input: LoginInput): Promise<void> {
     await this.tokenStore.save(await signInUser(input, { bearerToken: null }));
     const session = new UserSession(await getProfile(), this);
+    await session.loadStoredData();
     await session.saveProfile();
     await session.sync.requestSync();
     this.queryClient.clear();

@@ -7,7 +7,7 @@ import { syncPendingEvents } from '../offline/syncPendingEvents';
 import { SyncScheduler } from '../offline/SyncScheduler';
 import { TimeClock, type RecordResult } from '../offline/TimeClock';
 import { readCache, writeCache } from '../services/cacheStorage';
-import {
+import { type CorrectionRequestInput,
   getProfile,
   setPassword,
   type EventType,
@@ -15,6 +15,8 @@ import {
   type Profile,
 } from '../services/generated/api';
 import type { TokenStore } from '../services/TokenStore';
+import { randomUUID } from 'expo-crypto';
+import { CorrectionRequestQueue } from '../offline/CorrectionRequestQueue';
 
 const CACHE_NAME = 'profile';
 
@@ -33,6 +35,7 @@ export class UserSession {
   readonly userId: string;
   readonly store: StoreApi<{ profile: Profile }>;
   readonly timeClock: TimeClock;
+  readonly requestQueue: CorrectionRequestQueue;
   readonly sync = new SyncScheduler(() => this.syncAttendance());
   private readonly abortController = new AbortController();
 
@@ -43,6 +46,11 @@ export class UserSession {
     this.userId = profile.id;
     this.store = createStore(() => ({ profile }));
     this.timeClock = new TimeClock(profile.id, dependencies.queue, this.abortController.signal);
+    this.requestQueue = new CorrectionRequestQueue(profile.id, this.abortController.signal);
+  }
+
+  async loadStoredData(): Promise<void> {
+    await Promise.all([this.timeClock.load(), this.requestQueue.load()]);
   }
 
   saveProfile(): Promise<void> {
@@ -72,6 +80,11 @@ export class UserSession {
     return result;
   }
 
+  async requestCorrection(input: Omit<CorrectionRequestInput, 'id'>): Promise<void> {
+    await this.requestQueue.enqueueRequest({ ...input, id: randomUUID() });
+    void this.sync.requestSync();
+  }
+
   /** Cancels downloads, so that no response is cached after sign-out. An upload runs to its end. */
   dispose(): Promise<void> {
     this.abortController.abort();
@@ -84,7 +97,9 @@ export class UserSession {
       await syncPendingEvents(queue, tokenStore, this.userId);
       void queryClient.invalidateQueries();
     }
-    if (this.store.getState().profile.permissions.includes('attendance.record'))
-      await this.timeClock.refresh();
+    if (!this.store.getState().profile.permissions.includes('attendance.record')) return;
+    const uploadedRequestIds = await this.requestQueue.uploadRequests();
+    await this.timeClock.refresh();
+    await this.requestQueue.removeRequests(uploadedRequestIds);
   }
 }

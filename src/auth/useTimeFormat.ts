@@ -1,5 +1,5 @@
 import { useCalendars } from 'expo-localization';
-import { formatInstant, getLocalDate, type Instant } from '../utils/dates';
+import { buildInstant, type LocalDate, formatInstant, getLocalDate, type Instant } from '../utils/dates';
 import { useCurrentUser } from './AuthContext';
 
 /** Formatters for the organization's time zone and the phone's 12- or 24-hour setting. */
@@ -15,6 +15,7 @@ export function useTimeFormat() {
     formatWallClockTime: (time: string) => formatInstant(`2000-01-01T${time}Z`, 'UTC', timePattern),
     /** `HH:mm`, the value of a TimeField. */
     getWallClockTime: (instant: Instant) => formatInstant(instant, timezone, 'HH:mm'),
+    buildInstant: (date: LocalDate, time: string) => buildInstant(date, time, timezone),
     getDate: (instant: Instant) => getLocalDate(instant, timezone),
   };
 }

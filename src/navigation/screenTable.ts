@@ -19,6 +19,9 @@ import type { ScreenTable } from './screenDefinition';
 import { HR_SCREENS } from './screens/hrScreens';
 import { DOCUMENTS_SCREENS } from './screens/documentsScreens';
 import { SCHEDULE_SCREENS } from './screens/scheduleScreens';
+import { AttendanceDayScreen } from '../screens/attendance/AttendanceDayScreen';
+import { MonitorScreen } from '../screens/monitor/MonitorScreen';
+import { ReviewScreen } from '../screens/review/ReviewScreen';
 
 export const SCREENS: ScreenTable<ScreenName> = {
   Home: {
@@ -44,6 +47,10 @@ export const SCREENS: ScreenTable<ScreenName> = {
     permissions: ['attendance.record'],
     entry: { label: 'My hours', icon: 'stopwatch-outline', tone: 'indigo' },
   },
+  AttendanceDay: { component: AttendanceDayScreen, permissions: ['attendance.record', 'attendance.view', 'attendance.correct'] },
+  Monitor: { component: MonitorScreen, permissions: ['attendance.view'], entry: { label: 'Monitor', icon: 'pulse-outline', selectedIcon: 'pulse', tone: 'sky' } },
+  Review: { component: ReviewScreen, permissions: ['attendance.correct'], entry: { label: 'Review hours', icon: 'checkmark-done-outline', tone: 'green' } },
+
   ...HR_SCREENS,
   ...DOCUMENTS_SCREENS,
   ...SCHEDULE_SCREENS,

@@ -114,3 +114,30 @@ describe('checkpoint refresh before a scan', () => {
     expect(await phone.recordEvent('check_in')).toMatchObject({ error: null });
   });
 });
+
+describe('a correction request', () => {
+  const REQUEST_ROUTE = 'POST /attendance/correction-requests';
+  const request = { date: '2026-06-01', eventId: null, type: 'check_out', newTime: '2026-06-01T16:00:00Z', reason: 'Forgot' };
+
+  beforeEach(async () => {
+    phone.api.setResponse(REQUEST_ROUTE, {});
+    fakeDeviceStore.setState({ isOffline: true });
+    await phone.session.requestCorrection(request);
+    await phone.restart();
+    fakeDeviceStore.setState({ isOffline: false });
+  });
+
+  it('keeps its id across a restart and a lost response', async () => {
+    phone.api.queueFaults(REQUEST_ROUTE, { isResponseLost: true });
+    await phone.auth.syncAllUsers();
+    await phone.auth.syncAllUsers();
+    const [firstBody, secondBody] = phone.api.listRequestBodies(REQUEST_ROUTE);
+    expect(secondBody).toEqual({ ...request, id: firstBody.id });
+  });
+
+  it('uploads at the next sign-in after a sign-out', async () => {
+    await phone.auth.signOut();
+    await phone.signIn();
+    expect(phone.api.listRequestBodies(REQUEST_ROUTE)).toMatchObject([request]);
+  });
+});

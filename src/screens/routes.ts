@@ -1,11 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { CheckpointKind, Role, User } from '../services/generated/api';
+import type { MonitorFilter, CheckpointKind, Role, User } from '../services/generated/api';
 import type { HrScreenParams } from './hr/screenParams';
 import type { DocumentsScreenParams } from './documents/screenParams';
 import type { ScheduleScreenParams } from './schedule/screenParams';
+import type { LocalDate } from '../utils/dates';
 
 export type ScanEventType = 'check_in' | 'check_out';
+
+export type ReviewSection = 'exceptions' | 'requests' | 'timesheets';
+
+export interface MonitorFilters {
+  date?: LocalDate;
+  status?: MonitorFilter;
+  team?: { id: string; name: string };
+  site?: { id: string; name: string };
+}
 
 type ScreenParams = {
   Home: undefined;
@@ -17,6 +27,9 @@ type ScreenParams = {
   ClockHistory: undefined;
   Scanner: { eventType: ScanEventType };
   MyHours: undefined;
+  AttendanceDay: { userId: string; date: LocalDate };
+  Monitor: MonitorFilters | undefined;
+  Review: { section: ReviewSection } | undefined;
 
   // Administration
   Admin: undefined;

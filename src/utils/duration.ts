@@ -12,6 +12,11 @@ export function formatDuration(totalMin: number): string {
   return minutes === 0 ? `${hours}h` : `${hours}h ${padNumber(minutes)}m`;
 }
 
+/** "9h48", for calendar cells. */
+export function formatCompactDuration(totalMin: number): string {
+  return `${Math.floor(totalMin / 60)}h${padNumber(totalMin % 60)}`;
+}
+
 /** "5:12:40". */
 export function formatTimer(durationMs: number): string {
   const seconds = Math.max(0, Math.floor(durationMs / 1000));

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { createStyles } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useBottomPadding } from './TabBarContext';
 import { useRefreshControl } from './useRefreshControl';
+import { ScreenFooter } from './ScreenFooter';
 
 interface ScreenProps extends ScreenFrameProps {
   onRefresh?: () => Promise<unknown>;
@@ -15,7 +15,6 @@ interface ScreenProps extends ScreenFrameProps {
 
 /** A page with scrolling content. */
 export function Screen({ onRefresh, footer, children, ...frameProps }: ScreenProps) {
-  const styles = useStyles();
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -31,26 +30,11 @@ export function Screen({ onRefresh, footer, children, ...frameProps }: ScreenPro
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomPadding - SPACING.md }}>
-          <View
-            style={[styles.footer, { paddingBottom: bottomPadding }]}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            {footer}
-          </View>
+          <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</ScreenFooter>
         </KeyboardStickyView>
       ) : null}
     </ScreenFrame>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-}));
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg } });

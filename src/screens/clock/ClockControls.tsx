@@ -5,10 +5,12 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { canStartNewSession, getClockStatus } from '../../offline/clockState';
-import type { CheckpointKind } from '../../services/generated/api';
+import type { OpenSession, CheckpointKind } from '../../services/generated/api';
 import { useHasNfc } from '../common/useHasNfc';
-import type { Clock } from './useClock';
+import { useHasRequestedCheckOut, type Clock } from './useClock';
 import { useClockActions } from './useClockActions';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { ForgottenCheckOutSheet } from './ForgottenCheckOutSheet';
 
 interface ScanButtonsProps {
   label: string;
@@ -46,26 +48,32 @@ function ScanButtons({ label, isPrimary, onScan }: ScanButtonsProps) {
   );
 }
 
+function ForgottenCheckOutBanner({ session }: { session: OpenSession }) {
+  const { formatDateTime } = useTimeFormat();
+  const sheet = useDisclosure();
+  if (useHasRequestedCheckOut(session)) return <Banner tone="sky" icon="time-outline" message="Your manager will review the time you left." />;
+  return (
+    <>
+      <Banner tone="amber" title="Forgot to check out?" message={`You checked in on ${formatDateTime(session.checkInAt)}.`} action={{ label: 'Add time', onPress: sheet.open }} />
+      {sheet.isOpen && <ForgottenCheckOutSheet session={session} onClose={sheet.close} />}
+    </>
+  );
+}
+
 export function ClockControls({ clock }: { clock: Clock }) {
   const { snapshot, session } = clock;
-  const { formatDateTime } = useTimeFormat();
+  const hasRequestedCheckOut = useHasRequestedCheckOut(session);
   const { startScan, breakButton } = useClockActions(clock);
   const nowMs = useNow(5000);
   const canCheckIn = !session || canStartNewSession(snapshot, session, nowMs);
   const isOnBreak = getClockStatus(session) === 'on_break';
   return (
     <>
-      {session && canCheckIn && (
-        <Banner
-          tone="amber"
-          title="Forgot to check out?"
-          message={`You checked in on ${formatDateTime(session.checkInAt)}. Start your new shift, and your manager will correct that day.`}
-        />
-      )}
+      {session && canCheckIn && <ForgottenCheckOutBanner session={session} />}
       {canCheckIn && (
         <ScanButtons label="Check in" isPrimary onScan={(method) => startScan('check_in', method)} />
       )}
-      {session && (
+      {session && !(canCheckIn && hasRequestedCheckOut) && (
         <>
           <ScanButtons
             label={canCheckIn ? 'Still working? Check out' : 'Check out'}

@@ -1,22 +1,16 @@
 import { useTimeFormat } from '../../auth/useTimeFormat';
-import type { IconName } from '../../components/Icon';
 import { IconBox } from '../../components/IconBox';
 import { ListRow } from '../../components/ListRow';
 import { Pill, type PillProps } from '../../components/Pill';
 import { Text } from '../../components/Text';
-import type { EventType } from '../../services/generated/api';
-import type { Tone } from '../../theme/colors';
+import type { EventReview } from '../../services/generated/api';
 import { formatDate, type LocalDate } from '../../utils/dates';
 import { countMinutes, formatDuration } from '../../utils/duration';
 import { joinDetails } from '../../utils/text';
 import type { ClockEntry } from './clockEntries';
-
-const EVENT_APPEARANCES: Record<EventType, { title: string; icon: IconName; tone: Tone }> = {
-  check_in: { title: 'Checked in', icon: 'log-in-outline', tone: 'green' },
-  break_start: { title: 'Break started', icon: 'cafe-outline', tone: 'amber' },
-  break_end: { title: 'Break ended', icon: 'cafe-outline', tone: 'amber' },
-  check_out: { title: 'Checked out', icon: 'log-out-outline', tone: 'indigo' },
-};
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { EVENT_TYPES, REJECT_REASON_TEXTS } from '../attendance/attendanceTexts';
+import { CorrectionRequestSheet } from '../attendance/CorrectionRequestSheet';
 
 const SYNC_STATE_PILLS: Record<ClockEntry['syncState'], PillProps> = {
   pending: { label: 'Waiting to sync', tone: 'amber' },
@@ -24,13 +18,9 @@ const SYNC_STATE_PILLS: Record<ClockEntry['syncState'], PillProps> = {
   rejected: { label: 'Not accepted', tone: 'red' },
 };
 
-const REJECT_REASON_TEXTS: Record<NonNullable<ClockEntry['rejectReason']>, string> = {
-  checkpoint_not_approved: 'This code is no longer approved. Your manager will review it.',
-  duplicate: 'This was already recorded, so it counts once.',
-  clock_skew: 'Your phone’s clock was wrong. Your manager will review it.',
-  period_locked: 'This day was already closed for payroll. Your manager will review it.',
-  account_not_active: 'Your account was signed out or not active at this time. Your manager will review it.',
-  invalid_event: 'The server could not read this entry. Show it to your manager.',
+const REVIEW_PILLS: Record<EventReview, PillProps> = {
+  counted: { label: 'Reviewed', tone: 'indigo' },
+  voided: { label: 'Removed', tone: 'neutral' },
 };
 
 interface ClockEntryRowProps {
@@ -41,11 +31,15 @@ interface ClockEntryRowProps {
 
 export function ClockEntryRow({ entry, impliedDate }: ClockEntryRowProps) {
   const { formatTime, formatTimeRange, getDate } = useTimeFormat();
-  const { occurredAt, breakEndedAt, rejectReason } = entry;
-  const { title, icon, tone } = EVENT_APPEARANCES[entry.type];
+  const requestSheet = useDisclosure();
+  const { type, occurredAt, breakEndedAt, review } = entry;
+  const rejectReason = review ? null : entry.rejectReason;
+  const isOnServer = rejectReason !== 'invalid_event';
+  const canRequestCorrection = rejectReason !== null && rejectReason !== 'duplicate';
+  const { title, icon, tone } = EVENT_TYPES[entry.type];
   const date = getDate(occurredAt);
   return (
-    <ListRow
+    <><ListRow
       title={breakEndedAt ? `Break · ${formatDuration(countMinutes(occurredAt, breakEndedAt))}` : title}
       detail={joinDetails(
         date !== impliedDate && formatDate(date),
@@ -53,13 +47,18 @@ export function ClockEntryRow({ entry, impliedDate }: ClockEntryRowProps) {
         entry.checkpointLabel,
       )}
       leading={<IconBox icon={icon} tone={tone} />}
-      trailing={<Pill {...SYNC_STATE_PILLS[entry.syncState]} />}
+      trailing={<Pill {...(review ? REVIEW_PILLS[review] : SYNC_STATE_PILLS[entry.syncState])} />}
+      onPress={canRequestCorrection ? requestSheet.open : undefined}
     >
       {rejectReason && (
         <Text variant="detail" color="red">
           {REJECT_REASON_TEXTS[rejectReason]}
+          {canRequestCorrection && isOnServer && ' Your manager will review it.'}
         </Text>
       )}
+      {canRequestCorrection && <Text variant="detailStrong" color="accent">Request a correction</Text>}
     </ListRow>
+    {requestSheet.isOpen && <CorrectionRequestSheet target={{ date, type, occurredAt, eventId: isOnServer ? entry.id : null }} onClose={requestSheet.close} />}
+    </>
   );
 }

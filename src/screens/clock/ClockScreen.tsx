@@ -17,6 +17,8 @@ import { ClockView } from './ClockView';
 import { findDisplayedShift } from './sessionDisplay';
 import { SyncBanner } from './SyncBanner';
 import { useClock, type Clock } from './useClock';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 
 const MAX_ENTRY_COUNT = 8;
 
@@ -43,7 +45,7 @@ function ClockSkewBanner({ clock: { clockOffsetMs, snapshot } }: { clock: Clock 
 function RecentEntries({ clock, nowMs }: { clock: Clock; nowMs: number }) {
   const today = useTimeFormat().getDate(nowMs);
   const entries = listClockEntries(clock)
-    .filter((entry) => nowMs - Date.parse(entry.occurredAt) < DISPLAY_DURATIONS_MS[entry.syncState])
+    .filter((entry) => nowMs - Date.parse(entry.occurredAt) < DISPLAY_DURATIONS_MS[entry.review ? 'synced' : entry.syncState])
     .filter((entry, index) => index < MAX_ENTRY_COUNT || entry.syncState === 'rejected');
   if (entries.length === 0) return null;
   return (
@@ -58,6 +60,8 @@ function RecentEntries({ clock, nowMs }: { clock: Clock; nowMs: number }) {
 export function ClockScreen({ navigation }: ScreenProps<'Clock'>) {
   const { sync } = useUserSession();
   const { formatTimeRange } = useTimeFormat();
+  // A manager's correction or another phone's scan arrives with a sync.
+  useFocusEffect(useCallback(() => void sync.requestSync(), [sync]));
   const nowMs = useNow(MINUTE_MS);
   const loadedClock = useClock();
   const shift = loadedClock && findDisplayedShift(loadedClock.snapshot, loadedClock.session, nowMs);

@@ -6,6 +6,8 @@ import type { ScanEventType } from '../routes';
 import { RECORD_ERROR_TEXTS, SCAN_TITLES } from './clockTexts';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { useScanRecorder } from './useScanRecorder';
+import { ForgottenCheckOutSheet } from './ForgottenCheckOutSheet';
+import { useHasRequestedCheckOut } from './useClock';
 
 interface ScanFlow {
   openNfcPrompt: (eventType: ScanEventType) => void;
@@ -35,6 +37,15 @@ function NfcScanSheet({ eventType, onRecorded, onClose }: NfcScanSheetProps) {
   return <NfcPromptSheet title={SCAN_TITLES[eventType]} onTag={handleTag} onClose={onClose} />;
 }
 
+/** Confirms the scan, and then asks about the work session that a check-in left unfinished. */
+function RecordedEventSheets({ recordedEvent, onClose }: { recordedEvent: RecordedEvent; onClose: () => void }) {
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  const unfinishedSession = recordedEvent.event.type === 'check_in' ? recordedEvent.previousSession : null;
+  const needsCheckOutTime = !useHasRequestedCheckOut(unfinishedSession) && unfinishedSession !== null;
+  if (isConfirmed && unfinishedSession) return <ForgottenCheckOutSheet session={unfinishedSession} onClose={onClose} />;
+  return <ConfirmationSheet recordedEvent={recordedEvent} onClose={needsCheckOutTime ? () => setIsConfirmed(true) : onClose} />;
+}
+
 /** Holds the NFC prompt and the confirmation above the navigator, so both outlive the scanner screen. */
 export function ScanFlowProvider({ children }: { children: ReactNode }) {
   const [nfcEventType, setNfcEventType] = useState<ScanEventType | null>(null);
@@ -50,7 +61,7 @@ export function ScanFlowProvider({ children }: { children: ReactNode }) {
         />
       )}
       {recordedEvent && (
-        <ConfirmationSheet recordedEvent={recordedEvent} onClose={() => setRecordedEvent(null)} />
+        <RecordedEventSheets recordedEvent={recordedEvent} onClose={() => setRecordedEvent(null)} />
       )}
     </ScanFlowContext>
   );

@@ -1,12 +1,15 @@
 import { listEventsMissingFromSnapshot } from '../../offline/clockState';
 import type { QueuedEvent } from '../../offline/EventQueue';
 import type { Clock } from './useClock';
+import type { EventReview } from '../../services/generated/api';
 
 export interface ClockEntry extends Pick<
   QueuedEvent,
   'id' | 'type' | 'checkpointLabel' | 'syncState' | 'rejectReason'
 > {
   occurredAt: string;
+  /** Set once a manager has corrected or decided the event. */
+  review?: EventReview | null;
   /** Set on a break_start that was merged with its break_end. */
   breakEndedAt?: string;
 }
@@ -23,7 +26,7 @@ export function listClockEvents({ snapshot, queuedEvents }: Clock): ClockEntry[]
   );
 }
 
-/** Newest first, with each finished break as one entry unless part of it was rejected. */
+/** Newest first, with each finished break as one entry unless part of it was rejected or corrected. */
 export function listClockEntries(clock: Clock): ClockEntry[] {
   const entries: ClockEntry[] = [];
   for (const event of listClockEvents(clock)) {
@@ -32,8 +35,7 @@ export function listClockEntries(clock: Clock): ClockEntry[] {
       event.type === 'break_end' &&
       previous?.type === 'break_start' &&
       !previous.breakEndedAt &&
-      !previous.rejectReason &&
-      !event.rejectReason
+      [previous, event].every((entry) => !entry.rejectReason && !entry.review)
     ) {
       entries[entries.length - 1] = {
         ...previous,

@@ -3,6 +3,7 @@ import { useAuth, useUserSession } from '../../auth/AuthContext';
 import { deriveOpenSession } from '../../offline/clockState';
 import type { QueuedEvent } from '../../offline/EventQueue';
 import type { ClockSnapshot, OpenSession } from '../../services/generated/api';
+import { useOwnRequests } from '../attendance/useOwnRequests';
 
 export interface Clock {
   snapshot: ClockSnapshot;
@@ -24,4 +25,10 @@ export function useClock(): Clock | null {
   return (
     snapshot && { snapshot, clockOffsetMs, queuedEvents, session: deriveOpenSession(snapshot, queuedEvents) }
   );
+}
+
+/** True once the user has told their manager when `session` ended. */
+export function useHasRequestedCheckOut(session: OpenSession | null): boolean {
+  const requests = useOwnRequests().filter(({ status, type }) => type === 'check_out' && (status === 'queued' || status === 'pending'));
+  return session !== null && requests.some(({ newTime }) => newTime !== null && newTime > session.checkInAt);
 }

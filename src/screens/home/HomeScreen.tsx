@@ -19,6 +19,8 @@ import { SetupSection } from './SetupSection';
 import { ShiftCard } from './ShiftCard';
 import { TodoSection } from './TodoSection';
 import { WeekCard } from './WeekCard';
+import { MonitorStats } from '../monitor/MonitorStats';
+import { Section } from '../../components/Section';
 
 function getGreeting(hour: number): string {
   if (hour >= 4 && hour < 12) return 'Good morning';
@@ -56,6 +58,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         {(dashboard) => (
           <>
             {dashboard.setup && <SetupSection setup={dashboard.setup} />}
+            {dashboard.monitor && (
+              <Section label="Attendance today">
+                <MonitorStats counts={dashboard.monitor} onSelect={(status) => navigation.navigate('Monitor', { status })} />
+              </Section>
+            )}
             {dashboard.week && <WeekCard week={dashboard.week} />}
             <TodoSection dashboard={dashboard} />
           </>

@@ -12,10 +12,11 @@ import type { TodoContext } from './todoItem';
 import { listHrTodos } from '../hr/listHrTodos';
 import { listDocumentsTodos } from '../documents/listDocumentsTodos';
 import { listScheduleTodos } from '../schedule/listScheduleTodos';
+import { listReviewTodos } from '../review/listReviewTodos';
 
 const COLLAPSED_ITEM_COUNT = 5;
 
-const TODO_SOURCES = [listScheduleTodos, listDocumentsTodos, listHrTodos];
+const TODO_SOURCES = [listReviewTodos, listScheduleTodos, listDocumentsTodos, listHrTodos];
 
 export function TodoSection({ dashboard }: { dashboard: Dashboard }) {
   const [isExpanded, setIsExpanded] = useState(false);

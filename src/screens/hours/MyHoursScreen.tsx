@@ -1,100 +1,74 @@
 import { sumBy } from 'es-toolkit';
-import { useState } from 'react';
-import { useCurrentUser } from '../../auth/AuthContext';
+import { useEffect, useState } from 'react';
+import { useCurrentUser, useUserSession } from '../../auth/AuthContext';
 import { useToday } from '../../auth/useToday';
 import { Card, ListCard } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { IconBox } from '../../components/IconBox';
 import { Column, Row } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
 import { PeriodStepper } from '../../components/PeriodStepper';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/screen/Screen';
+import { Section } from '../../components/Section';
+import { CardSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import type { Timesheet } from '../../services/generated/api';
 import { useUserTimesheets } from '../../services/timesheets';
-import { addDaysToDate, formatDate, formatDateRange, getWeekStart } from '../../utils/dates';
+import { formatDate } from '../../utils/dates';
 import { formatDuration } from '../../utils/duration';
-import { joinDetails } from '../../utils/text';
+import { addMonthsToDate, listMonthWeeks } from '../../utils/months';
+import { formatCount } from '../../utils/text';
+import { CorrectionRequestRow } from '../attendance/CorrectionRequestRow';
+import { useOwnRequests } from '../attendance/useOwnRequests';
 import { QueryView } from '../common/QueryView';
+import type { ScreenProps } from '../routes';
+import { HoursCalendar } from './HoursCalendar';
 
-function TimesheetRow({ timesheet }: { timesheet: Timesheet }) {
-  const { date, workedMin, breakMin, overtimeMin, late, openExceptionKinds } = timesheet;
-  const needsReview = openExceptionKinds.length > 0;
-  return (
-    <ListRow
-      title={formatDate(date, 'EEEE d MMM')}
-      detail={joinDetails(
-        breakMin > 0 && `${formatDuration(breakMin)} break`,
-        overtimeMin > 0 && `${formatDuration(overtimeMin)} overtime`,
-        late && 'Late',
-        needsReview && 'To be reviewed',
-      )}
-      leading={
-        needsReview ? (
-          <IconBox icon="alert-circle-outline" tone="amber" />
-        ) : (
-          <IconBox icon="calendar-outline" tone="indigo" />
-        )
-      }
-      trailing={
-        <Text variant="bodyStrong" isTabular>
-          {formatDuration(workedMin)}
-        </Text>
-      }
-    />
-  );
-}
-
-function WeekTimesheets({ timesheets }: { timesheets: Timesheet[] }) {
-  if (timesheets.length === 0)
-    return (
-      <EmptyState
-        icon="stopwatch-outline"
-        title="No hours this week"
-        message="A day counts here once you have checked out and your phone has synced."
-      />
-    );
+function MonthTotals({ timesheets }: { timesheets: Timesheet[] }) {
   const overtimeMin = sumBy(timesheets, (timesheet) => timesheet.overtimeMin);
   return (
-    <>
-      <Card>
+    <Card>
+      <Column>
         <Row>
           <Column isFlexible>
-            <Text variant="detail" color="secondary">
-              Worked
-            </Text>
-            <Text variant="figure">
-              {formatDuration(sumBy(timesheets, (timesheet) => timesheet.workedMin))}
-            </Text>
+            <Text variant="detail" color="secondary">{timesheets.length > 0 ? `Worked on ${formatCount(timesheets.length, 'day')}` : 'No hours this month'}</Text>
           </Column>
           {overtimeMin > 0 && <Pill label={`${formatDuration(overtimeMin)} overtime`} tone="amber" />}
         </Row>
-      </Card>
-      <ListCard>
-        {timesheets.map((timesheet) => (
-          <TimesheetRow key={timesheet.date} timesheet={timesheet} />
-        ))}
-      </ListCard>
-    </>
+        <Text variant="figure">{formatDuration(sumBy(timesheets, (timesheet) => timesheet.workedMin))}</Text>
+      </Column>
+    </Card>
   );
 }
 
-export function MyHoursScreen() {
+export function MyHoursScreen({ navigation }: ScreenProps<'MyHours'>) {
   const { id: userId, organization } = useCurrentUser();
-  const [weekOffset, setWeekOffset] = useState(0);
-  const from = addDaysToDate(getWeekStart(useToday(), organization.weekStartsOn), weekOffset * 7);
-  const to = addDaysToDate(from, 6);
-  const query = useUserTimesheets({ from, to, userId });
+  const { sync } = useUserSession();
+  const today = useToday();
+  const requests = useOwnRequests();
+  const [monthOffset, setMonthOffset] = useState(0);
+  const monthStart = addMonthsToDate(today, monthOffset);
+  const weeks = listMonthWeeks(monthStart, organization.weekStartsOn);
+  const dates = weeks.flat();
+  const query = useUserTimesheets({ from: dates[0] ?? monthStart, to: dates.at(-1) ?? monthStart, userId });
+  // The requests' statuses arrive with a sync.
+  useEffect(() => void sync.requestSync(), [sync]);
+
   return (
-    <Screen title="My hours" onRefresh={query.refetch}>
-      <PeriodStepper
-        label={formatDateRange(from, to)}
-        unit="week"
-        hasNext={weekOffset < 0}
-        onStep={(direction) => setWeekOffset(weekOffset + direction)}
-      />
-      <QueryView query={query}>{(timesheets) => <WeekTimesheets timesheets={timesheets} />}</QueryView>
+    <Screen title="My hours" onRefresh={() => Promise.all([query.refetch(), sync.requestSync()])}>
+      <PeriodStepper label={formatDate(monthStart, 'MMMM yyyy')} unit="month" hasNext={monthOffset < 0} onStep={(direction) => setMonthOffset(monthOffset + direction)} />
+      <QueryView query={query} skeleton={<CardSkeleton bodyHeight={340} />}>
+        {(timesheets) => (
+          <>
+            <MonthTotals timesheets={timesheets.filter(({ date }) => date.slice(0, 7) === monthStart.slice(0, 7))} />
+            <HoursCalendar userId={userId} today={today} weeks={weeks} timesheets={timesheets} />
+            <Text variant="detail" color="secondary" isCentered>Tap a day to see its entries or request a correction.</Text>
+          </>
+        )}
+      </QueryView>
+      {requests.length > 0 && (
+        <Section label="My requests">
+          <ListCard>{requests.map((request) => <CorrectionRequestRow key={request.id} request={request} onPress={() => navigation.navigate('AttendanceDay', { userId, date: request.date })} />)}</ListCard>
+        </Section>
+      )}
     </Screen>
   );
 }

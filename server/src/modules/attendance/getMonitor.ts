@@ -8,6 +8,7 @@ import { getLocalDate } from '../../utils/time.js';
 import { listSites } from '../organization/sites.js';
 import { loadMonitorRows, type MonitorRow } from './loadMonitorRows.js';
 import type { MonitorQuery, MonitorStatus } from './monitorSchemas.js';
+import { countOpenExceptions } from './exceptionQueries.js';
 
 /** Problems first. */
 const SORT_ORDER: (MonitorStatus | 'late')[] = [
@@ -86,7 +87,7 @@ export async function getMonitor(
     .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
   const { items, nextCursor } = buildPage(entries, limit, ({ sortKey }) => [sortKey]);
   return {
-    counts: countMonitorRows(siteRows),
+    counts: countMonitorRows(siteRows), openExceptionCount: await countOpenExceptions(context),
     items: await describeRows(
       context,
       items.map(({ row }) => row),

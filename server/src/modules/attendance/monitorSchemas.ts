@@ -49,7 +49,7 @@ const MonitorRowSchema = z
 
 export const MonitorPageSchema = z
   .object({
-    counts: MonitorCountsSchema,
+    counts: MonitorCountsSchema, openExceptionCount: z.int(),
     items: z.array(MonitorRowSchema),
     nextCursor: z.string().nullable(),
   })

@@ -1,0 +1,74 @@
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+import { useTimeFormat } from '../../auth/useTimeFormat';
+import { Button, type ButtonProps } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { FormFooter } from '../../components/form/FormFooter';
+import { OptionRow } from '../../components/OptionRow';
+import { Sheet } from '../../components/sheet/Sheet';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/toast';
+import { useDecideExceptions } from '../../services/attendance';
+import { ExceptionDecision, type AttendanceException } from '../../services/generated/api';
+import { formatDate } from '../../utils/dates';
+import { formatCount, joinDetails } from '../../utils/text';
+import { useApiForm } from '../common/useApiForm';
+import { DECISIONS, describeException, EXCEPTION_KINDS } from './exceptionTexts';
+
+const decisionFormSchema = z.object({ decision: z.string().pipe(z.enum(ExceptionDecision)) });
+
+export function listSharedDecisions(exceptions: AttendanceException[]): ExceptionDecision[] {
+  return Object.values(ExceptionDecision).filter((decision) => exceptions.every((exception) => exception.availableDecisions.includes(decision)));
+}
+
+interface DecisionSheetProps {
+  exceptions: AttendanceException[];
+  /** Offers a correction instead of a decision. */
+  alternative?: Pick<ButtonProps, 'label' | 'onPress'>;
+  onDecided?: () => void;
+  onClose: () => void;
+}
+
+export function DecisionSheet({ exceptions, alternative, onDecided, onClose }: DecisionSheetProps) {
+  const { formatTime } = useTimeFormat();
+  const decideExceptions = useDecideExceptions();
+  const single = exceptions.length === 1 ? exceptions[0] : undefined;
+  const form = useApiForm({
+    schema: decisionFormSchema,
+    defaultValues: { decision: '' },
+    async onSubmit({ decision }) {
+      const { decidedCount, skippedCount } = await decideExceptions.mutateAsync(exceptions.map(({ id }) => ({ exceptionId: id, decision })));
+      showToast(joinDetails(`${formatCount(decidedCount, 'exception')} decided`, skippedCount > 0 && `${skippedCount} already settled`));
+      onDecided?.();
+      onClose();
+    },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'decision' });
+
+  const chooseAlternative = () => {
+    onClose();
+    alternative?.onPress();
+  };
+
+  return (
+    <Sheet
+      title={single ? EXCEPTION_KINDS[single.kind].title : formatCount(exceptions.length, 'exception')}
+      subtitle={single ? joinDetails(single.displayName, formatDate(single.date)) : 'One decision applies to all selected'}
+      onClose={onClose}
+      footer={
+        <>
+          <FormFooter form={form} submitLabel="Save decision" />
+          {alternative && <Button label={alternative.label} variant="secondary" onPress={chooseAlternative} />}
+        </>
+      }
+    >
+      {single && <Text>{describeException(single, formatTime)}</Text>}
+      <FieldFrame label="Decision" errorMessage={fieldState.error?.message}>
+        <ListCard>
+          {listSharedDecisions(exceptions).map((decision) => <OptionRow key={decision} role="radio" {...DECISIONS[decision]} isChecked={field.value === decision} onPress={() => field.onChange(decision)} />)}
+        </ListCard>
+      </FieldFrame>
+    </Sheet>
+  );
+}
