@@ -24,7 +24,9 @@ async function openYesterday(app, account = workplace.manager) {
 }
 
 async function listTimesheets() {
-  return (await api.listTimesheets({ from: getPastDate(workplace, 7), to: yesterday }, workplace.employee.auth)).items;
+  return (
+    await api.listTimesheets({ from: getPastDate(workplace, 7), to: yesterday }, workplace.employee.auth)
+  ).items;
 }
 
 test('the open monitor shows a check-in without a refresh', async ({ app }) => {
@@ -34,7 +36,14 @@ test('the open monitor shows a check-in without a refresh', async ({ app }) => {
   await app.openTab('Monitor');
   await app.expectText('Upcoming');
 
-  const event = { id: crypto.randomUUID(), type: 'check_in', deviceTime: new Date(), checkpointId: checkpoint.id, method: 'qr', secret: checkpoint.secret };
+  const event = {
+    id: crypto.randomUUID(),
+    type: 'check_in',
+    deviceTime: new Date(),
+    checkpointId: checkpoint.id,
+    method: 'qr',
+    secret: checkpoint.secret,
+  };
   await api.uploadEvents({ sentAt: new Date(), events: [event] }, employee.auth);
 
   await expect(app.page.getByRole('button', { name: /^Eli Park On shift/ })).toBeVisible();
@@ -75,7 +84,9 @@ test('a manager decides two of three absences at once', async ({ app, page }) =>
   await app.pressByRole('radio', 'Sick');
   await app.pressButton('Save decision');
   await expect(page.getByRole('checkbox')).toHaveCount(1);
-  expect((await api.listOpenExceptions({}, workplace.manager.auth)).items).toMatchObject([{ date: yesterday }]);
+  expect((await api.listOpenExceptions({}, workplace.manager.auth)).items).toMatchObject([
+    { date: yesterday },
+  ]);
 });
 
 test('a forgotten check-out is requested offline and approved', async ({ app }) => {
@@ -122,7 +133,9 @@ test('acceptance check 11: editing a correction in a locked period is refused', 
   await app.pressButton(/^Checked out 16:00/);
   await app.pickDateTime('Time', '18:00');
   await app.fillField('Reason', 'Stayed longer');
-  const response = app.page.waitForResponse((candidate) => candidate.url().endsWith('/attendance/corrections'));
+  const response = app.page.waitForResponse((candidate) =>
+    candidate.url().endsWith('/attendance/corrections'),
+  );
   await app.pressButton('Save correction');
 
   expect((await response).status()).toBe(409);

@@ -55,6 +55,9 @@ export function buildDashboard(overrides: Partial<Dashboard> = {}): Dashboard {
     hr: null,
     documents: null,
     schedule: null,
+    onboarding: null,
+    reports: null,
+    tickets: null,
     setup: null,
     ...overrides,
   };

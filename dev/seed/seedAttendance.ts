@@ -40,7 +40,10 @@ function buildShiftEvents(shift: Shift, checkpoint: Checkpoint): EventInput[] {
 const INCIDENTS: Record<string, Record<number, (events: EventInput[]) => EventInput[]>> = {
   'carla.ruiz': { 2: (events) => events.filter(({ type }) => type !== 'check_out') },
   'priya.nair': { 2: () => [], 12: () => [], 13: () => [] },
-  'dev.patel': { 2: (events) => events.map((event) => (event.type === 'check_out' ? { ...event, secret: 'outdated' } : event)) },
+  'dev.patel': {
+    2: (events) =>
+      events.map((event) => (event.type === 'check_out' ? { ...event, secret: 'outdated' } : event)),
+  },
   'nina.roth': { 9: () => [] },
 };
 

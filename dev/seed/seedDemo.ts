@@ -12,6 +12,9 @@ import { seedHr } from './seedHr';
 import { seedDocuments } from './seedDocuments';
 import { seedSchedule } from './seedSchedule';
 import { seedReviews } from './seedReviews';
+import { seedOnboarding } from './seedOnboarding';
+import { seedReports } from './seedReports';
+import { seedTickets } from './seedTickets';
 
 const FOREIGN_CODES: DemoCode[] = [
   {
@@ -56,6 +59,9 @@ export async function seedDemo(dependencies: Dependencies): Promise<DemoCode[]> 
   await seedDocuments(demo);
   await seedSchedule(demo);
   await seedReviews(demo);
+  await seedOnboarding(demo);
+  await seedReports(demo);
+  await seedTickets(demo);
 
   const codes = demo.checkpoints.map((checkpoint) =>
     buildDemoCode(checkpoint.status === 'active' ? 'Active' : 'Revoked', checkpoint),

@@ -31,7 +31,10 @@ test('monitor and review', async ({ app, page }) => {
   await captureScreen(app, 'day-correction');
   await app.pressButton('Close');
   await app.pressButton('Back');
-  await page.getByRole('button', { name: /^Priya Nair/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Priya Nair/ })
+    .first()
+    .click();
   await captureScreen(app, 'review-decision');
   await app.pressButton('Open the day to correct it');
   await app.pressButton('Enter the day');
@@ -44,7 +47,12 @@ test("an employee's day", async ({ app, page }) => {
   await app.pressButton('My hours');
   await app.pressButton('Previous month');
   await captureScreen(app, 'hours-last-month');
-  await captureQueryStates(app, 'day-own', '**/attendance/days/**', () => page.getByRole('button', { name: /Approved$/ }).first().click());
+  await captureQueryStates(app, 'day-own', '**/attendance/days/**', () =>
+    page
+      .getByRole('button', { name: /Approved$/ })
+      .first()
+      .click(),
+  );
   await app.pressButton(/^Checked out/);
   await captureScreen(app, 'day-request');
 });
@@ -54,5 +62,7 @@ test('empty monitor and review', async ({ app }) => {
   await app.openTab('Monitor');
   await captureScreen(app, 'monitor-empty');
   await app.openTab('Home');
-  await captureQueryStates(app, 'review-empty', '**/attendance/exceptions*', () => app.pressButton('Review hours'));
+  await captureQueryStates(app, 'review-empty', '**/attendance/exceptions*', () =>
+    app.pressButton('Review hours'),
+  );
 });

@@ -12,7 +12,12 @@ export async function recordTestDay(workplace, date, timesByType = {}) {
   const { employee, checkpoint, timezone } = workplace;
   await publishTestShift(workplace, Date.parse(buildInstant(date, '08:00', timezone)));
   const scan = { checkpointId: checkpoint.id, method: 'qr', secret: checkpoint.secret };
-  const events = Object.entries(timesByType).map(([type, time]) => ({ ...scan, id: randomUUID(), type, deviceTime: buildInstant(date, time, timezone) }));
+  const events = Object.entries(timesByType).map(([type, time]) => ({
+    ...scan,
+    id: randomUUID(),
+    type,
+    deviceTime: buildInstant(date, time, timezone),
+  }));
   const { results } = await api.uploadEvents({ sentAt: new Date(), events }, employee.auth);
   return results;
 }

@@ -15,6 +15,9 @@ import { fileRoutes } from './modules/files/routes.js';
 import { documentRoutes } from './modules/documents/routes.js';
 import { correctionRoutes } from './modules/attendance/correctionRoutes.js';
 import { lockRoutes } from './modules/timesheets/lockRoutes.js';
+import { onboardingRoutes } from './modules/onboarding/routes.js';
+import { reportRoutes } from './modules/reports/routes.js';
+import { ticketRoutes } from './modules/tickets/routes.js';
 
 export const apiRoutes = createRouter();
 
@@ -34,3 +37,6 @@ apiRoutes.route('/', fileRoutes);
 apiRoutes.route('/', documentRoutes);
 apiRoutes.route('/', correctionRoutes);
 apiRoutes.route('/', lockRoutes);
+apiRoutes.route('/', onboardingRoutes);
+apiRoutes.route('/', reportRoutes);
+apiRoutes.route('/', ticketRoutes);

@@ -7,7 +7,8 @@ import { syncPendingEvents } from '../offline/syncPendingEvents';
 import { SyncScheduler } from '../offline/SyncScheduler';
 import { TimeClock, type RecordResult } from '../offline/TimeClock';
 import { readCache, writeCache } from '../services/cacheStorage';
-import { type CorrectionRequestInput,
+import {
+  type CorrectionRequestInput,
   getProfile,
   setPassword,
   type EventType,

@@ -22,6 +22,9 @@ import { SCHEDULE_SCREENS } from './screens/scheduleScreens';
 import { AttendanceDayScreen } from '../screens/attendance/AttendanceDayScreen';
 import { MonitorScreen } from '../screens/monitor/MonitorScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
+import { ONBOARDING_SCREENS } from './screens/onboardingScreens';
+import { REPORTS_SCREENS } from './screens/reportsScreens';
+import { TICKETS_SCREENS } from './screens/ticketsScreens';
 
 export const SCREENS: ScreenTable<ScreenName> = {
   Home: {
@@ -47,13 +50,27 @@ export const SCREENS: ScreenTable<ScreenName> = {
     permissions: ['attendance.record'],
     entry: { label: 'My hours', icon: 'stopwatch-outline', tone: 'indigo' },
   },
-  AttendanceDay: { component: AttendanceDayScreen, permissions: ['attendance.record', 'attendance.view', 'attendance.correct'] },
-  Monitor: { component: MonitorScreen, permissions: ['attendance.view'], entry: { label: 'Monitor', icon: 'pulse-outline', selectedIcon: 'pulse', tone: 'sky' } },
-  Review: { component: ReviewScreen, permissions: ['attendance.correct'], entry: { label: 'Review hours', icon: 'checkmark-done-outline', tone: 'green' } },
+  AttendanceDay: {
+    component: AttendanceDayScreen,
+    permissions: ['attendance.record', 'attendance.view', 'attendance.correct'],
+  },
+  Monitor: {
+    component: MonitorScreen,
+    permissions: ['attendance.view'],
+    entry: { label: 'Monitor', icon: 'pulse-outline', selectedIcon: 'pulse', tone: 'sky' },
+  },
+  Review: {
+    component: ReviewScreen,
+    permissions: ['attendance.correct'],
+    entry: { label: 'Review hours', icon: 'checkmark-done-outline', tone: 'green' },
+  },
 
   ...HR_SCREENS,
   ...DOCUMENTS_SCREENS,
   ...SCHEDULE_SCREENS,
+  ...ONBOARDING_SCREENS,
+  ...REPORTS_SCREENS,
+  ...TICKETS_SCREENS,
 
   // Administration
   Admin: {

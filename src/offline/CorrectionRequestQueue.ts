@@ -40,14 +40,17 @@ export class CorrectionRequestQueue {
         uploadedIds.push(input.id);
       } catch (error) {
         if (getErrorResponse(error)?.code !== 'validation_failed') throw error;
-        await this.updateRequests((requests) => requests.map((request) => (request.id === input.id ? { ...request, status: 'invalid' } : request)));
+        await this.updateRequests((requests) =>
+          requests.map((request) => (request.id === input.id ? { ...request, status: 'invalid' } : request)),
+        );
       }
     }
     return uploadedIds;
   }
 
   async removeRequests(ids: string[]): Promise<void> {
-    if (ids.length > 0) await this.updateRequests((requests) => requests.filter(({ id }) => !ids.includes(id)));
+    if (ids.length > 0)
+      await this.updateRequests((requests) => requests.filter(({ id }) => !ids.includes(id)));
   }
 
   private async updateRequests(update: (requests: QueuedRequest[]) => QueuedRequest[]): Promise<void> {

@@ -117,7 +117,13 @@ describe('checkpoint refresh before a scan', () => {
 
 describe('a correction request', () => {
   const REQUEST_ROUTE = 'POST /attendance/correction-requests';
-  const request = { date: '2026-06-01', eventId: null, type: 'check_out', newTime: '2026-06-01T16:00:00Z', reason: 'Forgot' };
+  const request = {
+    date: '2026-06-01',
+    eventId: null,
+    type: 'check_out',
+    newTime: '2026-06-01T16:00:00Z',
+    reason: 'Forgot',
+  };
 
   beforeEach(async () => {
     phone.api.setResponse(REQUEST_ROUTE, {});

@@ -5,6 +5,9 @@ import type { HrScreenParams } from './hr/screenParams';
 import type { DocumentsScreenParams } from './documents/screenParams';
 import type { ScheduleScreenParams } from './schedule/screenParams';
 import type { LocalDate } from '../utils/dates';
+import type { OnboardingScreenParams } from './onboarding/screenParams';
+import type { ReportsScreenParams } from './reports/screenParams';
+import type { TicketsScreenParams } from './tickets/screenParams';
 
 export type ScanEventType = 'check_in' | 'check_out';
 
@@ -42,7 +45,10 @@ type ScreenParams = {
   Checkpoints: { kind: CheckpointKind } | undefined;
 } & HrScreenParams &
   DocumentsScreenParams &
-  ScheduleScreenParams;
+  ScheduleScreenParams &
+  OnboardingScreenParams &
+  ReportsScreenParams &
+  TicketsScreenParams;
 
 export type ScreenName = keyof ScreenParams;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenParams, Name>;

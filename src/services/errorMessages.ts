@@ -4,6 +4,9 @@ import type { ErrorCode } from './generated/api';
 import { HR_ERROR_MESSAGES } from './errorMessages/hr';
 import { DOCUMENTS_ERROR_MESSAGES } from './errorMessages/documents';
 import { SCHEDULE_ERROR_MESSAGES } from './errorMessages/schedule';
+import { ONBOARDING_ERROR_MESSAGES } from './errorMessages/onboarding';
+import { REPORTS_ERROR_MESSAGES } from './errorMessages/reports';
+import { TICKETS_ERROR_MESSAGES } from './errorMessages/tickets';
 
 const ERROR_MESSAGES: Record<ErrorCode, string> = {
   // General
@@ -43,6 +46,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   ...HR_ERROR_MESSAGES,
   ...DOCUMENTS_ERROR_MESSAGES,
   ...SCHEDULE_ERROR_MESSAGES,
+  ...ONBOARDING_ERROR_MESSAGES,
+  ...REPORTS_ERROR_MESSAGES,
+  ...TICKETS_ERROR_MESSAGES,
 };
 
 /** The message that a user sees for any failure. */

@@ -1,5 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { approveTimesheets, listTimesheetsByUser, type ApprovalDay, type ListTimesheetsByUserParams, listTimesheets, type ListTimesheetsParams } from './generated/api';
+import {
+  approveTimesheets,
+  listTimesheetsByUser,
+  type ApprovalDay,
+  type ListTimesheetsByUserParams,
+  listTimesheets,
+  type ListTimesheetsParams,
+} from './generated/api';
 import { PERSISTED_QUERY } from './queryClient';
 import { usePagedQuery } from './usePagedQuery';
 

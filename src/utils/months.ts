@@ -10,6 +10,10 @@ export function addMonthsToDate(date: LocalDate, monthCount: number): LocalDate 
 
 /** The whole weeks that cover a month. */
 export function listMonthWeeks(monthStart: LocalDate, weekStartsOn: number): LocalDate[][] {
-  const weekStarts = range(6).map((index) => addDaysToDate(getWeekStart(monthStart, weekStartsOn), 7 * index));
-  return weekStarts.filter((weekStart) => weekStart < addMonthsToDate(monthStart, 1)).map((weekStart) => range(7).map((index) => addDaysToDate(weekStart, index)));
+  const weekStarts = range(6).map((index) =>
+    addDaysToDate(getWeekStart(monthStart, weekStartsOn), 7 * index),
+  );
+  return weekStarts
+    .filter((weekStart) => weekStart < addMonthsToDate(monthStart, 1))
+    .map((weekStart) => range(7).map((index) => addDaysToDate(weekStart, index)));
 }

@@ -1,6 +1,9 @@
 import { HR_ERROR_STATUSES } from './errorCodes/hr.js';
 import { DOCUMENTS_ERROR_STATUSES } from './errorCodes/documents.js';
 import { SCHEDULE_ERROR_STATUSES } from './errorCodes/schedule.js';
+import { ONBOARDING_ERROR_STATUSES } from './errorCodes/onboarding.js';
+import { REPORTS_ERROR_STATUSES } from './errorCodes/reports.js';
+import { TICKETS_ERROR_STATUSES } from './errorCodes/tickets.js';
 
 /** Every error code with its HTTP status. The app words each code for its users. */
 export const ERROR_STATUSES = {
@@ -41,6 +44,9 @@ export const ERROR_STATUSES = {
   ...HR_ERROR_STATUSES,
   ...DOCUMENTS_ERROR_STATUSES,
   ...SCHEDULE_ERROR_STATUSES,
+  ...ONBOARDING_ERROR_STATUSES,
+  ...REPORTS_ERROR_STATUSES,
+  ...TICKETS_ERROR_STATUSES,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

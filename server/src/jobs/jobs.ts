@@ -4,6 +4,7 @@ import { EMPLOYMENT_JOBS } from '../modules/employment/jobs.js';
 import { FILE_JOBS } from '../modules/files/jobs.js';
 import { DOCUMENT_JOBS } from '../modules/documents/jobs.js';
 import { raiseOverdueExceptionsJob } from '../modules/timesheets/raiseOverdueExceptions.js';
+import { ONBOARDING_JOBS } from '../modules/onboarding/jobs.js';
 
 export const JOBS = [
   mailSignInCodeJob,
@@ -12,4 +13,5 @@ export const JOBS = [
   ...EMPLOYMENT_JOBS,
   ...FILE_JOBS,
   ...DOCUMENT_JOBS,
+  ...ONBOARDING_JOBS,
 ];

@@ -30,11 +30,15 @@ export function Screen({ onRefresh, footer, children, ...frameProps }: ScreenPro
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomPadding - SPACING.md }}>
-          <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</ScreenFooter>
+          <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </ScreenFooter>
         </KeyboardStickyView>
       ) : null}
     </ScreenFrame>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});

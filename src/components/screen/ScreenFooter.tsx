@@ -9,5 +9,12 @@ export function ScreenFooter(props: Pick<ViewProps, 'children' | 'onLayout'>) {
 }
 
 const useStyles = createStyles((colors) => ({
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 }));

@@ -5,7 +5,10 @@ import type { CorrectionPreviewInput, DayEffect } from '../../services/generated
 import { formatDate, type LocalDate } from '../../utils/dates';
 import { formatDuration } from '../../utils/duration';
 
-function describeEffect({ date, previousWorkedMin, workedMin, overtimeMin }: DayEffect, impliedDate: LocalDate): string {
+function describeEffect(
+  { date, previousWorkedMin, workedMin, overtimeMin }: DayEffect,
+  impliedDate: LocalDate,
+): string {
   const prefix = date === impliedDate ? 'Worked' : `On ${formatDate(date)}, worked`;
   const overtimeText = overtimeMin > 0 ? formatDuration(overtimeMin) : 'no';
   return `${prefix} ${workedMin === previousWorkedMin ? 'stays' : 'becomes'} ${formatDuration(workedMin)}, with ${overtimeText} overtime.`;
@@ -15,6 +18,8 @@ function describeEffect({ date, previousWorkedMin, workedMin, overtimeMin }: Day
 export function CorrectionEffect({ date, ...input }: CorrectionPreviewInput & { date: LocalDate }) {
   const { data, error } = useCorrectionPreview(input);
   if (error) return <Banner tone="amber" message={describeError(error)} />;
-  const message = data ? data.days.map((day) => describeEffect(day, date)).join(' ') || 'This does not change the hours.' : 'Calculating the effect…';
+  const message = data
+    ? data.days.map((day) => describeEffect(day, date)).join(' ') || 'This does not change the hours.'
+    : 'Calculating the effect…';
   return <Banner tone="indigo" icon="calculator-outline" message={message} />;
 }

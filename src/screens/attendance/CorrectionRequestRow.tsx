@@ -17,7 +17,10 @@ const STATUS_PILLS: Record<OwnRequest['status'], PillProps> = {
   declined: { label: 'Declined', tone: 'red' },
 };
 
-export function describeChange({ eventId, type, newTime }: EventChange, formatTime: (instant: string) => string): string {
+export function describeChange(
+  { eventId, type, newTime }: EventChange,
+  formatTime: (instant: string) => string,
+): string {
   const { noun } = EVENT_TYPES[type];
   if (!newTime) return `Remove a ${noun}`;
   return eventId ? `Set ${noun} to ${formatTime(newTime)}` : `Add ${noun} at ${formatTime(newTime)}`;
@@ -33,7 +36,11 @@ export function CorrectionRequestRow({ request, onPress }: { request: OwnRequest
       trailing={<Pill {...STATUS_PILLS[request.status]} />}
       onPress={onPress}
     >
-      {request.status === 'declined' && <Text variant="detail" color="red">{request.declineReason}</Text>}
+      {request.status === 'declined' && (
+        <Text variant="detail" color="red">
+          {request.declineReason}
+        </Text>
+      )}
     </ListRow>
   );
 }

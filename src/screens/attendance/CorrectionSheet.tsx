@@ -6,7 +6,15 @@ import { joinDetails } from '../../utils/text';
 import { CorrectionEffect } from './CorrectionEffect';
 import { EventChangeSheet, type ChangeTarget } from './EventChangeSheet';
 
-export function CorrectionSheet({ day, target, onClose }: { day: AttendanceDay; target: ChangeTarget; onClose: () => void }) {
+export function CorrectionSheet({
+  day,
+  target,
+  onClose,
+}: {
+  day: AttendanceDay;
+  target: ChangeTarget;
+  onClose: () => void;
+}) {
   const createCorrection = useCreateCorrection();
   const { userId, date } = day;
   return (

@@ -43,15 +43,25 @@ export function DayExceptions({ day, onAddEvent, onEnterDay }: DayExceptionsProp
                   title={title}
                   detail={describeException(exception, formatTime)}
                   leading={<IconBox icon={icon} tone={tone} />}
-                  trailing={exception.decision && <Pill label={DECISIONS[exception.decision].label} tone="neutral" />}
-                  onPress={day.canReview && exception.status === 'open' ? () => setSelected(exception) : undefined}
+                  trailing={
+                    exception.decision && <Pill label={DECISIONS[exception.decision].label} tone="neutral" />
+                  }
+                  onPress={
+                    day.canReview && exception.status === 'open' ? () => setSelected(exception) : undefined
+                  }
                 />
               );
             })}
           </ListCard>
         </Section>
       )}
-      {selected && <DecisionSheet exceptions={[selected]} alternative={findAlternative(selected)} onClose={() => setSelected(null)} />}
+      {selected && (
+        <DecisionSheet
+          exceptions={[selected]}
+          alternative={findAlternative(selected)}
+          onClose={() => setSelected(null)}
+        />
+      )}
     </>
   );
 }
@@ -65,7 +75,13 @@ export function DayRequests({ day }: { day: AttendanceDay }) {
   return (
     <Section label="Requests">
       <ListCard>
-        {requests.map((request) => <CorrectionRequestRow key={request.id} request={request} onPress={day.canReview && request.status === 'pending' ? () => setSelected(request) : undefined} />)}
+        {requests.map((request) => (
+          <CorrectionRequestRow
+            key={request.id}
+            request={request}
+            onPress={day.canReview && request.status === 'pending' ? () => setSelected(request) : undefined}
+          />
+        ))}
       </ListCard>
       {selected && <RequestDecisionSheet request={selected} onClose={() => setSelected(null)} />}
     </Section>

@@ -19,7 +19,9 @@ import { DECISIONS, describeException, EXCEPTION_KINDS } from './exceptionTexts'
 const decisionFormSchema = z.object({ decision: z.string().pipe(z.enum(ExceptionDecision)) });
 
 export function listSharedDecisions(exceptions: AttendanceException[]): ExceptionDecision[] {
-  return Object.values(ExceptionDecision).filter((decision) => exceptions.every((exception) => exception.availableDecisions.includes(decision)));
+  return Object.values(ExceptionDecision).filter((decision) =>
+    exceptions.every((exception) => exception.availableDecisions.includes(decision)),
+  );
 }
 
 interface DecisionSheetProps {
@@ -38,8 +40,15 @@ export function DecisionSheet({ exceptions, alternative, onDecided, onClose }: D
     schema: decisionFormSchema,
     defaultValues: { decision: '' },
     async onSubmit({ decision }) {
-      const { decidedCount, skippedCount } = await decideExceptions.mutateAsync(exceptions.map(({ id }) => ({ exceptionId: id, decision })));
-      showToast(joinDetails(`${formatCount(decidedCount, 'exception')} decided`, skippedCount > 0 && `${skippedCount} already settled`));
+      const { decidedCount, skippedCount } = await decideExceptions.mutateAsync(
+        exceptions.map(({ id }) => ({ exceptionId: id, decision })),
+      );
+      showToast(
+        joinDetails(
+          `${formatCount(decidedCount, 'exception')} decided`,
+          skippedCount > 0 && `${skippedCount} already settled`,
+        ),
+      );
       onDecided?.();
       onClose();
     },
@@ -54,19 +63,33 @@ export function DecisionSheet({ exceptions, alternative, onDecided, onClose }: D
   return (
     <Sheet
       title={single ? EXCEPTION_KINDS[single.kind].title : formatCount(exceptions.length, 'exception')}
-      subtitle={single ? joinDetails(single.displayName, formatDate(single.date)) : 'One decision applies to all selected'}
+      subtitle={
+        single
+          ? joinDetails(single.displayName, formatDate(single.date))
+          : 'One decision applies to all selected'
+      }
       onClose={onClose}
       footer={
         <>
           <FormFooter form={form} submitLabel="Save decision" />
-          {alternative && <Button label={alternative.label} variant="secondary" onPress={chooseAlternative} />}
+          {alternative && (
+            <Button label={alternative.label} variant="secondary" onPress={chooseAlternative} />
+          )}
         </>
       }
     >
       {single && <Text>{describeException(single, formatTime)}</Text>}
       <FieldFrame label="Decision" errorMessage={fieldState.error?.message}>
         <ListCard>
-          {listSharedDecisions(exceptions).map((decision) => <OptionRow key={decision} role="radio" {...DECISIONS[decision]} isChecked={field.value === decision} onPress={() => field.onChange(decision)} />)}
+          {listSharedDecisions(exceptions).map((decision) => (
+            <OptionRow
+              key={decision}
+              role="radio"
+              {...DECISIONS[decision]}
+              isChecked={field.value === decision}
+              onPress={() => field.onChange(decision)}
+            />
+          ))}
         </ListCard>
       </FieldFrame>
     </Sheet>

@@ -15,7 +15,10 @@ import { DateField, TimeField } from '../common/DateTimeFields';
 import { useApiForm } from '../common/useApiForm';
 import { EVENT_TYPES } from './attendanceTexts';
 
-const TYPE_OPTIONS = Object.values(EventType).map((value) => ({ value, label: upperFirst(EVENT_TYPES[value].noun) }));
+const TYPE_OPTIONS = Object.values(EventType).map((value) => ({
+  value,
+  label: upperFirst(EVENT_TYPES[value].noun),
+}));
 
 /** The event to change, or a suggestion for a missing one when `eventId` is null. */
 export interface ChangeTarget {
@@ -36,10 +39,18 @@ interface EventChangeSheetProps {
 }
 
 /** The form that a manager's correction and an employee's request share. */
-export function EventChangeSheet({ target, title, renderEffect, onSubmit, ...sheetProps }: EventChangeSheetProps) {
+export function EventChangeSheet({
+  target,
+  title,
+  renderEffect,
+  onSubmit,
+  ...sheetProps
+}: EventChangeSheetProps) {
   const { getDate, getWallClockTime, buildInstant } = useTimeFormat();
   const { eventId, occurredAt } = target;
-  const initial = occurredAt ? { date: getDate(occurredAt), time: getWallClockTime(occurredAt) } : { date: target.date, time: '' };
+  const initial = occurredAt
+    ? { date: getDate(occurredAt), time: getWallClockTime(occurredAt) }
+    : { date: target.date, time: '' };
 
   const buildChange = (type: EventType, date: LocalDate, time: string, isVoided: boolean): EventChange => {
     // An unchanged time keeps its instant, because one hour occurs twice when the clocks go back.
@@ -59,8 +70,14 @@ export function EventChangeSheet({ target, title, renderEffect, onSubmit, ...she
   const [type, date, time, isVoided] = useWatch({ control, name: ['type', 'date', 'time', 'isVoided'] });
 
   return (
-    <FormSheet title={title ?? `${eventId ? 'Correct' : 'Add missing'} ${EVENT_TYPES[type].noun}`} form={form} {...sheetProps}>
-      {!eventId && !title && <SelectField control={control} name="type" label="Entry" options={TYPE_OPTIONS} />}
+    <FormSheet
+      title={title ?? `${eventId ? 'Correct' : 'Add missing'} ${EVENT_TYPES[type].noun}`}
+      form={form}
+      {...sheetProps}
+    >
+      {!eventId && !title && (
+        <SelectField control={control} name="type" label="Entry" options={TYPE_OPTIONS} />
+      )}
       {!isVoided && (
         <FieldRow>
           <DateField control={control} name="date" label="Date" />
@@ -69,7 +86,12 @@ export function EventChangeSheet({ target, title, renderEffect, onSubmit, ...she
       )}
       {eventId !== null && (
         <ListCard>
-          <SwitchField control={control} name="isVoided" label="Remove this entry" hint="It stays on record but does not count" />
+          <SwitchField
+            control={control}
+            name="isVoided"
+            label="Remove this entry"
+            hint="It stays on record but does not count"
+          />
         </ListCard>
       )}
       <TextField control={control} name="reason" label="Reason" returnKeyType="done" />

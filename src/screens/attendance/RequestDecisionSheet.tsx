@@ -15,7 +15,13 @@ import { useAction } from '../common/useAction';
 import { CorrectionEffect } from './CorrectionEffect';
 import { describeChange } from './CorrectionRequestRow';
 
-export function RequestDecisionSheet({ request, onClose }: { request: CorrectionRequest; onClose: () => void }) {
+export function RequestDecisionSheet({
+  request,
+  onClose,
+}: {
+  request: CorrectionRequest;
+  onClose: () => void;
+}) {
   const { id, userId, date, displayName, eventId, type, newTime } = request;
   const { formatDateTime } = useTimeFormat();
   const approveRequest = useApproveCorrectionRequest(id);
@@ -41,12 +47,30 @@ export function RequestDecisionSheet({ request, onClose }: { request: Correction
   );
   return (
     <>
-      <Sheet title="Correction request" subtitle={joinDetails(displayName, formatDate(date))} footer={footer} onClose={onClose}>
-        <DetailGrid details={[{ label: 'Request', value: describeChange(request, formatDateTime), isFullWidth: true }, { label: 'Reason', value: request.reason, isFullWidth: true }]} />
+      <Sheet
+        title="Correction request"
+        subtitle={joinDetails(displayName, formatDate(date))}
+        footer={footer}
+        onClose={onClose}
+      >
+        <DetailGrid
+          details={[
+            { label: 'Request', value: describeChange(request, formatDateTime), isFullWidth: true },
+            { label: 'Reason', value: request.reason, isFullWidth: true },
+          ]}
+        />
         <CorrectionEffect userId={userId} date={date} changes={[{ eventId, type, newTime }]} />
       </Sheet>
       {declineSheet.isOpen && (
-        <TextPromptSheet title="Decline request" label="Reason" hint={`${getFirstName(displayName)} will see this.`} submitLabel="Decline request" schema={declineCorrectionRequestBody.shape.reason} onSubmit={handleDecline} onClose={declineSheet.close} />
+        <TextPromptSheet
+          title="Decline request"
+          label="Reason"
+          hint={`${getFirstName(displayName)} will see this.`}
+          submitLabel="Decline request"
+          schema={declineCorrectionRequestBody.shape.reason}
+          onSubmit={handleDecline}
+          onClose={declineSheet.close}
+        />
       )}
     </>
   );

@@ -12,7 +12,11 @@ import { useAppNavigation } from '../routes';
 import { getTimesheetPill } from './attendanceTexts';
 
 /** A second signal beside the status colour. */
-const STATUS_ICONS: Partial<Record<Tone, IconName>> = { amber: 'alert-circle', green: 'checkmark-circle', neutral: 'lock-closed' };
+const STATUS_ICONS: Partial<Record<Tone, IconName>> = {
+  amber: 'alert-circle',
+  green: 'checkmark-circle',
+  neutral: 'lock-closed',
+};
 
 interface TimesheetCellProps {
   userId: string;
@@ -30,7 +34,9 @@ export function TimesheetCell({ userId, date, today, label, timesheet }: Timeshe
   const pill = timesheet && getTimesheetPill(timesheet);
   const icon = pill && STATUS_ICONS[pill.tone];
   const color = pill?.tone ?? 'secondary';
-  const hoursText = timesheet?.hasOpenSession ? 'Now' : timesheet && formatCompactDuration(timesheet.workedMin);
+  const hoursText = timesheet?.hasOpenSession
+    ? 'Now'
+    : timesheet && formatCompactDuration(timesheet.workedMin);
   return (
     <Touchable
       aria-label={`${formatDate(date)}: ${timesheet ? `${formatDuration(timesheet.workedMin)}, ${pill?.label}` : 'no hours'}`}
@@ -38,18 +44,37 @@ export function TimesheetCell({ userId, date, today, label, timesheet }: Timeshe
       onPress={() => navigation.navigate('AttendanceDay', { userId, date })}
       style={styles.target}
     >
-      <View style={[styles.cell, pill && { backgroundColor: tones[pill.tone].background }, date === today && styles.today]}>
-        <Text variant="pill" color={pill ? 'text' : 'secondary'} allowFontScaling={false}>{label}</Text>
-        <Text variant="caption" color={color} allowFontScaling={false}>{hoursText ?? ' '}</Text>
+      <View
+        style={[
+          styles.cell,
+          pill && { backgroundColor: tones[pill.tone].background },
+          date === today && styles.today,
+        ]}
+      >
+        <Text variant="pill" color={pill ? 'text' : 'secondary'} allowFontScaling={false}>
+          {label}
+        </Text>
+        <Text variant="caption" color={color} allowFontScaling={false}>
+          {hoursText ?? ' '}
+        </Text>
       </View>
-      {icon && <View style={styles.badge}><Icon name={icon} size={11} color={color} /></View>}
+      {icon && (
+        <View style={styles.badge}>
+          <Icon name={icon} size={11} color={color} />
+        </View>
+      )}
     </Touchable>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   target: { flex: 1, padding: 1.5 },
-  cell: { minHeight: SIZES.touchTarget + 2, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.small },
+  cell: {
+    minHeight: SIZES.touchTarget + 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.small,
+  },
   today: { borderWidth: 1.5, borderColor: colors.accent },
   badge: { position: 'absolute', top: 0, right: 0 },
 }));

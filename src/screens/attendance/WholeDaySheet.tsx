@@ -27,9 +27,18 @@ export function WholeDaySheet({ day, onClose }: { day: AttendanceDay; onClose: (
   const plannedTimes = day.exceptions.find(({ kind }) => kind === 'absent')?.details ?? day.shifts[0];
 
   const buildChanges = ({ checkIn, breakStart, breakEnd, checkOut }: DayTimes): EventChange[] => {
-    const times: [EventType, string | null][] = [['check_in', checkIn], ['break_start', breakEnd && breakStart], ['break_end', breakStart && breakEnd], ['check_out', checkOut]];
+    const times: [EventType, string | null][] = [
+      ['check_in', checkIn],
+      ['break_start', breakEnd && breakStart],
+      ['break_end', breakStart && breakEnd],
+      ['check_out', checkOut],
+    ];
     // A time earlier than the check-in is on the next day.
-    return times.flatMap(([type, time]) => (time ? [{ eventId: null, type, newTime: buildInstant(addDaysToDate(date, time < checkIn ? 1 : 0), time) }] : []));
+    return times.flatMap(([type, time]) =>
+      time
+        ? [{ eventId: null, type, newTime: buildInstant(addDaysToDate(date, time < checkIn ? 1 : 0), time) }]
+        : [],
+    );
   };
 
   const form = useApiForm({
@@ -48,20 +57,44 @@ export function WholeDaySheet({ day, onClose }: { day: AttendanceDay; onClose: (
     },
   });
   const { control } = form;
-  const [checkIn, checkOut, breakStart, breakEnd] = useWatch({ control, name: ['checkIn', 'checkOut', 'breakStart', 'breakEnd'] });
+  const [checkIn, checkOut, breakStart, breakEnd] = useWatch({
+    control,
+    name: ['checkIn', 'checkOut', 'breakStart', 'breakEnd'],
+  });
 
   return (
-    <FormSheet title="Enter the day" subtitle={joinDetails(day.displayName, formatDate(date))} form={form} submitLabel="Save day" onClose={onClose}>
+    <FormSheet
+      title="Enter the day"
+      subtitle={joinDetails(day.displayName, formatDate(date))}
+      form={form}
+      submitLabel="Save day"
+      onClose={onClose}
+    >
       <FieldRow>
         <TimeField control={control} name="checkIn" label="Check-in" />
-        <TimeField control={control} name="checkOut" label="Check-out" hint={checkOut < checkIn ? 'Next day' : undefined} />
+        <TimeField
+          control={control}
+          name="checkOut"
+          label="Check-out"
+          hint={checkOut < checkIn ? 'Next day' : undefined}
+        />
       </FieldRow>
       <FieldRow>
         <TimeField control={control} name="breakStart" label="Break from" isOptional suggestedValue="12:00" />
-        <TimeField control={control} name="breakEnd" label="Break until" isOptional suggestedValue={breakStart ?? '12:30'} />
+        <TimeField
+          control={control}
+          name="breakEnd"
+          label="Break until"
+          isOptional
+          suggestedValue={breakStart ?? '12:30'}
+        />
       </FieldRow>
       <TextField control={control} name="reason" label="Reason" returnKeyType="done" />
-      <CorrectionEffect userId={userId} date={date} changes={buildChanges({ checkIn, checkOut, breakStart, breakEnd })} />
+      <CorrectionEffect
+        userId={userId}
+        date={date}
+        changes={buildChanges({ checkIn, checkOut, breakStart, breakEnd })}
+      />
     </FormSheet>
   );
 }

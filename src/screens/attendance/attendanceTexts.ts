@@ -19,11 +19,17 @@ export const REJECT_REASON_TEXTS: Record<RejectReason | 'invalid_event', string>
   invalid_event: 'The server could not read this entry.',
 };
 
-export function getTimesheetPill({ status, hasOpenSession, openExceptionKinds }: Timesheet): PillProps & { tone: Tone } {
+export function getTimesheetPill({
+  status,
+  hasOpenSession,
+  openExceptionKinds,
+}: Timesheet): PillProps & { tone: Tone } {
   if (status === 'locked') return { label: 'Locked', tone: 'neutral' };
   if (openExceptionKinds.length > 0) return { label: 'To review', tone: 'amber' };
   if (hasOpenSession) return { label: 'On shift', tone: 'sky' };
-  return status === 'approved' ? { label: 'Approved', tone: 'green' } : { label: 'Not approved yet', tone: 'indigo' };
+  return status === 'approved'
+    ? { label: 'Approved', tone: 'green' }
+    : { label: 'Not approved yet', tone: 'indigo' };
 }
 
 export function canApproveTimesheet({ status, hasOpenSession, openExceptionKinds }: Timesheet): boolean {

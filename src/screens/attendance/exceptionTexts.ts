@@ -30,8 +30,13 @@ export const DECISIONS: Record<ExceptionDecision, { label: string; detail: strin
   keep_both: { label: 'Keep both', detail: 'They are separate events, and both count' },
 };
 
-export function describeException({ kind, details }: AttendanceException, formatTime: (instant: string) => string): string {
-  const [start, end, correctedTime] = [details.start, details.end, details.correctedTime].map((instant) => instant && formatTime(instant));
+export function describeException(
+  { kind, details }: AttendanceException,
+  formatTime: (instant: string) => string,
+): string {
+  const [start, end, correctedTime] = [details.start, details.end, details.correctedTime].map(
+    (instant) => instant && formatTime(instant),
+  );
   const eventText = `${EVENT_TYPES[details.eventType ?? 'check_in'].title} at ${start}`;
   const sessionText = end ? `Worked ${start} – ${end}` : eventText;
   switch (kind) {
@@ -44,7 +49,9 @@ export function describeException({ kind, details }: AttendanceException, format
     case 'missing_check_in':
       return `${eventText} with no accepted check-in, so it counts 0 hours.`;
     case 'missing_check_out':
-      return end ? `${eventText} and out at ${end}, much later than expected. It counts 0 hours for now.` : `${eventText} with no accepted check-out, so it counts 0 hours.`;
+      return end
+        ? `${eventText} and out at ${end}, much later than expected. It counts 0 hours for now.`
+        : `${eventText} with no accepted check-out, so it counts 0 hours.`;
     case 'excessive_break':
       return `Breaks add up to ${formatDuration(details.breakMin ?? 0)}, over an hour more than planned.`;
     case 'absent':

@@ -8,8 +8,11 @@ export function useApproveAction(timesheets: Timesheet[], confirmApproval = () =
   const approveTimesheets = useApproveTimesheets();
   return useAction(async () => {
     if (!(await confirmApproval())) return;
-    const { approvedCount, skippedCount } = await approveTimesheets.mutateAsync(timesheets.map(({ userId, date, workedMin }) => ({ userId, date, workedMin })));
-    if (skippedCount > 0) showToast(`${formatCount(skippedCount, 'day')} changed meanwhile. Check again.`, 'error');
+    const { approvedCount, skippedCount } = await approveTimesheets.mutateAsync(
+      timesheets.map(({ userId, date, workedMin }) => ({ userId, date, workedMin })),
+    );
+    if (skippedCount > 0)
+      showToast(`${formatCount(skippedCount, 'day')} changed meanwhile. Check again.`, 'error');
     else showToast(`${formatCount(approvedCount, 'day')} approved`);
   });
 }

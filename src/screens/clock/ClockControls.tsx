@@ -51,10 +51,16 @@ function ScanButtons({ label, isPrimary, onScan }: ScanButtonsProps) {
 function ForgottenCheckOutBanner({ session }: { session: OpenSession }) {
   const { formatDateTime } = useTimeFormat();
   const sheet = useDisclosure();
-  if (useHasRequestedCheckOut(session)) return <Banner tone="sky" icon="time-outline" message="Your manager will review the time you left." />;
+  if (useHasRequestedCheckOut(session))
+    return <Banner tone="sky" icon="time-outline" message="Your manager will review the time you left." />;
   return (
     <>
-      <Banner tone="amber" title="Forgot to check out?" message={`You checked in on ${formatDateTime(session.checkInAt)}.`} action={{ label: 'Add time', onPress: sheet.open }} />
+      <Banner
+        tone="amber"
+        title="Forgot to check out?"
+        message={`You checked in on ${formatDateTime(session.checkInAt)}.`}
+        action={{ label: 'Add time', onPress: sheet.open }}
+      />
       {sheet.isOpen && <ForgottenCheckOutSheet session={session} onClose={sheet.close} />}
     </>
   );

@@ -39,26 +39,36 @@ export function ClockEntryRow({ entry, impliedDate }: ClockEntryRowProps) {
   const { title, icon, tone } = EVENT_TYPES[entry.type];
   const date = getDate(occurredAt);
   return (
-    <><ListRow
-      title={breakEndedAt ? `Break · ${formatDuration(countMinutes(occurredAt, breakEndedAt))}` : title}
-      detail={joinDetails(
-        date !== impliedDate && formatDate(date),
-        breakEndedAt ? formatTimeRange(occurredAt, breakEndedAt) : formatTime(occurredAt),
-        entry.checkpointLabel,
+    <>
+      <ListRow
+        title={breakEndedAt ? `Break · ${formatDuration(countMinutes(occurredAt, breakEndedAt))}` : title}
+        detail={joinDetails(
+          date !== impliedDate && formatDate(date),
+          breakEndedAt ? formatTimeRange(occurredAt, breakEndedAt) : formatTime(occurredAt),
+          entry.checkpointLabel,
+        )}
+        leading={<IconBox icon={icon} tone={tone} />}
+        trailing={<Pill {...(review ? REVIEW_PILLS[review] : SYNC_STATE_PILLS[entry.syncState])} />}
+        onPress={canRequestCorrection ? requestSheet.open : undefined}
+      >
+        {rejectReason && (
+          <Text variant="detail" color="red">
+            {REJECT_REASON_TEXTS[rejectReason]}
+            {canRequestCorrection && isOnServer && ' Your manager will review it.'}
+          </Text>
+        )}
+        {canRequestCorrection && (
+          <Text variant="detailStrong" color="accent">
+            Request a correction
+          </Text>
+        )}
+      </ListRow>
+      {requestSheet.isOpen && (
+        <CorrectionRequestSheet
+          target={{ date, type, occurredAt, eventId: isOnServer ? entry.id : null }}
+          onClose={requestSheet.close}
+        />
       )}
-      leading={<IconBox icon={icon} tone={tone} />}
-      trailing={<Pill {...(review ? REVIEW_PILLS[review] : SYNC_STATE_PILLS[entry.syncState])} />}
-      onPress={canRequestCorrection ? requestSheet.open : undefined}
-    >
-      {rejectReason && (
-        <Text variant="detail" color="red">
-          {REJECT_REASON_TEXTS[rejectReason]}
-          {canRequestCorrection && isOnServer && ' Your manager will review it.'}
-        </Text>
-      )}
-      {canRequestCorrection && <Text variant="detailStrong" color="accent">Request a correction</Text>}
-    </ListRow>
-    {requestSheet.isOpen && <CorrectionRequestSheet target={{ date, type, occurredAt, eventId: isOnServer ? entry.id : null }} onClose={requestSheet.close} />}
     </>
   );
 }

@@ -45,7 +45,11 @@ function ClockSkewBanner({ clock: { clockOffsetMs, snapshot } }: { clock: Clock 
 function RecentEntries({ clock, nowMs }: { clock: Clock; nowMs: number }) {
   const today = useTimeFormat().getDate(nowMs);
   const entries = listClockEntries(clock)
-    .filter((entry) => nowMs - Date.parse(entry.occurredAt) < DISPLAY_DURATIONS_MS[entry.review ? 'synced' : entry.syncState])
+    .filter(
+      (entry) =>
+        nowMs - Date.parse(entry.occurredAt) <
+        DISPLAY_DURATIONS_MS[entry.review ? 'synced' : entry.syncState],
+    )
     .filter((entry, index) => index < MAX_ENTRY_COUNT || entry.syncState === 'rejected');
   if (entries.length === 0) return null;
   return (

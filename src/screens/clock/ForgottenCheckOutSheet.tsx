@@ -6,6 +6,11 @@ import { useClock } from './useClock';
 export function ForgottenCheckOutSheet({ session, onClose }: { session: OpenSession; onClose: () => void }) {
   const { getDate } = useTimeFormat();
   const shift = useClock()?.snapshot.shifts.find(({ id }) => id === session.shiftId);
-  const target = { date: getDate(shift?.start ?? session.checkInAt), eventId: null, type: 'check_out', occurredAt: shift?.end ?? null } as const;
+  const target = {
+    date: getDate(shift?.start ?? session.checkInAt),
+    eventId: null,
+    type: 'check_out',
+    occurredAt: shift?.end ?? null,
+  } as const;
   return <CorrectionRequestSheet title="When did you leave?" target={target} onClose={onClose} />;
 }

@@ -38,12 +38,24 @@ function NfcScanSheet({ eventType, onRecorded, onClose }: NfcScanSheetProps) {
 }
 
 /** Confirms the scan, and then asks about the work session that a check-in left unfinished. */
-function RecordedEventSheets({ recordedEvent, onClose }: { recordedEvent: RecordedEvent; onClose: () => void }) {
+function RecordedEventSheets({
+  recordedEvent,
+  onClose,
+}: {
+  recordedEvent: RecordedEvent;
+  onClose: () => void;
+}) {
   const [isConfirmed, setIsConfirmed] = useState(false);
   const unfinishedSession = recordedEvent.event.type === 'check_in' ? recordedEvent.previousSession : null;
   const needsCheckOutTime = !useHasRequestedCheckOut(unfinishedSession) && unfinishedSession !== null;
-  if (isConfirmed && unfinishedSession) return <ForgottenCheckOutSheet session={unfinishedSession} onClose={onClose} />;
-  return <ConfirmationSheet recordedEvent={recordedEvent} onClose={needsCheckOutTime ? () => setIsConfirmed(true) : onClose} />;
+  if (isConfirmed && unfinishedSession)
+    return <ForgottenCheckOutSheet session={unfinishedSession} onClose={onClose} />;
+  return (
+    <ConfirmationSheet
+      recordedEvent={recordedEvent}
+      onClose={needsCheckOutTime ? () => setIsConfirmed(true) : onClose}
+    />
+  );
 }
 
 /** Holds the NFC prompt and the confirmation above the navigator, so both outlive the scanner screen. */

@@ -25,7 +25,10 @@ export function findDisplayedShift(
   return shifts.findLast((shift) => shift.id === session.shiftId || hasOverlapped(shift)) ?? null;
 }
 
-export function listSessionIntervals({ checkInAt, breaks }: Pick<OpenSession, 'checkInAt' | 'breaks'>, nowMs: number): SessionInterval[] {
+export function listSessionIntervals(
+  { checkInAt, breaks }: Pick<OpenSession, 'checkInAt' | 'breaks'>,
+  nowMs: number,
+): SessionInterval[] {
   const boundaries = [checkInAt, ...breaks.flatMap(({ start, end }) => (end ? [start, end] : [start]))].map(
     Date.parse,
   );

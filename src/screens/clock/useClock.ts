@@ -29,6 +29,8 @@ export function useClock(): Clock | null {
 
 /** True once the user has told their manager when `session` ended. */
 export function useHasRequestedCheckOut(session: OpenSession | null): boolean {
-  const requests = useOwnRequests().filter(({ status, type }) => type === 'check_out' && (status === 'queued' || status === 'pending'));
+  const requests = useOwnRequests().filter(
+    ({ status, type }) => type === 'check_out' && (status === 'queued' || status === 'pending'),
+  );
   return session !== null && requests.some(({ newTime }) => newTime !== null && newTime > session.checkInAt);
 }

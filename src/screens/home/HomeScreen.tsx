@@ -21,6 +21,8 @@ import { TodoSection } from './TodoSection';
 import { WeekCard } from './WeekCard';
 import { MonitorStats } from '../monitor/MonitorStats';
 import { Section } from '../../components/Section';
+import { hasOpenOnboarding, OnboardingHomeCard } from '../onboarding/OnboardingHomeCard';
+import { PayrollCard } from '../reports/PayrollCard';
 
 function getGreeting(hour: number): string {
   if (hour >= 4 && hour < 12) return 'Good morning';
@@ -33,6 +35,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const canRecord = useHasPermission('attendance.record');
   const queryClient = useQueryClient();
   const query = useDashboard();
+  const isOnboarding = query.data !== undefined && hasOpenOnboarding(query.data);
   const hour = Number(formatInstant(useNow(MINUTE_MS), organization.timezone, 'H'));
 
   return (
@@ -49,18 +52,23 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         </>
       }
     >
+      {query.data && isOnboarding && <OnboardingHomeCard dashboard={query.data} />}
       {canRecord && (
         <ClockView skeleton={<CardSkeleton bodyHeight={136} />}>
-          {(clock) => <ShiftCard clock={clock} />}
+          {(clock) => <ShiftCard clock={clock} isFeatured={!isOnboarding} />}
         </ClockView>
       )}
       <QueryView query={query} skeleton={<CardSkeleton bodyHeight={12} />}>
         {(dashboard) => (
           <>
             {dashboard.setup && <SetupSection setup={dashboard.setup} />}
+            {dashboard.reports && <PayrollCard summary={dashboard.reports} />}
             {dashboard.monitor && (
               <Section label="Attendance today">
-                <MonitorStats counts={dashboard.monitor} onSelect={(status) => navigation.navigate('Monitor', { status })} />
+                <MonitorStats
+                  counts={dashboard.monitor}
+                  onSelect={(status) => navigation.navigate('Monitor', { status })}
+                />
               </Section>
             )}
             {dashboard.week && <WeekCard week={dashboard.week} />}

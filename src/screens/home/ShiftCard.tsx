@@ -14,11 +14,31 @@ import { CLOCK_STATUS_PILLS, describeShiftStart } from '../clock/clockTexts';
 import { calculateTimerMs, findDisplayedShift } from '../clock/sessionDisplay';
 import type { Clock } from '../clock/useClock';
 import { useClockActions } from '../clock/useClockActions';
+import { Card } from '../../components/Card';
 
 /** A 24-hour range fits the figure style at 320 points; longer text needs the title style. */
 const MAX_FIGURE_LENGTH = 13;
 
-export function ShiftCard({ clock }: { clock: Clock }) {
+const APPEARANCES = {
+  featured: {
+    Container: FeaturedCard,
+    titleColor: 'onPrimary',
+    detailColor: 'onPrimarySecondary',
+    pillTone: 'onPrimary',
+    buttonVariant: 'card',
+  },
+  plain: {
+    Container: Card,
+    titleColor: 'text',
+    detailColor: 'secondary',
+    pillTone: 'indigo',
+    buttonVariant: 'secondary',
+  },
+} as const;
+
+export function ShiftCard({ clock, isFeatured }: { clock: Clock; isFeatured: boolean }) {
+  const { Container, titleColor, detailColor, pillTone, buttonVariant } =
+    APPEARANCES[isFeatured ? 'featured' : 'plain'];
   const nowMs = useNow(1000);
   const { formatTime, formatTimeRange, getDate } = useTimeFormat();
   const { startScan, breakButton } = useClockActions(clock);
@@ -40,27 +60,27 @@ export function ShiftCard({ clock }: { clock: Clock }) {
     : 'Asked to work? You can still check in.';
 
   return (
-    <FeaturedCard>
+    <Container>
       <Column gap="xs">
         <Row>
           <Column isFlexible>
-            <Text variant="label" color="onPrimarySecondary">
+            <Text variant="label" color={detailColor}>
               {joinDetails(...new Set([formatRelativeDate(date, getDate(nowMs)), formatDate(date)]))}
             </Text>
           </Column>
-          {pillLabel ? <Pill label={pillLabel} tone="onPrimary" /> : null}
+          {pillLabel ? <Pill label={pillLabel} tone={pillTone} /> : null}
         </Row>
         <Text
           variant={headline.length > MAX_FIGURE_LENGTH ? 'subtitle' : 'figure'}
-          color="onPrimary"
+          color={titleColor}
           isTabular={session !== null}
         >
           {headline}
         </Text>
         <Row gap="xs">
-          {shift && <Icon name="location-outline" size={16} color="onPrimarySecondary" />}
+          {shift && <Icon name="location-outline" size={16} color={detailColor} />}
           <Column isFlexible>
-            <Text color="onPrimarySecondary">
+            <Text color={detailColor}>
               {shift ? joinDetails(shift.siteName, session ? shiftTimes : shift.jobRole) : unscheduledDetail}
             </Text>
           </Column>
@@ -70,22 +90,22 @@ export function ShiftCard({ clock }: { clock: Clock }) {
         <Button
           label="Check in"
           icon="qr-code-outline"
-          variant="card"
+          variant={buttonVariant}
           onPress={() => startScan('check_in', 'qr')}
         />
       )}
       {status !== 'off' && (
         <Row>
-          <Button {...breakButton} variant="card" isFlexible />
+          <Button {...breakButton} variant={buttonVariant} isFlexible />
           <Button
             label="Check out"
             icon="qr-code-outline"
-            variant="card"
+            variant={buttonVariant}
             isFlexible
             onPress={() => startScan('check_out', 'qr')}
           />
         </Row>
       )}
-    </FeaturedCard>
+    </Container>
   );
 }

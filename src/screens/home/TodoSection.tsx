@@ -13,10 +13,21 @@ import { listHrTodos } from '../hr/listHrTodos';
 import { listDocumentsTodos } from '../documents/listDocumentsTodos';
 import { listScheduleTodos } from '../schedule/listScheduleTodos';
 import { listReviewTodos } from '../review/listReviewTodos';
+import { listOnboardingTodos } from '../onboarding/listOnboardingTodos';
+import { listReportsTodos } from '../reports/listReportsTodos';
+import { listTicketsTodos } from '../tickets/listTicketsTodos';
 
 const COLLAPSED_ITEM_COUNT = 5;
 
-const TODO_SOURCES = [listReviewTodos, listScheduleTodos, listDocumentsTodos, listHrTodos];
+const TODO_SOURCES = [
+  listTicketsTodos,
+  listReportsTodos,
+  listOnboardingTodos,
+  listReviewTodos,
+  listScheduleTodos,
+  listDocumentsTodos,
+  listHrTodos,
+];
 
 export function TodoSection({ dashboard }: { dashboard: Dashboard }) {
   const [isExpanded, setIsExpanded] = useState(false);

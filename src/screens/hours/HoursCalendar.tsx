@@ -20,15 +20,37 @@ export function HoursCalendar({ userId, today, weeks, timesheets }: HoursCalenda
   return (
     <Card style={styles.card}>
       <View style={[styles.row, styles.headings]}>
-        {headings.map((heading) => <Text key={heading} variant="caption" color="secondary" isCentered allowFontScaling={false} style={styles.column}>{heading}</Text>)}
+        {headings.map((heading) => (
+          <Text
+            key={heading}
+            variant="caption"
+            color="secondary"
+            isCentered
+            allowFontScaling={false}
+            style={styles.column}
+          >
+            {heading}
+          </Text>
+        ))}
       </View>
       {weeks.map((dates) => {
         const weekTimesheets = timesheets.filter(({ date }) => dates.includes(date));
         return (
           <View key={dates[0]} style={styles.row}>
-            {dates.map((date) => <TimesheetCell key={date} userId={userId} date={date} today={today} label={formatDate(date, 'd')} timesheet={weekTimesheets.find((day) => day.date === date)} />)}
+            {dates.map((date) => (
+              <TimesheetCell
+                key={date}
+                userId={userId}
+                date={date}
+                today={today}
+                label={formatDate(date, 'd')}
+                timesheet={weekTimesheets.find((day) => day.date === date)}
+              />
+            ))}
             <Text variant="caption" isCentered allowFontScaling={false} style={styles.column}>
-              {weekTimesheets.length > 0 ? formatCompactDuration(sumBy(weekTimesheets, (day) => day.workedMin)) : '–'}
+              {weekTimesheets.length > 0
+                ? formatCompactDuration(sumBy(weekTimesheets, (day) => day.workedMin))
+                : '–'}
             </Text>
           </View>
         );

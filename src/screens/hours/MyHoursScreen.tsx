@@ -29,7 +29,11 @@ function MonthTotals({ timesheets }: { timesheets: Timesheet[] }) {
       <Column>
         <Row>
           <Column isFlexible>
-            <Text variant="detail" color="secondary">{timesheets.length > 0 ? `Worked on ${formatCount(timesheets.length, 'day')}` : 'No hours this month'}</Text>
+            <Text variant="detail" color="secondary">
+              {timesheets.length > 0
+                ? `Worked on ${formatCount(timesheets.length, 'day')}`
+                : 'No hours this month'}
+            </Text>
           </Column>
           {overtimeMin > 0 && <Pill label={`${formatDuration(overtimeMin)} overtime`} tone="amber" />}
         </Row>
@@ -54,19 +58,36 @@ export function MyHoursScreen({ navigation }: ScreenProps<'MyHours'>) {
 
   return (
     <Screen title="My hours" onRefresh={() => Promise.all([query.refetch(), sync.requestSync()])}>
-      <PeriodStepper label={formatDate(monthStart, 'MMMM yyyy')} unit="month" hasNext={monthOffset < 0} onStep={(direction) => setMonthOffset(monthOffset + direction)} />
+      <PeriodStepper
+        label={formatDate(monthStart, 'MMMM yyyy')}
+        unit="month"
+        hasNext={monthOffset < 0}
+        onStep={(direction) => setMonthOffset(monthOffset + direction)}
+      />
       <QueryView query={query} skeleton={<CardSkeleton bodyHeight={340} />}>
         {(timesheets) => (
           <>
-            <MonthTotals timesheets={timesheets.filter(({ date }) => date.slice(0, 7) === monthStart.slice(0, 7))} />
+            <MonthTotals
+              timesheets={timesheets.filter(({ date }) => date.slice(0, 7) === monthStart.slice(0, 7))}
+            />
             <HoursCalendar userId={userId} today={today} weeks={weeks} timesheets={timesheets} />
-            <Text variant="detail" color="secondary" isCentered>Tap a day to see its entries or request a correction.</Text>
+            <Text variant="detail" color="secondary" isCentered>
+              Tap a day to see its entries or request a correction.
+            </Text>
           </>
         )}
       </QueryView>
       {requests.length > 0 && (
         <Section label="My requests">
-          <ListCard>{requests.map((request) => <CorrectionRequestRow key={request.id} request={request} onPress={() => navigation.navigate('AttendanceDay', { userId, date: request.date })} />)}</ListCard>
+          <ListCard>
+            {requests.map((request) => (
+              <CorrectionRequestRow
+                key={request.id}
+                request={request}
+                onPress={() => navigation.navigate('AttendanceDay', { userId, date: request.date })}
+              />
+            ))}
+          </ListCard>
         </Section>
       )}
     </Screen>

@@ -15,10 +15,16 @@ interface Segment {
 
 function listSegments({ shift, sessions, status, lateMin }: MonitorRow, nowMs: number): Segment[] {
   const isRunning = status === 'on_shift' || status === 'on_break';
-  const segments = sessions.flatMap((session) => listSessionIntervals(session, session.checkOutAt ? Date.parse(session.checkOutAt) : isRunning ? nowMs : 0));
+  const segments = sessions.flatMap((session) =>
+    listSessionIntervals(
+      session,
+      session.checkOutAt ? Date.parse(session.checkOutAt) : isRunning ? nowMs : 0,
+    ),
+  );
   if (!shift) return segments;
   const startMs = Date.parse(shift.start);
-  if (status === 'absent') return [{ kind: 'absent', startMs, endMs: Math.min(nowMs, Date.parse(shift.end)) }];
+  if (status === 'absent')
+    return [{ kind: 'absent', startMs, endMs: Math.min(nowMs, Date.parse(shift.end)) }];
   return lateMin ? [{ kind: 'late', startMs, endMs: startMs + lateMin * MINUTE_MS }, ...segments] : segments;
 }
 
@@ -26,13 +32,25 @@ function listSegments({ shift, sessions, status, lateMin }: MonitorRow, nowMs: n
 export function AttendanceBar({ row, nowMs }: { row: MonitorRow; nowMs: number }) {
   const styles = useStyles();
   const segments = listSegments(row, nowMs);
-  const firstMs = Math.min(row.shift ? Date.parse(row.shift.start) : nowMs, ...segments.map(({ startMs }) => startMs));
-  const lastMs = Math.max(row.shift ? Date.parse(row.shift.end) : firstMs + UNSCHEDULED_DURATION_MS, ...segments.map(({ endMs }) => endMs));
+  const firstMs = Math.min(
+    row.shift ? Date.parse(row.shift.start) : nowMs,
+    ...segments.map(({ startMs }) => startMs),
+  );
+  const lastMs = Math.max(
+    row.shift ? Date.parse(row.shift.end) : firstMs + UNSCHEDULED_DURATION_MS,
+    ...segments.map(({ endMs }) => endMs),
+  );
   const getPercentage = (durationMs: number) => `${(100 * durationMs) / (lastMs - firstMs)}%` as const;
   return (
     <View aria-hidden style={styles.track}>
       {segments.map(({ kind, startMs, endMs }, index) => (
-        <View key={index} style={[styles.segment, { left: getPercentage(startMs - firstMs), width: getPercentage(endMs - startMs) }]}>
+        <View
+          key={index}
+          style={[
+            styles.segment,
+            { left: getPercentage(startMs - firstMs), width: getPercentage(endMs - startMs) },
+          ]}
+        >
           <View style={[styles.fill, styles[kind]]} />
         </View>
       ))}

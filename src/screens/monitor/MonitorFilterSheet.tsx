@@ -11,7 +11,10 @@ import type { MonitorFilters } from '../routes';
 import { MONITOR_STATUS_PILLS } from './monitorStatuses';
 
 const ALL_OPTION = { value: undefined, label: 'All' };
-const STATUS_OPTIONS = [ALL_OPTION, ...Object.values(MonitorFilter).map((value) => ({ value, label: MONITOR_STATUS_PILLS[value].label }))];
+const STATUS_OPTIONS = [
+  ALL_OPTION,
+  ...Object.values(MonitorFilter).map((value) => ({ value, label: MONITOR_STATUS_PILLS[value].label })),
+];
 
 interface EntityChipsProps {
   label: string;
@@ -23,7 +26,11 @@ interface EntityChipsProps {
 function EntityChips({ label, entities, selected, onChange }: EntityChipsProps) {
   return (
     <FieldFrame label={label}>
-      <FilterChips options={[ALL_OPTION, ...entities.map(({ id, name }) => ({ value: id, label: name }))]} value={selected?.id} onChange={(selectedId) => onChange(entities.find(({ id }) => id === selectedId))} />
+      <FilterChips
+        options={[ALL_OPTION, ...entities.map(({ id, name }) => ({ value: id, label: name }))]}
+        value={selected?.id}
+        onChange={(selectedId) => onChange(entities.find(({ id }) => id === selectedId))}
+      />
     </FieldFrame>
   );
 }
@@ -41,10 +48,32 @@ export function MonitorFilterSheet({ filters, onChange, onClose }: MonitorFilter
   return (
     <Sheet title="Filter" footer={<Button label="Done" onPress={onClose} />} onClose={onClose}>
       <FieldFrame label="Status">
-        <FilterChips options={STATUS_OPTIONS} value={filters.status} onChange={(status) => onChange({ status })} />
+        <FilterChips
+          options={STATUS_OPTIONS}
+          value={filters.status}
+          onChange={(status) => onChange({ status })}
+        />
       </FieldFrame>
-      <QueryView query={teamsQuery} skeleton={skeleton}>{(teams) => <EntityChips label="Team" entities={teams} selected={filters.team} onChange={(team) => onChange({ team })} />}</QueryView>
-      <QueryView query={sitesQuery} skeleton={skeleton}>{(sites) => <EntityChips label="Site" entities={sites} selected={filters.site} onChange={(site) => onChange({ site })} />}</QueryView>
+      <QueryView query={teamsQuery} skeleton={skeleton}>
+        {(teams) => (
+          <EntityChips
+            label="Team"
+            entities={teams}
+            selected={filters.team}
+            onChange={(team) => onChange({ team })}
+          />
+        )}
+      </QueryView>
+      <QueryView query={sitesQuery} skeleton={skeleton}>
+        {(sites) => (
+          <EntityChips
+            label="Site"
+            entities={sites}
+            selected={filters.site}
+            onChange={(site) => onChange({ site })}
+          />
+        )}
+      </QueryView>
     </Sheet>
   );
 }

@@ -19,8 +19,13 @@ export function MonitorListRow({ row, nowMs }: { row: MonitorRow; nowMs: number 
   const { userId, date, shift, sessions, status, lateMin } = row;
   const checkInAt = sessions[0]?.checkInAt;
   const checkOutAt = sessions.at(-1)?.checkOutAt;
-  const lastScanText = checkOutAt ? `out ${formatTime(checkOutAt)}` : checkInAt && `in ${formatTime(checkInAt)}`;
-  const warning = joinDetails(lateMin !== null && `${formatDuration(lateMin)} late`, row.hasRejectedEvent && 'A scan was not accepted');
+  const lastScanText = checkOutAt
+    ? `out ${formatTime(checkOutAt)}`
+    : checkInAt && `in ${formatTime(checkInAt)}`;
+  const warning = joinDetails(
+    lateMin !== null && `${formatDuration(lateMin)} late`,
+    row.hasRejectedEvent && 'A scan was not accepted',
+  );
 
   return (
     <Touchable onPress={() => navigation.navigate('AttendanceDay', { userId, date })}>
@@ -30,14 +35,24 @@ export function MonitorListRow({ row, nowMs }: { row: MonitorRow; nowMs: number 
           <Column>
             <Row>
               <Column isFlexible>
-                <Text variant="bodyStrong" numberOfLines={2}>{row.displayName}</Text>
+                <Text variant="bodyStrong" numberOfLines={2}>
+                  {row.displayName}
+                </Text>
               </Column>
               <Pill {...MONITOR_STATUS_PILLS[status]} />
             </Row>
             <Text variant="detail" color="secondary">
-              {joinDetails(shift ? formatTimeRange(shift.start, shift.end) : 'Unscheduled', status === 'absent' ? 'no check-in' : lastScanText, row.siteName)}
+              {joinDetails(
+                shift ? formatTimeRange(shift.start, shift.end) : 'Unscheduled',
+                status === 'absent' ? 'no check-in' : lastScanText,
+                row.siteName,
+              )}
             </Text>
-            {warning ? <Text variant="detailStrong" color="amber">{warning}</Text> : null}
+            {warning ? (
+              <Text variant="detailStrong" color="amber">
+                {warning}
+              </Text>
+            ) : null}
           </Column>
           <AttendanceBar row={row} nowMs={nowMs} />
         </Column>

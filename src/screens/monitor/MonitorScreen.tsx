@@ -21,18 +21,44 @@ export function MonitorScreen({ route, navigation }: ScreenProps<'Monitor'>) {
   const today = useToday();
   const { status, team, site, date = today } = filters;
   const isLive = date === today;
-  const { rowsQuery, summary } = useMonitor({ date, status, teamId: team?.id, siteId: site?.id }, useIsFocused() && isLive);
+  const { rowsQuery, summary } = useMonitor(
+    { date, status, teamId: team?.id, siteId: site?.id },
+    useIsFocused() && isLive,
+  );
   const datePicker = useDisclosure();
   const filterSheet = useDisclosure();
-  const filterText = joinDetails(!isLive && formatDate(date), status && MONITOR_STATUS_PILLS[status].label, team?.name, site?.name);
+  const filterText = joinDetails(
+    !isLive && formatDate(date),
+    status && MONITOR_STATUS_PILLS[status].label,
+    team?.name,
+    site?.name,
+  );
 
   const header = (
     <>
-      {summary && <MonitorStats counts={summary.counts} onSelect={(selected) => navigation.setParams({ status: selected === status ? undefined : selected })} />}
-      {summary && summary.openExceptionCount > 0 && (
-        <Banner tone="amber" message={`${formatCount(summary.openExceptionCount, 'exception needs', 'exceptions need')} your decision`} action={{ label: 'Review', onPress: () => navigation.navigate('Review') }} />
+      {summary && (
+        <MonitorStats
+          counts={summary.counts}
+          onSelect={(selected) =>
+            navigation.setParams({ status: selected === status ? undefined : selected })
+          }
+        />
       )}
-      {filterText ? <Banner tone="indigo" icon="funnel-outline" message={filterText} action={{ label: 'Clear', onPress: () => navigation.replaceParams({}) }} /> : null}
+      {summary && summary.openExceptionCount > 0 && (
+        <Banner
+          tone="amber"
+          message={`${formatCount(summary.openExceptionCount, 'exception needs', 'exceptions need')} your decision`}
+          action={{ label: 'Review', onPress: () => navigation.navigate('Review') }}
+        />
+      )}
+      {filterText ? (
+        <Banner
+          tone="indigo"
+          icon="funnel-outline"
+          message={filterText}
+          action={{ label: 'Clear', onPress: () => navigation.replaceParams({}) }}
+        />
+      ) : null}
     </>
   );
 
@@ -54,14 +80,37 @@ export function MonitorScreen({ route, navigation }: ScreenProps<'Monitor'>) {
         renderRow={(row) => <MonitorListRow row={row} nowMs={rowsQuery.dataUpdatedAt} />}
         emptyState={
           status || team || site ? (
-            <EmptyState icon="funnel-outline" tone="neutral" title="Nobody matches" message="Clear the filter to see everyone." />
+            <EmptyState
+              icon="funnel-outline"
+              tone="neutral"
+              title="Nobody matches"
+              message="Clear the filter to see everyone."
+            />
           ) : (
-            <EmptyState icon="pulse-outline" title="No shifts published yet" message="This day’s shifts and check-ins will appear here." />
+            <EmptyState
+              icon="pulse-outline"
+              title="No shifts published yet"
+              message="This day’s shifts and check-ins will appear here."
+            />
           )
         }
       />
-      {datePicker.isOpen && <DateTimeSheet title="Day" mode="date" initialValue={date} onSelect={(selected) => navigation.setParams({ date: selected === today ? undefined : selected })} onClose={datePicker.close} />}
-      {filterSheet.isOpen && <MonitorFilterSheet filters={filters} onChange={(changes) => navigation.setParams(changes)} onClose={filterSheet.close} />}
+      {datePicker.isOpen && (
+        <DateTimeSheet
+          title="Day"
+          mode="date"
+          initialValue={date}
+          onSelect={(selected) => navigation.setParams({ date: selected === today ? undefined : selected })}
+          onClose={datePicker.close}
+        />
+      )}
+      {filterSheet.isOpen && (
+        <MonitorFilterSheet
+          filters={filters}
+          onChange={(changes) => navigation.setParams(changes)}
+          onClose={filterSheet.close}
+        />
+      )}
     </ScreenFrame>
   );
 }

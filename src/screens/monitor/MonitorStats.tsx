@@ -1,7 +1,13 @@
 import { StatRow } from '../../components/StatRow';
 import type { MonitorCounts, MonitorFilter } from '../../services/generated/api';
 
-export function MonitorStats({ counts, onSelect }: { counts: MonitorCounts; onSelect: (status: MonitorFilter) => void }) {
+export function MonitorStats({
+  counts,
+  onSelect,
+}: {
+  counts: MonitorCounts;
+  onSelect: (status: MonitorFilter) => void;
+}) {
   return (
     <StatRow
       stats={[

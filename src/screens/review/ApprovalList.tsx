@@ -22,7 +22,15 @@ import { TimesheetCell } from '../attendance/TimesheetCell';
 import { useApproveAction } from '../attendance/useApproveAction';
 import { PagedList } from '../common/PagedList';
 
-function UserWeekRow({ week: { userId, displayName, timesheets }, weekStart, today }: { week: UserTimesheets; weekStart: LocalDate; today: LocalDate }) {
+function UserWeekRow({
+  week: { userId, displayName, timesheets },
+  weekStart,
+  today,
+}: {
+  week: UserTimesheets;
+  weekStart: LocalDate;
+  today: LocalDate;
+}) {
   const approvableDays = timesheets.filter(canApproveTimesheet);
   const approveAction = useApproveAction(approvableDays);
   const overtimeMin = sumBy(timesheets, (day) => day.overtimeMin);
@@ -31,14 +39,37 @@ function UserWeekRow({ week: { userId, displayName, timesheets }, weekStart, tod
     <>
       <ListRow
         title={displayName}
-        detail={joinDetails(formatDuration(sumBy(timesheets, (day) => day.workedMin)), overtimeMin > 0 && `${formatDuration(overtimeMin)} overtime`)}
+        detail={joinDetails(
+          formatDuration(sumBy(timesheets, (day) => day.workedMin)),
+          overtimeMin > 0 && `${formatDuration(overtimeMin)} overtime`,
+        )}
         leading={<Avatar name={displayName} />}
-        trailing={approvableDays.length > 0 ? <Button label={`Approve ${approvableDays.length}`} variant="secondary" isCompact {...approveAction} /> : leadingDay && <Pill {...getTimesheetPill(leadingDay)} />}
+        trailing={
+          approvableDays.length > 0 ? (
+            <Button
+              label={`Approve ${approvableDays.length}`}
+              variant="secondary"
+              isCompact
+              {...approveAction}
+            />
+          ) : (
+            leadingDay && <Pill {...getTimesheetPill(leadingDay)} />
+          )
+        }
       />
       <View style={styles.week}>
-        {range(7).map((index) => addDaysToDate(weekStart, index)).map((date) => (
-          <TimesheetCell key={date} userId={userId} date={date} today={today} label={formatDate(date, 'EEE')} timesheet={timesheets.find((day) => day.date === date)} />
-        ))}
+        {range(7)
+          .map((index) => addDaysToDate(weekStart, index))
+          .map((date) => (
+            <TimesheetCell
+              key={date}
+              userId={userId}
+              date={date}
+              today={today}
+              label={formatDate(date, 'EEE')}
+              timesheet={timesheets.find((day) => day.date === date)}
+            />
+          ))}
       </View>
     </>
   );
@@ -50,10 +81,16 @@ export function ApprovalList({ header, initialDate }: { header: ReactNode; initi
   const [from, setFrom] = useState(getWeekStart(initialDate ?? today, weekStartsOn));
   const to = addDaysToDate(from, 6);
   const query = useTimesheetsByUser({ from, to });
-  const approvableDays = query.isPlaceholderData ? [] : (query.data ?? []).flatMap((week) => week.timesheets).filter(canApproveTimesheet);
+  const approvableDays = query.isPlaceholderData
+    ? []
+    : (query.data ?? []).flatMap((week) => week.timesheets).filter(canApproveTimesheet);
   const label = `Approve ${formatCount(approvableDays.length, 'day')}`;
   const approveAllAction = useApproveAction(approvableDays, () =>
-    confirmAction({ title: `${label}?`, message: 'These hours are marked as ready for payroll. Days with an open exception are left out.', confirmLabel: 'Approve' }),
+    confirmAction({
+      title: `${label}?`,
+      message: 'These hours are marked as ready for payroll. Days with an open exception are left out.',
+      confirmLabel: 'Approve',
+    }),
   );
 
   return (
@@ -63,11 +100,22 @@ export function ApprovalList({ header, initialDate }: { header: ReactNode; initi
         header={
           <>
             {header}
-            <PeriodStepper label={formatDateRange(from, to)} unit="week" hasNext={to < today} onStep={(direction) => setFrom(addDaysToDate(from, 7 * direction))} />
+            <PeriodStepper
+              label={formatDateRange(from, to)}
+              unit="week"
+              hasNext={to < today}
+              onStep={(direction) => setFrom(addDaysToDate(from, 7 * direction))}
+            />
           </>
         }
         getKey={(week) => week.userId}
-        emptyState={<EmptyState icon="stopwatch-outline" title="No hours this week" message="Your teams’ days appear here once they have checked in." />}
+        emptyState={
+          <EmptyState
+            icon="stopwatch-outline"
+            title="No hours this week"
+            message="Your teams’ days appear here once they have checked in."
+          />
+        }
         renderRow={(week) => <UserWeekRow key={week.userId} week={week} weekStart={from} today={today} />}
       />
       {approvableDays.length > 0 && (

@@ -34,13 +34,28 @@ function ExceptionRow({ exception, isSelected, isSelectable, onToggle, onPress }
   const summary = joinDetails(title, formatDate(exception.date));
   return (
     <Row gap="xs">
-      <Touchable role="checkbox" aria-label={`Select ${exception.displayName}: ${summary}`} aria-checked={isSelected} disabled={!isSelectable} onPress={onToggle} style={[styles.checkbox, !isSelectable && styles.disabled]}>
-        <Icon name={isSelected ? 'checkbox' : 'square-outline'} size={24} color={isSelected ? 'accent' : 'secondary'} />
+      <Touchable
+        role="checkbox"
+        aria-label={`Select ${exception.displayName}: ${summary}`}
+        aria-checked={isSelected}
+        disabled={!isSelectable}
+        onPress={onToggle}
+        style={[styles.checkbox, !isSelectable && styles.disabled]}
+      >
+        <Icon
+          name={isSelected ? 'checkbox' : 'square-outline'}
+          size={24}
+          color={isSelected ? 'accent' : 'secondary'}
+        />
       </Touchable>
       <Column isFlexible>
         <ListRow title={exception.displayName} onPress={onPress}>
-          <Text variant="detailStrong" color={tone}>{summary}</Text>
-          <Text variant="detail" color="secondary">{describeException(exception, formatTime)}</Text>
+          <Text variant="detailStrong" color={tone}>
+            {summary}
+          </Text>
+          <Text variant="detail" color="secondary">
+            {describeException(exception, formatTime)}
+          </Text>
         </ListRow>
       </Column>
     </Row>
@@ -62,7 +77,14 @@ export function ExceptionList({ header }: { header: ReactNode }) {
         query={query}
         header={header}
         getKey={(exception) => exception.id}
-        emptyState={<EmptyState icon="checkmark-done-outline" tone="green" title="No open exceptions" message="Absences, missing check-outs and other irregular days will appear here." />}
+        emptyState={
+          <EmptyState
+            icon="checkmark-done-outline"
+            tone="green"
+            title="No open exceptions"
+            message="Absences, missing check-outs and other irregular days will appear here."
+          />
+        }
         renderRow={(exception) => (
           <ExceptionRow
             exception={exception}
@@ -77,14 +99,24 @@ export function ExceptionList({ header }: { header: ReactNode }) {
         <ScreenFooter>
           <Row>
             <Button label="Clear" variant="secondary" isFlexible onPress={clearSelection} />
-            <Button label={`Decide ${selection.length}`} isFlexible onPress={() => setSheetExceptions(selection)} />
+            <Button
+              label={`Decide ${selection.length}`}
+              isFlexible
+              onPress={() => setSheetExceptions(selection)}
+            />
           </Row>
         </ScreenFooter>
       )}
       {sheetExceptions && (
         <DecisionSheet
           exceptions={sheetExceptions}
-          alternative={single && { label: 'Open the day to correct it', onPress: () => navigation.navigate('AttendanceDay', { userId: single.userId, date: single.date }) }}
+          alternative={
+            single && {
+              label: 'Open the day to correct it',
+              onPress: () =>
+                navigation.navigate('AttendanceDay', { userId: single.userId, date: single.date }),
+            }
+          }
           onDecided={clearSelection}
           onClose={() => setSheetExceptions(null)}
         />
@@ -94,6 +126,12 @@ export function ExceptionList({ header }: { header: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  checkbox: { width: SIZES.touchTarget, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', marginLeft: -SPACING.sm },
+  checkbox: {
+    width: SIZES.touchTarget,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: -SPACING.sm,
+  },
   disabled: { opacity: 0.25 },
 });

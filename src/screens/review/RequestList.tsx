@@ -21,8 +21,22 @@ export function RequestList({ header }: { header: ReactNode }) {
         query={query}
         header={header}
         getKey={(request) => request.id}
-        emptyState={<EmptyState icon="checkmark-done-outline" tone="green" title="No requests waiting" message="When someone asks to correct their hours, it will appear here." />}
-        renderRow={(request) => <ListRow title={request.displayName} detail={joinDetails(formatDate(request.date), describeChange(request, formatTime))} leading={<Avatar name={request.displayName} />} onPress={() => setSelected(request)} />}
+        emptyState={
+          <EmptyState
+            icon="checkmark-done-outline"
+            tone="green"
+            title="No requests waiting"
+            message="When someone asks to correct their hours, it will appear here."
+          />
+        }
+        renderRow={(request) => (
+          <ListRow
+            title={request.displayName}
+            detail={joinDetails(formatDate(request.date), describeChange(request, formatTime))}
+            leading={<Avatar name={request.displayName} />}
+            onPress={() => setSelected(request)}
+          />
+        )}
       />
       {selected && <RequestDecisionSheet request={selected} onClose={() => setSelected(null)} />}
     </>

@@ -19,7 +19,17 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>) {
   const review = useDashboard().data?.review;
   const header = <SegmentedControl options={SECTION_OPTIONS} value={section} onChange={setSection} />;
   return (
-    <ScreenFrame title="Review hours" subtitle={review ? joinDetails(formatCount(review.openExceptionCount, 'exception'), formatCount(review.pendingRequestCount, 'request')) : undefined}>
+    <ScreenFrame
+      title="Review hours"
+      subtitle={
+        review
+          ? joinDetails(
+              formatCount(review.openExceptionCount, 'exception'),
+              formatCount(review.pendingRequestCount, 'request'),
+            )
+          : undefined
+      }
+    >
       {section === 'exceptions' && <ExceptionList header={header} />}
       {section === 'requests' && <RequestList header={header} />}
       {section === 'timesheets' && <ApprovalList header={header} initialDate={review?.firstUnapprovedDate} />}

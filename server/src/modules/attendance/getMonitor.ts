@@ -87,7 +87,8 @@ export async function getMonitor(
     .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
   const { items, nextCursor } = buildPage(entries, limit, ({ sortKey }) => [sortKey]);
   return {
-    counts: countMonitorRows(siteRows), openExceptionCount: await countOpenExceptions(context),
+    counts: countMonitorRows(siteRows),
+    openExceptionCount: await countOpenExceptions(context),
     items: await describeRows(
       context,
       items.map(({ row }) => row),

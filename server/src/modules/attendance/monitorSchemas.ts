@@ -49,7 +49,8 @@ const MonitorRowSchema = z
 
 export const MonitorPageSchema = z
   .object({
-    counts: MonitorCountsSchema, openExceptionCount: z.int(),
+    counts: MonitorCountsSchema,
+    openExceptionCount: z.int(),
     items: z.array(MonitorRowSchema),
     nextCursor: z.string().nullable(),
   })

@@ -6,6 +6,9 @@ import { getHrSummary } from './getHrSummary.js';
 import { getDocumentsSummary } from './getDocumentsSummary.js';
 import { getScheduleSummary } from './getScheduleSummary.js';
 import { getMonitorCounts, getReviewSummary } from './getAttendanceSummary.js';
+import { getOnboardingSummary } from './getOnboardingSummary.js';
+import { getReportsSummary } from './getReportsSummary.js';
+import { getTicketsSummary } from './getTicketsSummary.js';
 
 export async function getDashboard(context: UserContext) {
   const { permissions } = context.currentUser;
@@ -17,6 +20,9 @@ export async function getDashboard(context: UserContext) {
     hr: await getHrSummary(context),
     documents: await getDocumentsSummary(context),
     schedule: await getScheduleSummary(context),
+    onboarding: await getOnboardingSummary(context),
+    reports: await getReportsSummary(context),
+    tickets: await getTicketsSummary(context),
     setup: permissions.has('organization.manage') ? await getSetupSummary(context) : null,
   };
 }

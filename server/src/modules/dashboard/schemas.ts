@@ -5,6 +5,9 @@ import { DocumentsSummarySchema } from './getDocumentsSummary.js';
 import { ScheduleSummarySchema } from './getScheduleSummary.js';
 import { MonitorCountsSchema } from '../attendance/monitorSchemas.js';
 import { ReviewSummarySchema } from './getAttendanceSummary.js';
+import { OnboardingSummarySchema } from './getOnboardingSummary.js';
+import { ReportsSummarySchema } from './getReportsSummary.js';
+import { TicketsSummarySchema } from './getTicketsSummary.js';
 
 const WeekSummarySchema = z.object({ workedMin: z.int(), plannedMin: z.int() }).openapi('WeekSummary');
 
@@ -32,6 +35,9 @@ export const DashboardSchema = z
     hr: allowNull(HrSummarySchema),
     documents: allowNull(DocumentsSummarySchema),
     schedule: allowNull(ScheduleSummarySchema),
+    onboarding: allowNull(OnboardingSummarySchema),
+    reports: allowNull(ReportsSummarySchema),
+    tickets: allowNull(TicketsSummarySchema),
     setup: allowNull(SetupSummarySchema),
   })
   .openapi('Dashboard');

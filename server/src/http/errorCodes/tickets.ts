@@ -1,0 +1,1 @@
+export const TICKETS_ERROR_STATUSES = {} as const;

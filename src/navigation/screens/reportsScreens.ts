@@ -1,0 +1,4 @@
+import type { ReportsScreenParams } from '../../screens/reports/screenParams';
+import type { ScreenTable } from '../screenDefinition';
+
+export const REPORTS_SCREENS: ScreenTable<keyof ReportsScreenParams> = {};

@@ -1,0 +1,1 @@
+export type OnboardingScreenParams = Record<never, never>;

@@ -1,0 +1,5 @@
+import type { ReportsSummary } from '../../services/generated/api';
+
+export function PayrollCard(_props: { summary: ReportsSummary }) {
+  return null;
+}

@@ -1,0 +1,1 @@
+export type ReportsScreenParams = Record<never, never>;

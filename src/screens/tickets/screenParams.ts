@@ -1,0 +1,1 @@
+export type TicketsScreenParams = Record<never, never>;
