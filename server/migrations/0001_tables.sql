@@ -445,6 +445,7 @@ CREATE UNIQUE INDEX "checkpoints_active_secret_unique" ON "checkpoints" USING bt
 CREATE UNIQUE INDEX "sites_name_unique" ON "sites" USING btree ("org_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "shifts_user_index" ON "shifts" USING btree ("user_id","start");--> statement-breakpoint
 CREATE INDEX "shifts_org_index" ON "shifts" USING btree ("org_id","start","id");--> statement-breakpoint
+CREATE INDEX "shifts_pending_change_index" ON "shifts" USING btree ("org_id",greatest("end", previous_end)) WHERE pending_change is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_exceptions_subject_unique" ON "attendance_exceptions" USING btree ("user_id","kind","subject_id");--> statement-breakpoint
 CREATE INDEX "attendance_exceptions_user_index" ON "attendance_exceptions" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "attendance_exceptions_org_index" ON "attendance_exceptions" USING btree ("org_id","date");--> statement-breakpoint

@@ -27,7 +27,7 @@ export const shifts = pgTable(
     version: integer().notNull().default(1),
     /** The change that the shift's user has not acknowledged. */
     pendingChange: shiftChangeKind(),
-    /** The times before the first unacknowledged edit. Set only while `pendingChange` is `changed`. */
+    /** The times before the first unacknowledged edit. */
     previousStart: defineInstantColumn(),
     previousEnd: defineInstantColumn(),
     updatedAt: defineInstantColumn().notNull(),
@@ -35,6 +35,7 @@ export const shifts = pgTable(
   (table) => [
     index('shifts_user_index').on(table.userId, table.start),
     index('shifts_org_index').on(table.orgId, table.start, table.id),
+    index('shifts_pending_change_index').on(table.orgId, sql`greatest("end", previous_end)`).where(sql`pending_change is not null`),
     check('shifts_end_after_start', sql`"end" > "start"`),
   ],
 );

@@ -1,1 +1,1 @@
-export const SCHEDULE_ERROR_STATUSES = {} as const;
+export const SCHEDULE_ERROR_STATUSES = { stale_shift: 409 } as const;

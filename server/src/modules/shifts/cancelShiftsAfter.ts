@@ -1,17 +1,14 @@
-import { and, eq, gte, ne, sql } from 'drizzle-orm';
+import { and, eq, gte, ne } from 'drizzle-orm';
 import { runInTransaction, type Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { shifts } from '../../db/schema/shifts.js';
 import type { UserReference } from '../timesheets/loadAttendanceWindow.js';
-import { lockUsers, recalculateTimesheets } from '../timesheets/recalculateTimesheets.js';
+import { lockUsers } from '../timesheets/recalculateTimesheets.js';
+import { removeShifts } from './removeShifts.js';
+import { selectOrganizationShifts } from './shiftQueries.js';
 
 function buildLaterShiftCondition(user: UserReference, instant: Date) {
-  return and(
-    eq(shifts.orgId, user.orgId),
-    eq(shifts.userId, user.id),
-    gte(shifts.start, instant),
-    ne(shifts.status, 'cancelled'),
-  );
+  return and(eq(shifts.orgId, user.orgId), eq(shifts.userId, user.id), gte(shifts.start, instant), ne(shifts.status, 'cancelled'));
 }
 
 /** Counts the drafts and published shifts that start at or after `instant`. */
@@ -23,14 +20,8 @@ export function countShiftsAfter({ db }: Context, user: UserReference, instant: 
 export function cancelShiftsAfter(context: Context, user: UserReference, instant: Date): Promise<number> {
   return runInTransaction(context, async (context) => {
     await lockUsers(context, eq(users.id, user.id));
-    const shiftCount = await countShiftsAfter(context, user, instant);
-    const isLater = buildLaterShiftCondition(user, instant);
-    await context.db.delete(shifts).where(and(isLater, eq(shifts.status, 'draft')));
-    await context.db
-      .update(shifts)
-      .set({ status: 'cancelled', version: sql`${shifts.version} + 1`, updatedAt: context.now })
-      .where(isLater);
-    await recalculateTimesheets(context, user, instant);
-    return shiftCount;
+    const laterShifts = await selectOrganizationShifts(context, user.orgId, buildLaterShiftCondition(user, instant));
+    await removeShifts(context, laterShifts);
+    return laterShifts.length;
   });
 }

@@ -1,18 +1,19 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requirePermission } from '../../http/requirePermission.js';
-import { createRouter, describeBody, describeResponses } from '../../http/router.js';
-import { createShift } from './createShift.js';
-import { publishShifts } from './publishShifts.js';
-import {
-  PublishInputSchema,
-  ShiftInputSchema,
-  ShiftPageSchema,
-  ShiftQuerySchema,
-  ShiftSchema,
-} from './schemas.js';
+import { createRouter, describeBody, describeResponses, NO_CONTENT_RESPONSES } from '../../http/router.js';
+import { DateRangeSchema, IdParamsSchema } from '../../http/schemas.js';
+import { editRoutes } from './editRoutes.js';
+import { getShiftDetail } from './getShiftDetail.js';
+import { acknowledgeShifts, getRoster } from './roster.js';
+import { scheduleRoutes } from './scheduleRoutes.js';
+import { ShiftDetailSchema } from './scheduleSchemas.js';
+import { AcknowledgementInputSchema, RosterSchema, ShiftPageSchema, ShiftQuerySchema } from './schemas.js';
 import { listShifts } from './shiftQueries.js';
 
 export const shiftRoutes = createRouter();
+
+shiftRoutes.route('/', editRoutes);
+shiftRoutes.route('/', scheduleRoutes);
 
 shiftRoutes.openapi(
   createRoute({
@@ -28,24 +29,39 @@ shiftRoutes.openapi(
 
 shiftRoutes.openapi(
   createRoute({
-    operationId: 'createShift',
-    method: 'post',
-    path: '/shifts',
-    ...requirePermission('schedule.edit'),
-    request: { body: describeBody(ShiftInputSchema) },
-    responses: describeResponses(ShiftSchema),
+    operationId: 'getShiftDetail',
+    method: 'get',
+    path: '/shifts/{id}',
+    ...requirePermission('attendance.record', 'attendance.view', 'schedule.edit'),
+    request: { params: IdParamsSchema },
+    responses: describeResponses(ShiftDetailSchema),
   }),
-  async (c) => c.json(await createShift(c.var.context, c.req.valid('json')), 200),
+  async (c) => c.json(await getShiftDetail(c.var.context, c.req.valid('param').id), 200),
 );
 
 shiftRoutes.openapi(
   createRoute({
-    operationId: 'publishShifts',
-    method: 'post',
-    path: '/shifts/publish',
-    ...requirePermission('schedule.edit'),
-    request: { body: describeBody(PublishInputSchema) },
-    responses: describeResponses(ShiftPageSchema),
+    operationId: 'getRoster',
+    method: 'get',
+    path: '/roster',
+    ...requirePermission('attendance.record'),
+    request: { query: DateRangeSchema },
+    responses: describeResponses(RosterSchema),
   }),
-  async (c) => c.json(await publishShifts(c.var.context, c.req.valid('json').shiftIds), 200),
+  async (c) => c.json(await getRoster(c.var.context, c.req.valid('query')), 200),
+);
+
+shiftRoutes.openapi(
+  createRoute({
+    operationId: 'acknowledgeShifts',
+    method: 'post',
+    path: '/roster/acknowledgements',
+    ...requirePermission('attendance.record'),
+    request: { body: describeBody(AcknowledgementInputSchema) },
+    responses: NO_CONTENT_RESPONSES,
+  }),
+  async (c) => {
+    await acknowledgeShifts(c.var.context, c.req.valid('json'));
+    return c.body(null, 204);
+  },
 );

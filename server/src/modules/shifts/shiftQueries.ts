@@ -1,22 +1,41 @@
-import { and, eq, getTableColumns, gte, lt, or, type SQL } from 'drizzle-orm';
-import type { UserContext } from '../../context.js';
+import { and, eq, getTableColumns, gte, lt, or, sql, type SQL } from 'drizzle-orm';
+import type { Context, UserContext } from '../../context.js';
 import { sites } from '../../db/schema/organization.js';
 import { shifts } from '../../db/schema/shifts.js';
+import { requireFound } from '../../http/errors.js';
 import { buildCursorCondition, buildPage } from '../../http/pagination.js';
 import { buildScopeCondition } from '../../http/scope.js';
 import { addDaysToDate, getStartOfDate, type LocalDate } from '../../utils/time.js';
 import type { ShiftQuery } from './schemas.js';
 
-export function selectShifts({ db, currentUser }: UserContext, condition: SQL | undefined) {
+type StoredShift = typeof shifts.$inferSelect;
+export type Shift = StoredShift & { siteName: string };
+
+/** A change needs no acknowledgement once both its old and its new times have passed. */
+export function buildPendingChangeCondition(now: Date): SQL {
+  return sql`(${shifts.pendingChange} is not null and greatest(${shifts.end}, ${shifts.previousEnd}) > ${now})`;
+}
+
+export function selectOrganizationShifts({ db, now }: Context, orgId: string, condition: SQL | undefined) {
+  const pendingChange = sql<StoredShift['pendingChange']>`case when ${buildPendingChangeCondition(now)} then ${shifts.pendingChange} end`;
   return db
-    .select({ ...getTableColumns(shifts), siteName: sites.name })
+    .select({ ...getTableColumns(shifts), pendingChange, siteName: sites.name })
     .from(shifts)
     .innerJoin(sites, eq(sites.id, shifts.siteId))
-    .where(and(eq(shifts.orgId, currentUser.orgId), condition))
+    .where(and(eq(shifts.orgId, orgId), condition))
     .orderBy(shifts.start, shifts.id);
 }
 
-function buildStartDateCondition(from: LocalDate, to: LocalDate, timezone: string) {
+export function selectShifts(context: UserContext, condition: SQL | undefined) {
+  return selectOrganizationShifts(context, context.currentUser.orgId, condition);
+}
+
+export async function getShift(context: UserContext, id: string): Promise<Shift> {
+  const [shift] = await selectShifts(context, eq(shifts.id, id));
+  return requireFound(shift, 'Shift', id);
+}
+
+export function buildStartDateCondition(from: LocalDate, to: LocalDate, timezone: string) {
   return and(
     gte(shifts.start, getStartOfDate(from, timezone)),
     lt(shifts.start, getStartOfDate(addDaysToDate(to, 1), timezone)),
