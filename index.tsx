@@ -5,6 +5,7 @@ import { App } from './src/App';
 import { AuthController } from './src/auth/AuthController';
 import { registerBackgroundTask } from './src/device/native/backgroundTask';
 import { createNativeDevice } from './src/device/native/nativeDevice';
+import { syncShiftNotifications } from './src/screens/roster/notifications/shiftNotificationSync';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set at build time');
@@ -13,7 +14,10 @@ const nativeDevice = createNativeDevice(apiUrl);
 const auth = new AuthController(nativeDevice.secureStore, apiUrl);
 
 // At module scope, because a background launch mounts no component.
-registerBackgroundTask(() => auth.syncAllUsers());
+registerBackgroundTask(async () => {
+  await auth.syncAllUsers();
+  await syncShiftNotifications(auth, nativeDevice.notifier);
+});
 
 function Root() {
   return (

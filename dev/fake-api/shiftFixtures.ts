@@ -1,4 +1,4 @@
-import type { ClockShift } from '../../src/services/generated/api';
+import type { ClockShift, Shift, ShiftDetail } from '../../src/services/generated/api';
 import { HOUR_MS } from '../../src/utils/duration';
 import { buildProfile, FAKE_QR_CHECKPOINT } from './fixtures';
 
@@ -24,5 +24,17 @@ export function buildClockShift(startMs: number, durationMs = 8 * HOUR_MS): Cloc
     previousStart: null,
     previousEnd: null,
     updatedAt: formatOffset(0),
+  };
+}
+
+export function buildShiftDetail(shift: Shift): ShiftDetail {
+  const { id, displayName } = buildProfile();
+  return {
+    shift,
+    assignee: { id, displayName },
+    canEdit: false,
+    warnings: [],
+    colleagues: [],
+    attendance: null,
   };
 }

@@ -3,11 +3,19 @@ import { useQuery } from '@tanstack/react-query';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useAuth, useCurrentUser, UserSessionContext, useUserSession } from '../auth/AuthContext';
+import {
+  useAuth,
+  useCurrentUser,
+  useHasPermission,
+  UserSessionContext,
+  useUserSession,
+} from '../auth/AuthContext';
 import { SheetHost } from '../components/sheet/SheetHost';
+import { useDevice } from '../device/DeviceContext';
 import { ChoosePasswordScreen } from '../screens/auth/ChoosePasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { ScanFlowProvider } from '../screens/clock/ScanFlowProvider';
+import { ShiftNotificationEffects } from '../screens/roster/notifications/ShiftNotificationEffects';
 import { useColors } from '../theme/ThemeContext';
 import { MainNavigator } from './MainNavigator';
 
@@ -15,6 +23,7 @@ function SignedInNavigator() {
   const session = useUserSession();
   const colors = useColors();
   const { mustChoosePassword } = useCurrentUser();
+  const hasRoster = useHasPermission('attendance.record');
   // As a query, the profile and its permissions refresh on foreground, on reconnect and after every write.
   useQuery({ queryKey: ['profile'], queryFn: () => session.refreshProfile() });
 
@@ -28,6 +37,7 @@ function SignedInNavigator() {
         ) : (
           <ScanFlowProvider>
             <MainNavigator />
+            {hasRoster && <ShiftNotificationEffects />}
           </ScanFlowProvider>
         )}
       </SheetHost>
@@ -37,7 +47,14 @@ function SignedInNavigator() {
 
 export function RootNavigator() {
   const { session } = useStore(useAuth().store);
+  const { notifier } = useDevice();
   useEffect(() => void hideAsync(), []);
+  // The next person to use this phone must not see the last one's shifts.
+  useEffect(() => {
+    if (session) return;
+    void notifier.replaceScheduledNotifications([]);
+    void notifier.dismissPresentedNotifications();
+  }, [session, notifier]);
   if (!session) return <SignInScreen />;
   return (
     <UserSessionContext value={session}>

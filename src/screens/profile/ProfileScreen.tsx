@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { useAuth, useCurrentUser } from '../../auth/AuthContext';
+import { useAuth, useCurrentUser, useHasPermission } from '../../auth/AuthContext';
 import { ListCard } from '../../components/Card';
 import { IconBox } from '../../components/IconBox';
 import { ListRow } from '../../components/ListRow';
@@ -15,6 +15,7 @@ import { setThemePreference, useThemePreference, type ThemePreference } from '..
 import { formatCount } from '../../utils/text';
 import { ROLES } from '../common/roles';
 import { useAction } from '../common/useAction';
+import { ReminderSection } from '../roster/notifications/ReminderSection';
 import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { SyncSection } from './SyncSection';
 
@@ -27,6 +28,7 @@ const THEME_OPTIONS: Option<ThemePreference>[] = [
 export function ProfileScreen() {
   const auth = useAuth();
   const user = useCurrentUser();
+  const hasRoster = useHasPermission('attendance.record');
   const { preference } = useThemePreference();
   const passwordSheet = useDisclosure();
 
@@ -54,6 +56,7 @@ export function ProfileScreen() {
         ]}
       />
       <SyncSection />
+      {hasRoster && <ReminderSection />}
       <Section label="Theme">
         <SegmentedControl options={THEME_OPTIONS} value={preference} onChange={setThemePreference} />
       </Section>

@@ -1,1 +1,7 @@
-export type ScheduleScreenParams = Record<never, never>;
+import type { LocalDate } from '../../utils/dates';
+
+export type ScheduleScreenParams = {
+  Roster: { date: LocalDate } | undefined;
+  Schedule: { date: LocalDate } | undefined;
+  Shift: { shiftId: string };
+};

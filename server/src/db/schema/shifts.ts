@@ -35,7 +35,9 @@ export const shifts = pgTable(
   (table) => [
     index('shifts_user_index').on(table.userId, table.start),
     index('shifts_org_index').on(table.orgId, table.start, table.id),
-    index('shifts_pending_change_index').on(table.orgId, sql`greatest("end", previous_end)`).where(sql`pending_change is not null`),
+    index('shifts_pending_change_index')
+      .on(table.orgId, sql`greatest("end", previous_end)`)
+      .where(sql`pending_change is not null`),
     check('shifts_end_after_start', sql`"end" > "start"`),
   ],
 );

@@ -12,7 +12,9 @@ import { buildPendingChangeCondition } from '../shifts/shiftQueries.js';
 
 const NOTIFICATION_COUNT = 5;
 
-const ShiftCountsSchema = z.object({ shiftCount: z.int(), userCount: z.int(), firstStart: InstantSchema }).openapi('ShiftCounts');
+const ShiftCountsSchema = z
+  .object({ shiftCount: z.int(), userCount: z.int(), firstStart: InstantSchema })
+  .openapi('ShiftCounts');
 
 /** Counts are null when no shift matches. */
 export const ScheduleSummarySchema = z
@@ -20,7 +22,9 @@ export const ScheduleSummarySchema = z
     ownChanges: allowNull(ShiftCountsSchema),
     teamChanges: allowNull(ShiftCountsSchema),
     drafts: allowNull(ShiftCountsSchema),
-    notifications: NotificationPageSchema.shape.items.openapi({ description: 'The newest notifications about shifts, for the phone to present.' }),
+    notifications: NotificationPageSchema.shape.items.openapi({
+      description: 'The newest notifications about shifts, for the phone to present.',
+    }),
   })
   .openapi('ScheduleSummary');
 
@@ -54,8 +58,12 @@ export async function getScheduleSummary(context: UserContext) {
   const isInScope = buildScopeCondition(currentUser, 'schedule.edit', shifts.userId);
   return {
     ownChanges: hasRoster ? await countShifts(context, isPending, eq(shifts.userId, currentUser.id)) : null,
-    teamChanges: canPlan ? await countShifts(context, isPending, isInScope, ne(shifts.userId, currentUser.id)) : null,
-    drafts: canPlan ? await countShifts(context, isInScope, eq(shifts.status, 'draft'), gt(shifts.start, now)) : null,
+    teamChanges: canPlan
+      ? await countShifts(context, isPending, isInScope, ne(shifts.userId, currentUser.id))
+      : null,
+    drafts: canPlan
+      ? await countShifts(context, isInScope, eq(shifts.status, 'draft'), gt(shifts.start, now))
+      : null,
     notifications: hasRoster ? await listShiftNotifications(context) : [],
   };
 }

@@ -8,7 +8,12 @@ import { removeShifts } from './removeShifts.js';
 import { selectOrganizationShifts } from './shiftQueries.js';
 
 function buildLaterShiftCondition(user: UserReference, instant: Date) {
-  return and(eq(shifts.orgId, user.orgId), eq(shifts.userId, user.id), gte(shifts.start, instant), ne(shifts.status, 'cancelled'));
+  return and(
+    eq(shifts.orgId, user.orgId),
+    eq(shifts.userId, user.id),
+    gte(shifts.start, instant),
+    ne(shifts.status, 'cancelled'),
+  );
 }
 
 /** Counts the drafts and published shifts that start at or after `instant`. */
@@ -20,7 +25,11 @@ export function countShiftsAfter({ db }: Context, user: UserReference, instant: 
 export function cancelShiftsAfter(context: Context, user: UserReference, instant: Date): Promise<number> {
   return runInTransaction(context, async (context) => {
     await lockUsers(context, eq(users.id, user.id));
-    const laterShifts = await selectOrganizationShifts(context, user.orgId, buildLaterShiftCondition(user, instant));
+    const laterShifts = await selectOrganizationShifts(
+      context,
+      user.orgId,
+      buildLaterShiftCondition(user, instant),
+    );
     await removeShifts(context, laterShifts);
     return laterShifts.length;
   });

@@ -28,7 +28,12 @@ function buildCopy(shift: Shift, timezone: string): ShiftInput {
   };
 }
 
-function findSkipReason(targetWeek: MemberWeek, earlierCopies: ShiftInput[], copy: ShiftInput, timezone: string): SkipReason | null {
+function findSkipReason(
+  targetWeek: MemberWeek,
+  earlierCopies: ShiftInput[],
+  copy: ShiftInput,
+  timezone: string,
+): SkipReason | null {
   if (!targetWeek.isActive) return 'user_inactive';
   if (isOutsideEmployment(targetWeek, getLocalDate(copy.start, timezone))) return 'outside_employment';
   if (findDurationError(copy)) return 'invalid_duration';
@@ -42,7 +47,14 @@ function planMemberCopies(targetWeek: MemberWeek, sourceShifts: Shift[], timezon
   for (const shift of sourceShifts) {
     const copy = buildCopy(shift, timezone);
     const reason = findSkipReason(targetWeek, copies, copy, timezone);
-    if (reason) skippedShifts.push({ sourceShiftId: shift.id, displayName: targetWeek.displayName, start: copy.start, end: copy.end, reason });
+    if (reason)
+      skippedShifts.push({
+        sourceShiftId: shift.id,
+        displayName: targetWeek.displayName,
+        start: copy.start,
+        end: copy.end,
+        reason,
+      });
     else copies.push(copy);
   }
   return { copies, skippedShifts };
@@ -64,7 +76,9 @@ export function copyPreviousWeek(context: UserContext, { siteId, ...filter }: We
       const sourceShifts = sourceWeeks[week.id]?.shifts.filter((shift) => !siteId || shift.siteId === siteId);
       return planMemberCopies(week, sourceShifts ?? [], timezone);
     });
-    const rows = plans.flatMap((plan) => plan.copies).map((copy) => ({ ...copy, orgId, updatedAt: context.now }));
+    const rows = plans
+      .flatMap((plan) => plan.copies)
+      .map((copy) => ({ ...copy, orgId, updatedAt: context.now }));
     for (const batch of chunk(rows, INSERT_BATCH_SIZE)) await context.db.insert(shifts).values(batch);
     return { createdCount: rows.length, skippedShifts: plans.flatMap((plan) => plan.skippedShifts) };
   });

@@ -6,7 +6,16 @@ import { IdParamsSchema } from '../../http/schemas.js';
 import { createShift, createShifts } from './createShifts.js';
 import { publishShifts } from './publishShifts.js';
 import { removeShift } from './removeShifts.js';
-import { PublishInputSchema, ShiftBatchInputSchema, ShiftInputSchema, ShiftOverlapResponseSchema, ShiftPageSchema, ShiftSchema, ShiftUpdateSchema, ShiftVersionQuerySchema } from './schemas.js';
+import {
+  PublishInputSchema,
+  ShiftBatchInputSchema,
+  ShiftInputSchema,
+  ShiftOverlapResponseSchema,
+  ShiftPageSchema,
+  ShiftSchema,
+  ShiftUpdateSchema,
+  ShiftVersionQuerySchema,
+} from './schemas.js';
 import { ShiftOverlapError } from './shiftGuards.js';
 import { updateShift } from './updateShift.js';
 

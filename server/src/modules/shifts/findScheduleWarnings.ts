@@ -23,11 +23,13 @@ function findShiftWarnings(week: MemberWeek, shift: Shift, timezone: string): Sc
   const restAfterMin = nextShift ? countMinutes(shift.end, nextShift.start) : Infinity;
 
   const warnings: ScheduleWarning[] = [];
-  if (restBeforeMin < MIN_REST_MIN) warnings.push({ ...subject, kind: 'short_rest_before', durationMin: restBeforeMin });
+  if (restBeforeMin < MIN_REST_MIN)
+    warnings.push({ ...subject, kind: 'short_rest_before', durationMin: restBeforeMin });
   // Within the week, the later shift already reports the gap.
   if (restAfterMin < MIN_REST_MIN && shift === week.shifts.at(-1))
     warnings.push({ ...subject, kind: 'short_rest_after', durationMin: restAfterMin });
-  if (isOutsideEmployment(week, subject.date)) warnings.push({ ...subject, kind: 'outside_employment', durationMin: null });
+  if (isOutsideEmployment(week, subject.date))
+    warnings.push({ ...subject, kind: 'outside_employment', durationMin: null });
   return warnings;
 }
 
@@ -35,7 +37,8 @@ export function findScheduleWarnings(week: MemberWeek, timezone: string): Schedu
   const warnings = week.shifts.flatMap((shift) => findShiftWarnings(week, shift, timezone));
   // A zero-hours contract sets no limit.
   const excessMin = week.contractMin ? sumBy(week.shifts, countPlannedMinutes) - week.contractMin : 0;
-  if (excessMin > 0) warnings.push({ kind: 'over_contract', shiftId: null, date: null, durationMin: excessMin });
+  if (excessMin > 0)
+    warnings.push({ kind: 'over_contract', shiftId: null, date: null, durationMin: excessMin });
   if (!week.isReadyToWork) warnings.push({ kind: 'not_ready', shiftId: null, date: null, durationMin: null });
   return warnings;
 }

@@ -3,7 +3,10 @@ import type { LocalDate } from '../../utils/time.js';
 import { getDocumentCompliance } from '../documents/getDocumentCompliance.js';
 
 /** `workDates` maps each user's id to the date to check. Returns ids only, because a planner may not see the cause. */
-export async function findUsersNotReadyToWork(context: UserContext, workDates: Map<string, LocalDate>): Promise<Set<string>> {
+export async function findUsersNotReadyToWork(
+  context: UserContext,
+  workDates: Map<string, LocalDate>,
+): Promise<Set<string>> {
   const complianceByUserId = await getDocumentCompliance(context, [...workDates.keys()]);
   const userIds = new Set<string>();
   for (const [userId, date] of workDates) {

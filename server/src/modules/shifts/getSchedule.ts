@@ -14,11 +14,20 @@ export async function loadScheduleRows(context: UserContext, members: Member[], 
   const lastWorkDates = new Map<string, LocalDate>();
   for (const { id, shifts } of weeks) {
     const lastShift = shifts.at(-1);
-    if (lastShift && lastShift.end > context.now) lastWorkDates.set(id, getLocalDate(lastShift.start, timezone));
+    if (lastShift && lastShift.end > context.now)
+      lastWorkDates.set(id, getLocalDate(lastShift.start, timezone));
   }
   const notReadyIds = await findUsersNotReadyToWork(context, lastWorkDates);
   return weeks.map((week) => ({
-    ...pick(week, ['id', 'displayName', 'contractMin', 'latestSiteId', 'latestJobRole', 'shifts', 'pendingChangeCount']),
+    ...pick(week, [
+      'id',
+      'displayName',
+      'contractMin',
+      'latestSiteId',
+      'latestJobRole',
+      'shifts',
+      'pendingChangeCount',
+    ]),
     warnings: findScheduleWarnings({ ...week, isReadyToWork: !notReadyIds.has(week.id) }, timezone),
   }));
 }

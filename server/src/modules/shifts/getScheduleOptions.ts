@@ -19,7 +19,9 @@ function listPlannedTeams({ db, currentUser }: UserContext) {
   return db
     .select({ id: teams.id, name: teams.name })
     .from(teams)
-    .where(and(eq(teams.orgId, currentUser.orgId), isTeamScope ? inArray(teams.id, managedTeamIds) : undefined))
+    .where(
+      and(eq(teams.orgId, currentUser.orgId), isTeamScope ? inArray(teams.id, managedTeamIds) : undefined),
+    )
     .orderBy(sql`normalize_text(${teams.name})`);
 }
 

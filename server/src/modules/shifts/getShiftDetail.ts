@@ -52,7 +52,10 @@ function listColleagues({ db }: UserContext, shift: Shift) {
 }
 
 async function getAttendance({ db }: UserContext, { id, userId }: Shift, date: LocalDate) {
-  const [timesheet] = await db.select().from(timesheets).where(and(eq(timesheets.userId, userId), eq(timesheets.date, date)));
+  const [timesheet] = await db
+    .select()
+    .from(timesheets)
+    .where(and(eq(timesheets.userId, userId), eq(timesheets.date, date)));
   return {
     workSessions: await db
       .select({ checkInAt: workSessions.checkInAt, checkOutAt: workSessions.checkOutAt })
@@ -67,7 +70,9 @@ async function getAttendance({ db }: UserContext, { id, userId }: Shift, date: L
 async function listWarnings(context: UserContext, shift: Shift, weekStart: LocalDate) {
   const members = await selectMembers(context, weekStart, eq(users.id, shift.userId));
   const rows = await loadScheduleRows(context, members, weekStart);
-  return rows.flatMap((row) => row.warnings).filter(({ shiftId }) => shiftId === null || shiftId === shift.id);
+  return rows
+    .flatMap((row) => row.warnings)
+    .filter(({ shiftId }) => shiftId === null || shiftId === shift.id);
 }
 
 export async function getShiftDetail(context: UserContext, id: string) {
@@ -88,6 +93,8 @@ export async function getShiftDetail(context: UserContext, id: string) {
     canEdit,
     warnings: canEdit ? await listWarnings(context, shift, weekStart) : [],
     colleagues: shift.status === 'cancelled' ? [] : await listColleagues(context, shift),
-    attendance: hasAttendance ? await getAttendance(context, shift, getPolicyDate(policies, shift.start)) : null,
+    attendance: hasAttendance
+      ? await getAttendance(context, shift, getPolicyDate(policies, shift.start))
+      : null,
   };
 }

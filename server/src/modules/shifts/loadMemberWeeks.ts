@@ -19,7 +19,11 @@ export async function loadMemberWeeks(context: UserContext, members: Member[], f
     context,
     and(
       inArray(shifts.userId, memberIds),
-      buildStartDateCondition(addDaysToDate(from, -MARGIN_DAY_COUNT), addDaysToDate(from, 6 + MARGIN_DAY_COUNT), timezone),
+      buildStartDateCondition(
+        addDaysToDate(from, -MARGIN_DAY_COUNT),
+        addDaysToDate(from, 6 + MARGIN_DAY_COUNT),
+        timezone,
+      ),
     ),
   );
   const shiftsByUserId = groupBy(rows, (shift) => shift.userId);

@@ -9,7 +9,11 @@ import type { Shift } from './shiftQueries.js';
  * Call after `lockUsers`, in the transaction that changed one user's published shifts. For an edit,
  * `affectedShifts` holds the old and the new values. A locked period rolls the transaction back.
  */
-export async function propagateRosterChange(context: Context, affectedShifts: [Shift, ...Shift[]], notification: NotificationContent): Promise<void> {
+export async function propagateRosterChange(
+  context: Context,
+  affectedShifts: [Shift, ...Shift[]],
+  notification: NotificationContent,
+): Promise<void> {
   const [{ userId, orgId }] = affectedShifts;
   const starts = affectedShifts.map((shift) => shift.start);
   await assertInstantsUnlocked(context, orgId, starts);

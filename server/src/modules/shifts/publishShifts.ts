@@ -14,7 +14,10 @@ import { selectShifts, type Shift } from './shiftQueries.js';
 async function getPublishableShifts(context: UserContext, shiftIds: string[]): Promise<Shift[]> {
   const isRequested = inArray(shifts.id, shiftIds);
   const rows = await selectShifts(context, and(isRequested, ne(shifts.status, 'cancelled')));
-  const [unknownId] = difference(shiftIds, rows.map((shift) => shift.id));
+  const [unknownId] = difference(
+    shiftIds,
+    rows.map((shift) => shift.id),
+  );
   if (unknownId) throw new ApiError('not_found', `Shift not found: id=${unknownId}`);
 
   const isInScope = buildScopeCondition(context.currentUser, 'schedule.edit', shifts.userId);
@@ -30,7 +33,8 @@ async function getDraftsForUpdate(context: UserContext, shiftIds: string[]): Pro
   await lockUsers(context, inArray(users.id, userIds));
   const rows = await getPublishableShifts(context, shiftIds);
   const reassignedShift = rows.find((shift) => !userIds.includes(shift.userId));
-  if (reassignedShift) throw new ApiError('stale_shift', `shiftId=${reassignedShift.id} was reassigned concurrently`);
+  if (reassignedShift)
+    throw new ApiError('stale_shift', `shiftId=${reassignedShift.id} was reassigned concurrently`);
   return rows.filter((shift) => shift.status === 'draft');
 }
 
@@ -41,7 +45,12 @@ export function publishShifts(context: UserContext, shiftIds: string[]) {
     const draftIds = drafts.map((draft) => draft.id);
     await context.db
       .update(shifts)
-      .set({ status: 'published', pendingChange: 'added', version: sql`${shifts.version} + 1`, updatedAt: context.now })
+      .set({
+        status: 'published',
+        pendingChange: 'added',
+        version: sql`${shifts.version} + 1`,
+        updatedAt: context.now,
+      })
       .where(inArray(shifts.id, draftIds));
     for (const [first, ...rest] of Object.values(groupBy(drafts, (draft) => draft.userId))) {
       if (!first) continue;

@@ -18,13 +18,24 @@ export async function removeShifts(context: Context, userShifts: Shift[]): Promi
   if (!first) return;
   await db
     .update(shifts)
-    .set({ status: 'cancelled', pendingChange: 'cancelled', version: sql`${shifts.version} + 1`, updatedAt: now })
+    .set({
+      status: 'cancelled',
+      pendingChange: 'cancelled',
+      version: sql`${shifts.version} + 1`,
+      updatedAt: now,
+    })
     .where(inArray(shifts.id, shiftIds));
   const policies = await loadPolicies(context, first.orgId);
   const { timezone } = findPolicyForDate(policies, getPolicyDate(policies, now));
-  await propagateRosterChange(context, [first, ...rest], buildCancellationNotification([first, ...rest], timezone));
+  await propagateRosterChange(
+    context,
+    [first, ...rest],
+    buildCancellationNotification([first, ...rest], timezone),
+  );
 }
 
 export function removeShift(context: UserContext, id: string, version: number): Promise<void> {
-  return runInTransaction(context, async (context) => removeShifts(context, [await getShiftForUpdate(context, id, version)]));
+  return runInTransaction(context, async (context) =>
+    removeShifts(context, [await getShiftForUpdate(context, id, version)]),
+  );
 }

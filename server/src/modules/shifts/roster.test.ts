@@ -1,7 +1,18 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { parseTime, recordSession } from '../../../test/attendanceFactories.js';
-import { createTestCheckpoint, createTestUser, createTestWorkplace, expectSuccess } from '../../../test/factories.js';
-import { createDraft, createPublishedShift, getEmployeeScheduleRow, getRoster, putShift } from '../../../test/scheduleFactories.js';
+import {
+  createTestCheckpoint,
+  createTestUser,
+  createTestWorkplace,
+  expectSuccess,
+} from '../../../test/factories.js';
+import {
+  createDraft,
+  createPublishedShift,
+  getEmployeeScheduleRow,
+  getRoster,
+  putShift,
+} from '../../../test/scheduleFactories.js';
 import { setTime } from '../../../test/testServer.js';
 
 let workplace;
@@ -19,7 +30,9 @@ describe('GET /roster', () => {
   it('returns the worked minutes of each day', async () => {
     await createPublishedShift(workplace, '08:00', '16:00');
     await recordSession(workplace, '08:00', '16:04');
-    expect((await getRoster(workplace.employee)).workedDays).toEqual([{ date: '2026-06-01', workedMin: 484 }]);
+    expect((await getRoster(workplace.employee)).workedDays).toEqual([
+      { date: '2026-06-01', workedMin: 484 },
+    ]);
   });
 
   it('returns a pending change outside the range', async () => {
@@ -35,7 +48,8 @@ describe('acknowledgement', () => {
     shift = await createPublishedShift(workplace, '06-02 08:00', '06-02 16:00');
   });
 
-  const acknowledgeShift = (client) => expectSuccess(client.post('/roster/acknowledgements', { shifts: [shift] }));
+  const acknowledgeShift = (client) =>
+    expectSuccess(client.post('/roster/acknowledgements', { shifts: [shift] }));
   const countPendingChanges = async () => (await getEmployeeScheduleRow(workplace)).pendingChangeCount;
 
   it("clears the change from the manager's schedule", async () => {
@@ -62,13 +76,19 @@ describe('acknowledgement', () => {
   it('keeps the original times across two unacknowledged edits', async () => {
     const { body } = await putShift(workplace.manager, shift, { start: parseTime('06-02 09:00') });
     await putShift(workplace.manager, body, { start: parseTime('06-02 10:00') });
-    expect((await getRoster(workplace.employee)).changedShifts).toMatchObject([{ pendingChange: 'changed', previousStart: shift.start }]);
+    expect((await getRoster(workplace.employee)).changedShifts).toMatchObject([
+      { pendingChange: 'changed', previousStart: shift.start },
+    ]);
   });
 
   it("is requested on the employee's dashboard", async () => {
     await createDraft(workplace, '06-03 08:00', '06-03 16:00');
     const { body } = await workplace.employee.get('/dashboard');
-    expect(body.schedule).toMatchObject({ ownChanges: { shiftCount: 1, firstStart: shift.start }, drafts: null, notifications: [{ subjectId: shift.id }] });
+    expect(body.schedule).toMatchObject({
+      ownChanges: { shiftCount: 1, firstStart: shift.start },
+      drafts: null,
+      notifications: [{ subjectId: shift.id }],
+    });
   });
 
   it("is counted on the manager's dashboard", async () => {
@@ -114,7 +134,10 @@ describe('GET /shifts/:id', () => {
   it('returns warnings to the manager only', async () => {
     await createDraft(workplace, '14:00', '23:00');
     const shift = await createPublishedShift(workplace, '06-02 06:00', '06-02 14:00');
-    expect((await getDetail(workplace.manager, shift)).body).toMatchObject({ canEdit: true, warnings: [{ kind: 'short_rest_before' }] });
+    expect((await getDetail(workplace.manager, shift)).body).toMatchObject({
+      canEdit: true,
+      warnings: [{ kind: 'short_rest_before' }],
+    });
     expect((await getDetail(workplace.employee, shift)).body).toMatchObject({ canEdit: false, warnings: [] });
   });
 });

@@ -17,13 +17,18 @@ export async function getRoster(context: UserContext, { from, to }: { from: Loca
       .select({ date, workedMin })
       .from(timesheets)
       .where(and(eq(timesheets.userId, currentUser.id), between(date, from, to), gt(workedMin, 0))),
-    changedShifts: await selectShifts(context, and(eq(shifts.userId, currentUser.id), buildPendingChangeCondition(now))).limit(MAX_PENDING_CHANGE_COUNT),
+    changedShifts: await selectShifts(
+      context,
+      and(eq(shifts.userId, currentUser.id), buildPendingChangeCondition(now)),
+    ).limit(MAX_PENDING_CHANGE_COUNT),
   };
 }
 
 /** Ignores an outdated version, so a change that the user has not seen stays pending. */
 export function acknowledgeShifts(context: UserContext, input: AcknowledgementInput): Promise<void> {
-  const versionConditions = input.shifts.map(({ id, version }) => and(eq(shifts.id, id), eq(shifts.version, version)));
+  const versionConditions = input.shifts.map(({ id, version }) =>
+    and(eq(shifts.id, id), eq(shifts.version, version)),
+  );
   return runInTransaction(context, async (context) => {
     await lockUsers(context, eq(users.id, context.currentUser.id));
     await context.db

@@ -1,7 +1,16 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createTestCheckpoint, createTestUser, createTestWorkplace, expectSuccess } from '../../../test/factories.js';
-import { createDraft, createPublishedShift, getEmployeeScheduleRow } from '../../../test/scheduleFactories.js';
+import {
+  createTestCheckpoint,
+  createTestUser,
+  createTestWorkplace,
+  expectSuccess,
+} from '../../../test/factories.js';
+import {
+  createDraft,
+  createPublishedShift,
+  getEmployeeScheduleRow,
+} from '../../../test/scheduleFactories.js';
 import { db } from '../../../test/testServer.js';
 import { users } from '../../db/schema/accounts.js';
 import { employmentTerms, hrRecords } from '../../db/schema/hr.js';
@@ -19,7 +28,8 @@ const setEmploymentDates = (dates) => db.insert(hrRecords).values({ ...employeeK
 const getSchedule = (client, query = {}) => client.get('/schedule', { from: '2026-06-01', ...query });
 
 describe('GET /schedule', () => {
-  const listMemberIds = async (client, query) => (await getSchedule(client, query)).body.members.map(({ id }) => id).sort();
+  const listMemberIds = async (client, query) =>
+    (await getSchedule(client, query)).body.members.map(({ id }) => id).sort();
   const getTeamMemberIds = () => [workplace.employee.id, workplace.manager.id].sort();
 
   it("lists only the manager's teams", async () => {
@@ -76,12 +86,18 @@ describe('warnings', () => {
     [7.5, []],
     [0, []],
   ])('compares 7.5 paid hours with a contract of %s hours', async (contractHoursWeek, expectedWarnings) => {
-    await db.insert(employmentTerms).values({ ...employeeKey, effectiveFrom: '2026-01-01', contractHoursWeek });
+    await db
+      .insert(employmentTerms)
+      .values({ ...employeeKey, effectiveFrom: '2026-01-01', contractHoursWeek });
     await createDraft(workplace, '08:00', '16:00', { unpaidBreakMin: 30 });
     expect(await listWarnings()).toMatchObject(expectedWarnings);
   });
 
-  it.each([{ startDate: '2026-06-04' }, { lastWorkingDate: '2026-06-02' }, { contractEndDate: '2026-06-02' }])('reports 3 June as outside %o', async (dates) => {
+  it.each([
+    { startDate: '2026-06-04' },
+    { lastWorkingDate: '2026-06-02' },
+    { contractEndDate: '2026-06-02' },
+  ])('reports 3 June as outside %o', async (dates) => {
     await setEmploymentDates(dates);
     await createDraft(workplace, '06-03 08:00', '06-03 16:00');
     expect(await listWarnings()).toMatchObject([{ kind: 'outside_employment' }]);
@@ -89,7 +105,8 @@ describe('warnings', () => {
 });
 
 describe('POST /schedule/copy', () => {
-  const copyWeek = (input = {}) => expectSuccess(workplace.manager.post('/schedule/copy', { from: '2026-06-08', ...input }));
+  const copyWeek = (input = {}) =>
+    expectSuccess(workplace.manager.post('/schedule/copy', { from: '2026-06-08', ...input }));
 
   it('copies a published shift as a draft', async () => {
     const values = { jobRole: 'Reception', note: 'Keys', unpaidBreakMin: 30 };
@@ -100,17 +117,36 @@ describe('POST /schedule/copy', () => {
   });
 
   it.each([
-    ['2026-10-19', '2026-10-17T22:00+02:00', '2026-10-18T06:00+02:00', '2026-10-24T20:00:00.000Z', '2026-10-25T05:00:00.000Z'],
-    ['2026-03-23', '2026-03-21T22:00+01:00', '2026-03-22T06:00+01:00', '2026-03-28T21:00:00.000Z', '2026-03-29T04:00:00.000Z'],
-  ])('keeps local times across the clock change in the week of %s', async (from, start, end, expectedStart, expectedEnd) => {
-    await createDraft(workplace, start, end);
-    await copyWeek({ from });
-    expect((await getEmployeeScheduleRow(workplace, from)).shifts).toMatchObject([{ start: expectedStart, end: expectedEnd }]);
-  });
+    [
+      '2026-10-19',
+      '2026-10-17T22:00+02:00',
+      '2026-10-18T06:00+02:00',
+      '2026-10-24T20:00:00.000Z',
+      '2026-10-25T05:00:00.000Z',
+    ],
+    [
+      '2026-03-23',
+      '2026-03-21T22:00+01:00',
+      '2026-03-22T06:00+01:00',
+      '2026-03-28T21:00:00.000Z',
+      '2026-03-29T04:00:00.000Z',
+    ],
+  ])(
+    'keeps local times across the clock change in the week of %s',
+    async (from, start, end, expectedStart, expectedEnd) => {
+      await createDraft(workplace, start, end);
+      await copyWeek({ from });
+      expect((await getEmployeeScheduleRow(workplace, from)).shifts).toMatchObject([
+        { start: expectedStart, end: expectedEnd },
+      ]);
+    },
+  );
 
   it('skips a shift that the clock change makes 25 hours long', async () => {
     await createDraft(workplace, '10-17 08:00', '10-18 08:00');
-    expect((await copyWeek({ from: '2026-10-19' })).skippedShifts).toMatchObject([{ reason: 'invalid_duration' }]);
+    expect((await copyWeek({ from: '2026-10-19' })).skippedShifts).toMatchObject([
+      { reason: 'invalid_duration' },
+    ]);
   });
 
   it('skips as overlaps what a concurrent copy created', async () => {
@@ -122,7 +158,10 @@ describe('POST /schedule/copy', () => {
   it('skips a shift after the last working day', async () => {
     await createDraft(workplace, '08:00', '16:00');
     await setEmploymentDates({ lastWorkingDate: '2026-06-07' });
-    expect(await copyWeek()).toMatchObject({ createdCount: 0, skippedShifts: [{ reason: 'outside_employment' }] });
+    expect(await copyWeek()).toMatchObject({
+      createdCount: 0,
+      skippedShifts: [{ reason: 'outside_employment' }],
+    });
   });
 
   it('skips a deactivated user', async () => {
@@ -158,6 +197,8 @@ describe('GET /schedule/assignees', () => {
   it("searches within the manager's teams", async () => {
     await createTestUser(workplace, { displayName: 'Ada Stone' });
     const { id } = await createTestUser(workplace, { displayName: 'Ada Park', teamIds: [workplace.team.id] });
-    expect((await workplace.manager.get('/schedule/assignees', { search: 'ada' })).body.items).toMatchObject([{ id }]);
+    expect((await workplace.manager.get('/schedule/assignees', { search: 'ada' })).body.items).toMatchObject([
+      { id },
+    ]);
   });
 });

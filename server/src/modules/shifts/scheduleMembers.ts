@@ -25,14 +25,22 @@ function buildPlannerScopeCondition({ currentUser }: UserContext) {
 /** Matches the active users who have a roster. */
 async function buildAssigneeCondition({ db, currentUser }: UserContext) {
   const overrides = await db.select().from(permissions).where(eq(permissions.orgId, currentUser.orgId));
-  const roles = role.enumValues.filter((value) => resolvePermissions([value], overrides).has('attendance.record'));
+  const roles = role.enumValues.filter((value) =>
+    resolvePermissions([value], overrides).has('attendance.record'),
+  );
   return roles.length > 0 ? and(eq(users.active, true), arrayOverlaps(users.roles, roles)) : sql`false`;
 }
 
 async function buildTeamCondition({ db, currentUser }: UserContext, teamId: string) {
-  const [team] = await db.select().from(teams).where(and(eq(teams.id, teamId), eq(teams.orgId, currentUser.orgId)));
+  const [team] = await db
+    .select()
+    .from(teams)
+    .where(and(eq(teams.id, teamId), eq(teams.orgId, currentUser.orgId)));
   requireFound(team, 'Team', teamId);
-  return inArray(users.id, db.select({ id: teamMembers.userId }).from(teamMembers).where(eq(teamMembers.teamId, teamId)));
+  return inArray(
+    users.id,
+    db.select({ id: teamMembers.userId }).from(teamMembers).where(eq(teamMembers.teamId, teamId)),
+  );
 }
 
 /** The users in the planner's scope, with the contract that applies on `date`. */
@@ -70,7 +78,13 @@ export async function listWeekMembers(context: UserContext, { from, teamId, sear
   const scheduledUserIds = context.db
     .select({ id: shifts.userId })
     .from(shifts)
-    .where(and(eq(shifts.orgId, orgId), ne(shifts.status, 'cancelled'), buildStartDateCondition(from, addDaysToDate(from, 6), timezone)));
+    .where(
+      and(
+        eq(shifts.orgId, orgId),
+        ne(shifts.status, 'cancelled'),
+        buildStartDateCondition(from, addDaysToDate(from, 6), timezone),
+      ),
+    );
   const rows = await selectMembers(
     context,
     from,

@@ -5,7 +5,15 @@ import { copyPreviousWeek } from './copyPreviousWeek.js';
 import { getSchedule } from './getSchedule.js';
 import { getScheduleOptions } from './getScheduleOptions.js';
 import { listAssignees } from './scheduleMembers.js';
-import { AssigneePageSchema, AssigneeQuerySchema, ScheduleFilterSchema, ScheduleOptionsSchema, ScheduleSchema, WeekCopyInputSchema, WeekCopyResultSchema } from './scheduleSchemas.js';
+import {
+  AssigneePageSchema,
+  AssigneeQuerySchema,
+  ScheduleFilterSchema,
+  ScheduleOptionsSchema,
+  ScheduleSchema,
+  WeekCopyInputSchema,
+  WeekCopyResultSchema,
+} from './scheduleSchemas.js';
 
 export const scheduleRoutes = createRouter();
 

@@ -1,6 +1,13 @@
 import { z } from '@hono/zod-openapi';
 import { createPageQueryShape, createPageSchema } from '../../http/pagination.js';
-import { allowNull, DateSchema, IdSchema, InstantSchema, NameCursorSchema, SearchSchema } from '../../http/schemas.js';
+import {
+  allowNull,
+  DateSchema,
+  IdSchema,
+  InstantSchema,
+  NameCursorSchema,
+  SearchSchema,
+} from '../../http/schemas.js';
 import { ShiftSchema } from './schemas.js';
 
 export const ScheduleFilterSchema = z
@@ -14,8 +21,13 @@ export type ScheduleFilter = z.infer<typeof ScheduleFilterSchema>;
 
 const ScheduleWarningSchema = z
   .object({
-    kind: z.enum(['short_rest_before', 'short_rest_after', 'outside_employment', 'over_contract', 'not_ready']).openapi('ScheduleWarningKind'),
-    shiftId: z.uuid().nullable().openapi({ description: "Null when the warning concerns the person's week." }),
+    kind: z
+      .enum(['short_rest_before', 'short_rest_after', 'outside_employment', 'over_contract', 'not_ready'])
+      .openapi('ScheduleWarningKind'),
+    shiftId: z
+      .uuid()
+      .nullable()
+      .openapi({ description: "Null when the warning concerns the person's week." }),
     date: z.iso.date().nullable(),
     durationMin: z.int().nullable().openapi({ description: 'The rest, or the time over the contract.' }),
   })
@@ -24,7 +36,10 @@ export type ScheduleWarning = z.infer<typeof ScheduleWarningSchema>;
 
 const AssigneeSchema = z.object({ id: z.uuid(), displayName: z.string() }).openapi('ShiftAssignee');
 export const AssigneePageSchema = createPageSchema('ShiftAssigneePage', AssigneeSchema);
-export const AssigneeQuerySchema = z.object({ search: SearchSchema, ...createPageQueryShape(NameCursorSchema) });
+export const AssigneeQuerySchema = z.object({
+  search: SearchSchema,
+  ...createPageQueryShape(NameCursorSchema),
+});
 export type AssigneeQuery = z.infer<typeof AssigneeQuerySchema>;
 
 const ScheduleMemberSchema = z
@@ -46,7 +61,9 @@ export const ScheduleSchema = z
   })
   .openapi('Schedule');
 
-const ShiftTimesSchema = z.object({ startTime: z.string(), endTime: z.string(), unpaidBreakMin: z.int() }).openapi('ShiftTimes');
+const ShiftTimesSchema = z
+  .object({ startTime: z.string(), endTime: z.string(), unpaidBreakMin: z.int() })
+  .openapi('ShiftTimes');
 
 export const ScheduleOptionsSchema = z
   .object({
@@ -56,7 +73,9 @@ export const ScheduleOptionsSchema = z
   })
   .openapi('ScheduleOptions');
 
-export const WeekCopyInputSchema = z.object({ ...ScheduleFilterSchema.shape, siteId: IdSchema.optional() }).openapi('WeekCopyInput');
+export const WeekCopyInputSchema = z
+  .object({ ...ScheduleFilterSchema.shape, siteId: IdSchema.optional() })
+  .openapi('WeekCopyInput');
 export type WeekCopyInput = z.infer<typeof WeekCopyInputSchema>;
 
 const SkippedShiftSchema = z
@@ -65,20 +84,33 @@ const SkippedShiftSchema = z
     displayName: z.string(),
     start: InstantSchema,
     end: InstantSchema,
-    reason: z.enum(['user_inactive', 'outside_employment', 'invalid_duration', 'overlap']).openapi('ShiftSkipReason'),
+    reason: z
+      .enum(['user_inactive', 'outside_employment', 'invalid_duration', 'overlap'])
+      .openapi('ShiftSkipReason'),
   })
   .openapi('SkippedShift');
 export type SkipReason = z.infer<typeof SkippedShiftSchema>['reason'];
 
-export const WeekCopyResultSchema = z.object({ createdCount: z.int(), skippedShifts: z.array(SkippedShiftSchema) }).openapi('WeekCopyResult');
+export const WeekCopyResultSchema = z
+  .object({ createdCount: z.int(), skippedShifts: z.array(SkippedShiftSchema) })
+  .openapi('WeekCopyResult');
 
 const ColleagueSchema = z
-  .object({ displayName: z.string(), jobRole: z.string().nullable(), start: InstantSchema, end: InstantSchema })
+  .object({
+    displayName: z.string(),
+    jobRole: z.string().nullable(),
+    start: InstantSchema,
+    end: InstantSchema,
+  })
   .openapi('ShiftColleague');
 
 const ShiftAttendanceSchema = z
   .object({
-    workSessions: z.array(z.object({ checkInAt: InstantSchema, checkOutAt: InstantSchema.nullable() }).openapi('ShiftWorkSession')),
+    workSessions: z.array(
+      z
+        .object({ checkInAt: InstantSchema, checkOutAt: InstantSchema.nullable() })
+        .openapi('ShiftWorkSession'),
+    ),
     dayWorkedMin: z.int(),
     dayBreakMin: z.int(),
   })

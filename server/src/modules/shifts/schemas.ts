@@ -29,11 +29,15 @@ export const ShiftInputSchema = z
   .openapi('ShiftInput');
 export type ShiftInput = z.infer<typeof ShiftInputSchema>;
 
-export const ShiftBatchInputSchema = z.object({ shifts: z.array(ShiftInputSchema).min(1).max(31) }).openapi('ShiftBatchInput');
+export const ShiftBatchInputSchema = z
+  .object({ shifts: z.array(ShiftInputSchema).min(1).max(31) })
+  .openapi('ShiftBatchInput');
 
 const VersionSchema = z.int32().min(1);
 
-export const ShiftUpdateSchema = z.object({ ...ShiftInputSchema.shape, version: VersionSchema }).openapi('ShiftUpdate');
+export const ShiftUpdateSchema = z
+  .object({ ...ShiftInputSchema.shape, version: VersionSchema })
+  .openapi('ShiftUpdate');
 export type ShiftUpdate = z.infer<typeof ShiftUpdateSchema>;
 
 export const ShiftVersionQuerySchema = z.object({ version: z.coerce.number().int().min(1) });
@@ -80,7 +84,10 @@ export const ShiftOverlapResponseSchema = z
 
 export const AcknowledgementInputSchema = z
   .object({
-    shifts: z.array(z.object({ id: IdSchema, version: VersionSchema }).openapi('ShiftVersion')).min(1).max(MAX_PENDING_CHANGE_COUNT),
+    shifts: z
+      .array(z.object({ id: IdSchema, version: VersionSchema }).openapi('ShiftVersion'))
+      .min(1)
+      .max(MAX_PENDING_CHANGE_COUNT),
   })
   .openapi('ShiftAcknowledgementInput');
 export type AcknowledgementInput = z.infer<typeof AcknowledgementInputSchema>;
@@ -89,6 +96,8 @@ export const RosterSchema = z
   .object({
     shifts: z.array(ShiftSchema),
     workedDays: z.array(z.object({ date: z.iso.date(), workedMin: z.int() }).openapi('WorkedDay')),
-    changedShifts: z.array(ShiftSchema).openapi({ description: 'The shifts with a pendingChange, on any date.' }),
+    changedShifts: z
+      .array(ShiftSchema)
+      .openapi({ description: 'The shifts with a pendingChange, on any date.' }),
   })
   .openapi('Roster');

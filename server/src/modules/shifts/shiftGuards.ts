@@ -18,7 +18,11 @@ export class ShiftOverlapError extends ApiError {
 }
 
 /** Call after `lockUsers`, so that the overlap check sees a concurrent save. */
-export async function assertValidShift(context: UserContext, input: ShiftInput, editedShiftId?: string): Promise<void> {
+export async function assertValidShift(
+  context: UserContext,
+  input: ShiftInput,
+  editedShiftId?: string,
+): Promise<void> {
   const durationError = findDurationError(input);
   if (durationError) throw durationError;
   const user = await requireUserInScope(context, 'schedule.edit', input.userId);
@@ -39,13 +43,21 @@ export async function assertValidShift(context: UserContext, input: ShiftInput, 
 }
 
 /** Locks the shift's user together with `otherUserIds`, and throws 409 unless `version` is current. */
-export async function getShiftForUpdate(context: UserContext, id: string, version: number, otherUserIds: string[] = []): Promise<Shift> {
+export async function getShiftForUpdate(
+  context: UserContext,
+  id: string,
+  version: number,
+  otherUserIds: string[] = [],
+): Promise<Shift> {
   const { userId } = await getShift(context, id);
   await requireUserInScope(context, 'schedule.edit', userId);
   await lockUsers(context, inArray(users.id, [userId, ...otherUserIds]));
   const shift = await getShift(context, id);
   if (shift.version !== version || shift.userId !== userId || shift.status === 'cancelled') {
-    throw new ApiError('stale_shift', `shiftId=${id} has version=${shift.version} and status=${shift.status}, received version=${version}`);
+    throw new ApiError(
+      'stale_shift',
+      `shiftId=${id} has version=${shift.version} and status=${shift.status}, received version=${version}`,
+    );
   }
   return shift;
 }

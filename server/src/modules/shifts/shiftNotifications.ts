@@ -34,17 +34,23 @@ export function buildPublicationNotification(shifts: UserShifts, timezone: strin
 }
 
 export function buildCancellationNotification(shifts: UserShifts, timezone: string): NotificationContent {
-  const title = shifts.length === 1 ? 'Your shift was cancelled' : `${shifts.length} of your shifts were cancelled`;
+  const title =
+    shifts.length === 1 ? 'Your shift was cancelled' : `${shifts.length} of your shifts were cancelled`;
   return buildListNotification(title, shifts, timezone);
 }
 
-export function buildEditNotification(oldShift: Shift, newShift: Shift, timezone: string): NotificationContent {
+export function buildEditNotification(
+  oldShift: Shift,
+  newShift: Shift,
+  timezone: string,
+): NotificationContent {
   const oldText = describeShift(oldShift, timezone);
   const newText = describeShift(newShift, timezone);
   const lines = oldText === newText ? [newText] : [`Now: ${newText}`, `Was: ${oldText}`];
   if (newShift.unpaidBreakMin !== oldShift.unpaidBreakMin)
     lines.push(`Unpaid break: ${newShift.unpaidBreakMin}m, was ${oldShift.unpaidBreakMin}m`);
-  if (newShift.note !== oldShift.note) lines.push(newShift.note ? `Note: ${newShift.note}` : 'The note was removed.');
+  if (newShift.note !== oldShift.note)
+    lines.push(newShift.note ? `Note: ${newShift.note}` : 'The note was removed.');
   return {
     title: `Your shift on ${formatDay(oldShift.start, timezone)} changed`,
     body: lines.join('\n'),

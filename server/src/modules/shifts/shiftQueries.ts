@@ -17,7 +17,9 @@ export function buildPendingChangeCondition(now: Date): SQL {
 }
 
 export function selectOrganizationShifts({ db, now }: Context, orgId: string, condition: SQL | undefined) {
-  const pendingChange = sql<StoredShift['pendingChange']>`case when ${buildPendingChangeCondition(now)} then ${shifts.pendingChange} end`;
+  const pendingChange = sql<
+    StoredShift['pendingChange']
+  >`case when ${buildPendingChangeCondition(now)} then ${shifts.pendingChange} end`;
   return db
     .select({ ...getTableColumns(shifts), pendingChange, siteName: sites.name })
     .from(shifts)

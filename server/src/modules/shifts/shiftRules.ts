@@ -12,10 +12,18 @@ export interface EmploymentDates {
 export function findDurationError({ start, end, unpaidBreakMin }: ShiftTimes): ApiError | null {
   const durationMin = countMinutes(start, end);
   if (durationMin < 1 || durationMin > MAX_SHIFT_MIN) {
-    return createFieldError('validation_failed', 'end', `Expected end 1 to ${MAX_SHIFT_MIN} minutes after start, received ${durationMin}`);
+    return createFieldError(
+      'validation_failed',
+      'end',
+      `Expected end 1 to ${MAX_SHIFT_MIN} minutes after start, received ${durationMin}`,
+    );
   }
   if (unpaidBreakMin >= durationMin) {
-    return createFieldError('validation_failed', 'unpaidBreakMin', `unpaidBreakMin=${unpaidBreakMin} must be below the shift's ${durationMin} minutes`);
+    return createFieldError(
+      'validation_failed',
+      'unpaidBreakMin',
+      `unpaidBreakMin=${unpaidBreakMin} must be below the shift's ${durationMin} minutes`,
+    );
   }
   return null;
 }

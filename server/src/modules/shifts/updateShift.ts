@@ -21,21 +21,35 @@ async function reassignPublishedShift(context: UserContext, shift: Shift, input:
 
 /** Across several edits, the previous times stay those from before the first unacknowledged one. */
 function buildPendingChange({ start, end, previousStart, previousEnd }: Shift) {
-  return { pendingChange: 'changed', previousStart: previousStart ?? start, previousEnd: previousEnd ?? end } as const;
+  return {
+    pendingChange: 'changed',
+    previousStart: previousStart ?? start,
+    previousEnd: previousEnd ?? end,
+  } as const;
 }
 
-export function updateShift(context: UserContext, id: string, { version, jobRole = null, note = null, ...requiredValues }: ShiftUpdate): Promise<Shift> {
+export function updateShift(
+  context: UserContext,
+  id: string,
+  { version, jobRole = null, note = null, ...requiredValues }: ShiftUpdate,
+): Promise<Shift> {
   const input = { ...requiredValues, jobRole, note };
   return runInTransaction(context, async (context) => {
     const oldShift = await getShiftForUpdate(context, id, version, [input.userId]);
     if (listFieldChanges(oldShift, input).length === 0) return oldShift;
     await assertValidShift(context, input, id);
     const isPublished = oldShift.status === 'published';
-    if (isPublished && input.userId !== oldShift.userId) return reassignPublishedShift(context, oldShift, input);
+    if (isPublished && input.userId !== oldShift.userId)
+      return reassignPublishedShift(context, oldShift, input);
 
     await context.db
       .update(shifts)
-      .set({ ...input, ...(isPublished && buildPendingChange(oldShift)), version: version + 1, updatedAt: context.now })
+      .set({
+        ...input,
+        ...(isPublished && buildPendingChange(oldShift)),
+        version: version + 1,
+        updatedAt: context.now,
+      })
       .where(eq(shifts.id, id));
     const newShift = await getShift(context, id);
     if (isPublished) {
