@@ -1,0 +1,137 @@
+import { eq } from 'drizzle-orm';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createTestUser, expectSuccess } from '../../../test/factories.js';
+import { sendRawRequest } from '../../../test/fileFactories.js';
+import { createHrWorkplace, getTestRecord, updateTestRecord } from '../../../test/hrFactories.js';
+import { db, dependencies, setTime } from '../../../test/testServer.js';
+import { createContext } from '../../context.js';
+import { shifts } from '../../db/schema/shifts.js';
+import { EMPLOYMENT_JOBS } from './jobs.js';
+
+let workplace, hr, admin, manager, employee;
+
+beforeEach(async () => {
+  workplace = await createHrWorkplace();
+  ({ hr, admin, manager, employee } = workplace);
+  // Night shifts that start at 23:00 local time.
+  for (const day of [2, 3, 4]) {
+    const interval = { start: `2026-06-0${day}T21:00:00Z`, end: `2026-06-0${day + 1}T05:00:00Z` };
+    const shift = await expectSuccess(manager.post('/shifts', { ...interval, userId: employee.id, siteId: workplace.checkpoint.siteId, unpaidBreakMin: 0 }));
+    await expectSuccess(manager.post('/shifts/publish', { shiftIds: [shift.id] }));
+  }
+});
+
+const terminateEmployee = (input = {}) => expectSuccess(hr.post(`/hr/${employee.id}/deactivate`, input));
+const getEffects = (userId, query) => expectSuccess(hr.get(`/users/${userId}/termination-effects`, query));
+
+async function listShiftStatuses() {
+  const rows = await db.select().from(shifts).where(eq(shifts.userId, employee.id)).orderBy(shifts.start);
+  return rows.map((shift) => shift.status);
+}
+
+async function runJobsAt(time) {
+  setTime(time);
+  for (const job of EMPLOYMENT_JOBS) await job.run(createContext(dependencies), {});
+}
+
+describe('effects', () => {
+  it('counts the shifts that start after lastWorkingDate', async () => {
+    expect(await getEffects(employee.id, { lastWorkingDate: '2026-06-03' })).toEqual({ cancelledShiftCount: 1, unmanagedTeamNames: [] });
+  });
+
+  it('names a team that loses its only manager', async () => {
+    expect((await getEffects(manager.id)).unmanagedTeamNames).toEqual(['Front office']);
+  });
+
+  it('omits a team with a second manager', async () => {
+    await expectSuccess(admin.put(`/teams/${workplace.team.id}`, { name: 'Front office', managerIds: [manager.id, employee.id] }));
+    expect((await getEffects(manager.id)).unmanagedTeamNames).toEqual([]);
+  });
+});
+
+describe('immediate deactivation', () => {
+  it('stores the reason and refuses further requests', async () => {
+    await terminateEmployee({ reason: 'Resigned' });
+    expect(await getTestRecord(hr, employee.id)).toMatchObject({ status: 'terminated', lastWorkingDate: '2026-06-01', terminationReason: 'Resigned' });
+    expect((await employee.get('/me')).body.code).toBe('account_not_active');
+  });
+
+  it('accepts a request without a body', async () => {
+    const response = await sendRawRequest(hr, `/hr/${employee.id}/deactivate`, { method: 'POST' });
+    expect((await response.json()).active).toBe(false);
+  });
+
+  it('has the same effects through the accounts route', async () => {
+    await expectSuccess(admin.post(`/users/${employee.id}/deactivate`));
+    expect(await listShiftStatuses()).toEqual(['cancelled', 'cancelled', 'cancelled']);
+    expect((await getTestRecord(hr, employee.id)).lastWorkingDate).toBe('2026-06-01');
+  });
+
+  it('keeps past shifts when lastWorkingDate is backdated', async () => {
+    setTime('2026-06-04T10:00:00Z');
+    await terminateEmployee({ lastWorkingDate: '2026-06-01' });
+    expect(await listShiftStatuses()).toEqual(['published', 'published', 'cancelled']);
+  });
+});
+
+describe('scheduled deactivation', () => {
+  beforeEach(() => terminateEmployee({ lastWorkingDate: '2026-06-02' }));
+
+  it('cancels only the later shifts', async () => {
+    expect(await listShiftStatuses()).toEqual(['published', 'cancelled', 'cancelled']);
+  });
+
+  it('deactivates at local midnight after lastWorkingDate', async () => {
+    await terminateEmployee({ lastWorkingDate: '2026-06-05' });
+    await runJobsAt('2026-06-05T21:59:00Z');
+    expect((await employee.get('/me')).status).toBe(200);
+    await runJobsAt('2026-06-05T22:00:00Z');
+    expect((await employee.get('/me')).status).toBe(403);
+  });
+
+  it("waits for the check-out deadline of the last day's night shift", async () => {
+    await runJobsAt('2026-06-03T08:59:00Z');
+    expect((await employee.get('/me')).status).toBe(200);
+    await runJobsAt('2026-06-03T09:00:00Z');
+    expect((await employee.get('/me')).status).toBe(403);
+  });
+
+  it('does not deactivate after the departure is withdrawn', async () => {
+    await expectSuccess(hr.post(`/hr/${employee.id}/reinstate`));
+    await runJobsAt('2026-06-10T10:00:00Z');
+    expect((await employee.get('/me')).status).toBe(200);
+  });
+
+  it('keeps the last admin active and still deactivates others', async () => {
+    const secondAdmin = await createTestUser(workplace, { roles: ['admin', 'hr'] });
+    await expectSuccess(secondAdmin.post(`/hr/${admin.id}/deactivate`, { lastWorkingDate: '2026-06-02' }));
+    await expectSuccess(admin.post(`/users/${secondAdmin.id}/deactivate`));
+    await runJobsAt('2026-06-10T10:00:00Z');
+    expect([(await admin.get('/me')).status, (await employee.get('/me')).status]).toEqual([200, 403]);
+  });
+});
+
+describe('rehire', () => {
+  it('continues the record and keeps the earlier term', async () => {
+    await updateTestRecord(hr, employee.id, {
+      employeeNumber: 'H-1',
+      startDate: '2025-01-01',
+      contractEndDate: '2026-06-01',
+      term: { effectiveFrom: '2025-01-01', contractHoursWeek: 40 },
+    });
+    await terminateEmployee({ reason: 'End of contract' });
+    await expectSuccess(hr.post(`/hr/${employee.id}/rehire`, { startDate: '2026-09-01', term: { contractHoursWeek: 20 } }));
+    expect(await getTestRecord(hr, employee.id)).toMatchObject({
+      status: 'pending_start',
+      employeeNumber: 'H-1',
+      contractEndDate: null,
+      lastWorkingDate: null,
+      terminationReason: null,
+      terms: [{ effectiveFrom: '2025-01-01' }, { effectiveFrom: '2026-09-01', contractHoursWeek: 20 }],
+    });
+  });
+
+  it('returns 409 for an active user', async () => {
+    expect((await hr.post(`/hr/${employee.id}/rehire`, { startDate: '2026-09-01' })).body.code).toBe('user_already_active');
+  });
+});
