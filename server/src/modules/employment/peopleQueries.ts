@@ -7,6 +7,7 @@ import { hrRecords } from '../../db/schema/hr.js';
 import { buildCursorCondition, buildPage } from '../../http/pagination.js';
 import { buildScopeCondition } from '../../http/scope.js';
 import { addDaysToDate, type LocalDate } from '../../utils/time.js';
+import { countDocumentProblemsByUser } from '../documents/countDocumentProblems.js';
 import { buildEffectiveTermQuery } from '../hr/buildEffectiveTermQuery.js';
 import { deriveStatusFields, getToday } from '../hr/recordRules.js';
 import type { PeopleFilter, PeopleQuery } from './schemas.js';
@@ -109,9 +110,11 @@ export async function listPeople(context: UserContext, { cursor, limit, ...filte
 
   const today = getToday(context);
   const page = buildPage(rows, limit, ({ user }) => [user.normalizedName, user.id]);
+  const problemsByUserId = await countDocumentProblemsByUser(context, page.items.map(({ user }) => user.id));
   const items = page.items.map(({ user, ...values }) => ({
     userId: user.id,
     displayName: user.displayName,
+    documentProblems: problemsByUserId.get(user.id) ?? null,
     ...values,
     ...deriveStatusFields({ ...values, active: user.active }, today),
   }));

@@ -9,6 +9,7 @@ import {
   SearchSchema,
 } from '../../http/schemas.js';
 import { SignInCodeSchema, UserInputSchema, UserSchema } from '../accounts/schemas.js';
+import { DocumentProblemCountsSchema } from '../documents/schemas.js';
 import { personShape, RecordValuesSchema, TermValuesSchema } from '../hr/schemas.js';
 
 export const PeopleCountsSchema = z
@@ -39,7 +40,7 @@ export type PeopleQuery = z.infer<typeof PeopleQuerySchema>;
 
 export const PersonPageSchema = createPageSchema(
   'PersonSummaryPage',
-  z.object({ ...personShape }).openapi('PersonSummary'),
+  z.object({ ...personShape, documentProblems: allowNull(DocumentProblemCountsSchema) }).openapi('PersonSummary'),
 );
 
 export const PeopleExportSchema = z

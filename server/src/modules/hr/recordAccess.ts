@@ -19,6 +19,7 @@ export async function requireRecordAccess({ db, currentUser }: UserContext, user
 
 /** For record changes that also create accounts or change team memberships. */
 export function assertCanManageAccounts({ permissions }: CurrentUser): void {
-  if (permissions.get('hr.edit') !== 'organization' || !permissions.has('account.manage'))
-    throw new ApiError('forbidden', 'Missing permission: account.manage and organization-wide hr.edit');
+  const hasFullAccess = permissions.get('hr.view') === 'organization' && permissions.get('hr.edit') === 'organization';
+  if (!hasFullAccess || !permissions.has('account.manage'))
+    throw new ApiError('forbidden', 'Missing permission: account.manage and organization-wide hr.view and hr.edit');
 }

@@ -44,7 +44,7 @@ export function deriveNames(
   const familyName = lastName ?? baseName.split(' ').slice(1).at(-1);
   return {
     displayName: preferredName.includes(' ') ? preferredName : compact([preferredName, familyName]).join(' '),
-    legalName: legalName ?? name,
+    legalName: legalName ?? person?.values.legalName ?? name,
   };
 }
 

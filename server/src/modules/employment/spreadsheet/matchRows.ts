@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import type { Person } from '../../hr/loadPeople.js';
 import { normalizeName, type RowCells } from './fields.js';
 import { reorderName } from './parseRowCells.js';
@@ -63,7 +63,9 @@ function matchByName(rows: ImportRow[], people: Person[]): ImportRow[] {
   }
   return rows.map((row) => {
     if (row.person) return row;
-    const candidates = [...(peopleByName.get(normalizeName(getRowName(row.cells))) ?? [])].filter(
+    const names = compact([getRowName(row.cells), row.cells.legalName && reorderName(row.cells.legalName)]);
+    const namesakes = uniq(names.flatMap((name) => [...(peopleByName.get(normalizeName(name)) ?? [])]));
+    const candidates = namesakes.filter(
       (person) => !IDENTIFIER_FIELDS.some((field) => row.cells[field] && getIdentifiers(person)[field]),
     );
     return candidates.length > 1

@@ -23,9 +23,9 @@ interface RowPlanContext extends RowUpdateContext {
   rowSchema: RowSchema;
 }
 
-/** Excel drops the leading zeros of a number when it saves an export again. */
+/** Reading a file normalizes line breaks, and Excel drops a number's leading zeros when it saves an export. */
 function isUnchangedCell(text: string | undefined, storedText: string | null | undefined): boolean {
-  return text === storedText || text === storedText?.replace(/^0+(?=\d+$)/, '');
+  return text === storedText || text === storedText?.replace(/\r|^0+(?=\d+$)/g, '');
 }
 
 function parseCells(cells: RowCells, rowSchema: RowSchema): { values: RowValues; errors: RowError[] } {
