@@ -1,27 +1,22 @@
-import { useHasPermission } from '../../auth/AuthContext';
 import { CheckboxListField } from '../../components/form/CheckboxListField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField, VERBATIM_INPUT } from '../../components/form/TextField';
 import { ListSkeleton } from '../../components/Skeleton';
 import { showToast } from '../../components/toast';
-import { Role } from '../../services/generated/api';
 import { useTeams } from '../../services/teams';
 import { useSaveUser } from '../../services/users';
 import { accountFormSchema } from '../../validators/admin';
 import { QueryView } from '../common/QueryView';
-import { isPrivilegedRole, ROLES } from '../common/roles';
 import { useApiForm } from '../common/useApiForm';
 import type { ScreenProps } from '../routes';
 import { describeManagers } from './describeManagers';
+import { useRoleOptions } from './useRoleOptions';
 
 export function AccountFormScreen({ route, navigation }: ScreenProps<'AccountForm'>) {
   const { user, role = 'employee' } = route.params;
   const saveUser = useSaveUser(user?.id);
   const teamsQuery = useTeams();
-  const canGrantAllRoles = useHasPermission('permission.manage');
-  const selectableRoles = Object.values(Role).filter(
-    (value) => canGrantAllRoles || !isPrivilegedRole(value) || user?.roles.includes(value),
-  );
+  const roleOptions = useRoleOptions(user?.roles);
 
   const form = useApiForm({
     schema: accountFormSchema,
@@ -76,7 +71,7 @@ export function AccountFormScreen({ route, navigation }: ScreenProps<'AccountFor
         control={control}
         name="roles"
         label="Roles"
-        options={selectableRoles.map((value) => ({ value, ...ROLES[value] }))}
+        options={roleOptions}
       />
       <QueryView query={teamsQuery} skeleton={<ListSkeleton rowCount={2} />}>
         {(teams) =>

@@ -12,6 +12,7 @@ import { showToast } from '../../components/toast';
 import type { SignInCode, User } from '../../services/generated/api';
 import { getFirstName } from '../../utils/text';
 import { useAction } from '../common/useAction';
+import { formatSignInCode } from './formatSignInCode';
 
 interface SignInCodeSheetProps {
   user: Pick<User, 'displayName' | 'username' | 'email'>;
@@ -59,7 +60,7 @@ export function SignInCodeSheet({
                 color="onPrimary"
                 isTabular
                 selectable
-              >{`${code.slice(0, 4)} ${code.slice(4)}`}</Text>
+              >{formatSignInCode(code)}</Text>
               <Text variant="detail" color="onPrimarySecondary">
                 Works once, until {formatDateTime(expiresAt)}
               </Text>

@@ -1,0 +1,87 @@
+import { isEqual } from 'es-toolkit';
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { ListCard } from '../../../components/Card';
+import { TextField } from '../../../components/form/TextField';
+import { IconBox } from '../../../components/IconBox';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { Section } from '../../../components/Section';
+import { confirmAction } from '../../../components/sheet/confirmAction';
+import { showToast } from '../../../components/toast';
+import type { EmergencyContact, HrRecord } from '../../../services/generated/api';
+import { updateHrRecordBodyEmergencyContactsMax } from '../../../services/generated/bodySchemas';
+import { useReloadHrRecord, useUpdateHrRecord } from '../../../services/hrRecords';
+import { emergencyContactFormSchema } from '../../../validators/hr';
+import { useAction } from '../../common/useAction';
+import { PhoneRow } from '../PhoneRow';
+import { RecordFormSheet } from './RecordFormSheet';
+import { useRecordForm, type RecordSheetProps } from './useRecordForm';
+
+function RemoveContactButton({ record, contact, onClose }: RecordSheetProps & { contact: EmergencyContact }) {
+  const reloadRecord = useReloadHrRecord(record.userId);
+  const updateRecord = useUpdateHrRecord(record.userId);
+  const action = useAction(async () => {
+    const message = 'They will no longer be called in an emergency.';
+    if (!(await confirmAction({ title: `Remove ${contact.name}?`, message, confirmLabel: 'Remove', isDestructive: true }))) return;
+    const { version, emergencyContacts } = await reloadRecord();
+    await updateRecord.mutateAsync({ version, emergencyContacts: emergencyContacts.filter((other) => !isEqual(other, contact)) });
+    showToast('Contact removed');
+    onClose();
+  });
+  return <Button label="Remove contact" variant="danger" {...action} />;
+}
+
+function EmergencyContactSheet({ record, contact, onClose }: RecordSheetProps & { contact?: EmergencyContact }) {
+  const form = useRecordForm({
+    record,
+    onClose,
+    schema: emergencyContactFormSchema,
+    defaultValues: { name: contact?.name ?? '', relationship: contact?.relationship ?? '', phone: contact?.phone ?? '' },
+    buildInput(values, _initialRecord, { emergencyContacts: contacts }) {
+      const editedIndex = contacts.findIndex((other) => isEqual(other, contact));
+      return { emergencyContacts: editedIndex < 0 ? [...contacts, values] : contacts.map((other, index) => (index === editedIndex ? values : other)) };
+    },
+  });
+  const { control } = form;
+  return (
+    <RecordFormSheet
+      title="Emergency contact"
+      subtitle="HR and team managers see this"
+      form={form}
+      footer={contact && <RemoveContactButton record={record} contact={contact} onClose={onClose} />}
+      onClose={onClose}
+    >
+      <TextField control={control} name="name" label="Name" icon="person-outline" autoCapitalize="words" autoCorrect={false} />
+      <TextField control={control} name="relationship" label="Relationship" icon="heart-outline" placeholder="Partner, parent, friend…" />
+      <TextField control={control} name="phone" label="Phone" icon="call-outline" keyboardType="phone-pad" onSubmitEditing={form.submit} />
+    </RecordFormSheet>
+  );
+}
+
+export function EmergencyContactsSection({ record, canEdit }: { record: HrRecord; canEdit: boolean }) {
+  const [sheetProps, setSheetProps] = useState<{ contact?: EmergencyContact } | null>(null);
+  const contacts = record.emergencyContacts;
+  const canAdd = canEdit && contacts.length < updateHrRecordBodyEmergencyContactsMax;
+  const addContact = () => setSheetProps({});
+  return (
+    <Section label="Emergency contacts" action={canAdd ? { label: 'Add', onPress: addContact } : undefined}>
+      <ListCard>
+        {contacts.map((contact, index) => (
+          <PhoneRow key={index} contact={contact}>
+            {canEdit && <IconButton icon="create-outline" label={`Edit ${contact.name}`} onPress={() => setSheetProps({ contact })} />}
+          </PhoneRow>
+        ))}
+        {contacts.length === 0 && (
+          <ListRow
+            title="No emergency contact"
+            detail="Who to call if something happens at work"
+            leading={<IconBox icon="medkit-outline" tone="red" />}
+            onPress={canAdd ? addContact : undefined}
+          />
+        )}
+      </ListCard>
+      {sheetProps && <EmergencyContactSheet record={record} {...sheetProps} onClose={() => setSheetProps(null)} />}
+    </Section>
+  );
+}
