@@ -85,3 +85,14 @@ test('a changed password works at the next sign-in', async ({ app }) => {
   await app.signIn({ ...employee, password });
   await app.expectText('Eli');
 });
+
+test('an admin sees the effects before deactivating an account', async ({ app }) => {
+  const { admin } = await createTestWorkplace();
+  await app.signIn(admin);
+  await app.pressButton('Accounts');
+  await app.pressButton(/^Mia Torres/);
+  await app.pressButton('Deactivate account');
+  await app.expectText('1 team left without a manager');
+  await app.pressButton('Deactivate');
+  await app.expectText('Reactivate account');
+});

@@ -40,6 +40,8 @@ export function buildDemoRecord(displayName: string, today: LocalDate) {
     phone: buildPhone(0),
     personalEmail: `${username}@mail.example`,
     address: `${STREETS[checksum % STREETS.length]} ${1 + (checksum % 80)}\n20359 Hamburg`,
-    emergencyContacts: [{ name: `${relativeName} ${displayName.split(' ').at(-1)}`, relationship, phone: buildPhone(317) }],
+    emergencyContacts: [
+      { name: `${relativeName} ${displayName.split(' ').at(-1)}`, relationship, phone: buildPhone(317) },
+    ],
   } satisfies Partial<HrRecordInput>;
 }

@@ -26,9 +26,27 @@ const DAILY_HOURS = 8;
 
 /** `startOffset` is in days from next Monday. */
 const ADDED_PEOPLE = [
-  { displayName: 'Tom Reed', employeeNumber: 'H-0117', jobTitle: 'Barista', teamName: 'Café', startOffset: -700 },
-  { displayName: 'Ben Novak', employeeNumber: 'H-0160', jobTitle: 'Porter', teamName: 'Front office', startOffset: 0 },
-  { displayName: 'Sofia Marin', employeeNumber: 'H-0161', jobTitle: 'Cook', teamName: 'Kitchen', startOffset: 2 },
+  {
+    displayName: 'Tom Reed',
+    employeeNumber: 'H-0117',
+    jobTitle: 'Barista',
+    teamName: 'Café',
+    startOffset: -700,
+  },
+  {
+    displayName: 'Ben Novak',
+    employeeNumber: 'H-0160',
+    jobTitle: 'Porter',
+    teamName: 'Front office',
+    startOffset: 0,
+  },
+  {
+    displayName: 'Sofia Marin',
+    employeeNumber: 'H-0161',
+    jobTitle: 'Cook',
+    teamName: 'Kitchen',
+    startOffset: 2,
+  },
 ];
 
 async function updateDemoRecord(userId: string, input: Omit<HrRecordInput, 'version'>, auth: RequestOptions) {
@@ -63,12 +81,19 @@ export async function seedHr(demo: DemoOrganization): Promise<void> {
 
   for (const [index, { id, displayName, jobTitle, pattern }] of demo.users.entries()) {
     const values = buildDemoRecord(displayName, today);
-    const job = await buildJob(jobTitle, pattern?.teamName, pattern && Math.min(5, 7 - pattern.daysOff.length) * DAILY_HOURS);
+    const job = await buildJob(
+      jobTitle,
+      pattern?.teamName,
+      pattern && Math.min(5, 7 - pattern.daysOff.length) * DAILY_HOURS,
+    );
     const term = { ...job.term, effectiveFrom: values.startDate };
     await updateDemoRecord(id, { ...values, ...job, term, employeeNumber: `H-0${138 + index}` }, auth);
   }
 
-  const plannedTerm = { effectiveFrom: addDaysToDate(today, 60), jobTitleId: await getJobTitleId('Supervisor') };
+  const plannedTerm = {
+    effectiveFrom: addDaysToDate(today, 60),
+    jobTitleId: await getJobTitleId('Supervisor'),
+  };
   const notes = 'Promotion agreed at the annual review. Speaks Mandarin and German.';
   await updateDemoRecord(demo.getUser(TEST_LOGINS.employee).id, { term: plannedTerm, notes }, auth);
 
@@ -88,6 +113,11 @@ export async function seedHr(demo: DemoOrganization): Promise<void> {
       auth,
     );
     if (signInCode?.code) await chooseDemoPassword(username, signInCode.code);
-    else await terminateEmployment(user.id, { lastWorkingDate: addDaysToDate(today, -70), reason: 'Moved away to study. Welcome back.' }, auth);
+    else
+      await terminateEmployment(
+        user.id,
+        { lastWorkingDate: addDaysToDate(today, -70), reason: 'Moved away to study. Welcome back.' },
+        auth,
+      );
   }
 }

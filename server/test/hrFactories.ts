@@ -7,7 +7,14 @@ export async function createHrWorkplace(options = {}) {
 }
 
 export function buildHireInput(overrides = {}) {
-  return { displayName: 'Ben Novak', roles: ['employee'], teamIds: [], startDate: '2026-01-01', shouldInvite: false, ...overrides };
+  return {
+    displayName: 'Ben Novak',
+    roles: ['employee'],
+    teamIds: [],
+    startDate: '2026-01-01',
+    shouldInvite: false,
+    ...overrides,
+  };
 }
 
 export async function hireTestEmployee(hr, overrides = {}) {

@@ -1,8 +1,17 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { countInvitees, issueInvitationCodes, mailInvitations, type InvitationCodeInput, type InvitationMailInput } from './generated/api';
+import {
+  countInvitees,
+  issueInvitationCodes,
+  mailInvitations,
+  type InvitationCodeInput,
+  type InvitationMailInput,
+} from './generated/api';
 
 export function useInviteeCounts(createdSince: string | undefined) {
-  return useQuery({ queryKey: ['inviteeCounts', createdSince], queryFn: () => countInvitees({ createdSince }) });
+  return useQuery({
+    queryKey: ['inviteeCounts', createdSince],
+    queryFn: () => countInvitees({ createdSince }),
+  });
 }
 
 export function useMailInvitations() {

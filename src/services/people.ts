@@ -24,7 +24,11 @@ export function usePeople(params: ListPeopleParams) {
 }
 
 export function usePeopleCounts(params: CountPeopleParams) {
-  return useQuery({ queryKey: ['peopleCounts', params], queryFn: () => countPeople(params), placeholderData: keepPreviousData });
+  return useQuery({
+    queryKey: ['peopleCounts', params],
+    queryFn: () => countPeople(params),
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useExportPeople() {

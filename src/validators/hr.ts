@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { createDepartmentBody, hireEmployeeBody, terminateEmploymentBody, updateHrRecordBody } from '../services/generated/bodySchemas';
+import {
+  createDepartmentBody,
+  hireEmployeeBody,
+  terminateEmploymentBody,
+  updateHrRecordBody,
+} from '../services/generated/bodySchemas';
 import { parseOptionalNumber, parseOptionalText, parseText } from './fields';
 
 const recordShape = updateHrRecordBody.shape;
@@ -51,7 +56,11 @@ export const emergencyContactFormSchema = z.object({
 
 export const notesFormSchema = z.object({ notes: parseOptionalText(recordShape.notes) });
 
-export const rehireFormSchema = z.object({ startDate: hireEmployeeBody.shape.startDate, ...endDateShape, term: termValuesSchema });
+export const rehireFormSchema = z.object({
+  startDate: hireEmployeeBody.shape.startDate,
+  ...endDateShape,
+  term: termValuesSchema,
+});
 
 export const hireFormSchema = hireEmployeeBody.extend({
   ...employmentFormSchema.shape,

@@ -14,7 +14,10 @@ export const HR_SCREENS: ScreenTable<keyof HrScreenParams> = {
     permissions: ['hr.view'],
     entry: { label: 'People', icon: 'people-outline', selectedIcon: 'people', tone: 'indigo' },
   },
-  HrRecord: { component: HrRecordScreen, entry: { label: 'My record', icon: 'id-card-outline', tone: 'sky' } },
+  HrRecord: {
+    component: HrRecordScreen,
+    entry: { label: 'My record', icon: 'id-card-outline', tone: 'sky' },
+  },
   Hire: { component: HireScreen, permissions: ['hr.edit'] },
   Rehire: { component: RehireScreen, permissions: ['hr.edit'] },
   PeopleImport: { component: PeopleImportScreen, permissions: ['hr.edit'] },

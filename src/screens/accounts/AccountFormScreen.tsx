@@ -67,12 +67,7 @@ export function AccountFormScreen({ route, navigation }: ScreenProps<'AccountFor
         returnKeyType="done"
         {...VERBATIM_INPUT}
       />
-      <CheckboxListField
-        control={control}
-        name="roles"
-        label="Roles"
-        options={roleOptions}
-      />
+      <CheckboxListField control={control} name="roles" label="Roles" options={roleOptions} />
       <QueryView query={teamsQuery} skeleton={<ListSkeleton rowCount={2} />}>
         {(teams) =>
           teams.length > 0 && (

@@ -25,7 +25,14 @@ export function AccountStatusButton({ user }: { user: User }) {
       ) : (
         <Button label="Reactivate account" variant="secondary" {...reactivateAction} />
       )}
-      {sheet.isOpen && <DeactivationSheet userId={user.id} displayName={user.displayName} onConfirm={deactivateAccount} onClose={sheet.close} />}
+      {sheet.isOpen && (
+        <DeactivationSheet
+          userId={user.id}
+          displayName={user.displayName}
+          onConfirm={deactivateAccount}
+          onClose={sheet.close}
+        />
+      )}
     </>
   );
 }

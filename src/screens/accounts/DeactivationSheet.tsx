@@ -12,7 +12,13 @@ import { formatCount } from '../../utils/text';
 import { QueryView } from '../common/QueryView';
 import { useAction } from '../common/useAction';
 
-function EffectList({ effects, scheduledDate }: { effects: TerminationEffects; scheduledDate: LocalDate | null }) {
+function EffectList({
+  effects,
+  scheduledDate,
+}: {
+  effects: TerminationEffects;
+  scheduledDate: LocalDate | null;
+}) {
   const { cancelledShiftCount, unmanagedTeamNames } = effects;
   return (
     <ListCard>
@@ -22,7 +28,11 @@ function EffectList({ effects, scheduledDate }: { effects: TerminationEffects; s
         leading={<IconBox icon="log-out-outline" tone="red" />}
       />
       <ListRow
-        title={cancelledShiftCount > 0 ? `${formatCount(cancelledShiftCount, 'later shift')} cancelled` : 'No later shifts to cancel'}
+        title={
+          cancelledShiftCount > 0
+            ? `${formatCount(cancelledShiftCount, 'later shift')} cancelled`
+            : 'No later shifts to cancel'
+        }
         detail={cancelledShiftCount > 0 ? 'This cannot be undone' : null}
         leading={<IconBox icon="calendar-outline" tone={cancelledShiftCount > 0 ? 'amber' : 'neutral'} />}
       />
@@ -51,14 +61,25 @@ interface DeactivationSheetProps {
 }
 
 /** The confirmation stays disabled until the effects have loaded. */
-export function DeactivationSheet({ userId, displayName, lastWorkingDate, onConfirm, onClose }: DeactivationSheetProps) {
+export function DeactivationSheet({
+  userId,
+  displayName,
+  lastWorkingDate,
+  onConfirm,
+  onClose,
+}: DeactivationSheetProps) {
   const today = useToday();
   const query = useTerminationEffects(userId, lastWorkingDate);
   const confirmAction = useAction(onConfirm);
   const scheduledDate = lastWorkingDate && lastWorkingDate >= today ? lastWorkingDate : null;
   const footer = (
     <>
-      <Button label={scheduledDate ? 'Confirm departure' : 'Deactivate'} variant="danger" isDisabled={!query.data} {...confirmAction} />
+      <Button
+        label={scheduledDate ? 'Confirm departure' : 'Deactivate'}
+        variant="danger"
+        isDisabled={!query.data}
+        {...confirmAction}
+      />
       <Button label="Cancel" variant="plain" onPress={onClose} />
     </>
   );

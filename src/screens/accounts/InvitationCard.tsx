@@ -14,7 +14,13 @@ import { useAction } from '../common/useAction';
 import { buildCodeSheetHtml } from './buildCodeSheetHtml';
 import { formatPeopleCount } from './formatPeopleCount';
 
-function InvitationActions({ counts: { totalCount, mailableCount }, createdSince }: { counts: InviteeCounts; createdSince?: string }) {
+function InvitationActions({
+  counts: { totalCount, mailableCount },
+  createdSince,
+}: {
+  counts: InviteeCounts;
+  createdSince?: string;
+}) {
   const { printer } = useDevice();
   const { organization } = useCurrentUser();
   const { formatDateTime } = useTimeFormat();
@@ -28,7 +34,8 @@ function InvitationActions({ counts: { totalCount, mailableCount }, createdSince
   const printAction = useAction(async () => {
     // A reprint reuses the codes, because new ones would invalidate the slips already handed out.
     const issuedCodes = issueCodes.variables?.excludesMailable === isMailed ? issueCodes.data : undefined;
-    const { codes, expiresAt } = issuedCodes ?? (await issueCodes.mutateAsync({ createdSince, excludesMailable: isMailed }));
+    const { codes, expiresAt } =
+      issuedCodes ?? (await issueCodes.mutateAsync({ createdSince, excludesMailable: isMailed }));
     await printer.printHtml(buildCodeSheetHtml(codes, organization, formatDateTime(expiresAt)));
   });
 
@@ -36,11 +43,19 @@ function InvitationActions({ counts: { totalCount, mailableCount }, createdSince
     <Card>
       <Column gap="xs">
         <Text variant="heading">{`${formatPeopleCount(totalCount)} to invite`}</Text>
-        <Text color="secondary">Each gets a code that works once, for three days. It replaces a code given the same way before.</Text>
+        <Text color="secondary">
+          Each gets a code that works once, for three days. It replaces a code given the same way before.
+        </Text>
       </Column>
-      {canMail && <Button label={`E-mail ${formatPeopleCount(mailableCount)}`} icon="mail-outline" {...mailAction} />}
+      {canMail && (
+        <Button label={`E-mail ${formatPeopleCount(mailableCount)}`} icon="mail-outline" {...mailAction} />
+      )}
       {isMailed && (
-        <Banner tone="green" icon="mail-outline" message={`E-mail is on its way to ${formatPeopleCount(mailInvitations.data.mailedCount)}.`} />
+        <Banner
+          tone="green"
+          icon="mail-outline"
+          message={`E-mail is on its way to ${formatPeopleCount(mailInvitations.data.mailedCount)}.`}
+        />
       )}
       {printableCount > 0 && (
         <Button

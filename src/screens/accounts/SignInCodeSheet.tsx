@@ -55,12 +55,9 @@ export function SignInCodeSheet({
               <Text variant="label" color="onPrimarySecondary">
                 One-time code
               </Text>
-              <Text
-                variant="figure"
-                color="onPrimary"
-                isTabular
-                selectable
-              >{formatSignInCode(code)}</Text>
+              <Text variant="figure" color="onPrimary" isTabular selectable>
+                {formatSignInCode(code)}
+              </Text>
               <Text variant="detail" color="onPrimarySecondary">
                 Works once, until {formatDateTime(expiresAt)}
               </Text>

@@ -4,7 +4,11 @@ import { CODE_SHEET_CSS } from '../../theme/codeSheetStyles';
 import { formatSignInCode } from './formatSignInCode';
 
 /** One slip per person, to be cut apart. */
-export function buildCodeSheetHtml(codes: InvitationCode[], organization: Pick<Organization, 'name' | 'code'>, expiryText: string): string {
+export function buildCodeSheetHtml(
+  codes: InvitationCode[],
+  organization: Pick<Organization, 'name' | 'code'>,
+  expiryText: string,
+): string {
   const slips = codes.map(
     ({ displayName, username, email, code }) => `<section>
       <h2>${escape(displayName)}</h2>

@@ -6,7 +6,13 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 import { CHANGE_FIELD_LABELS, formatFieldValue } from './recordFields';
 
 /** Labelled lines in an inset box, under a list row's title. */
-export function LabelledLines({ lines, isError }: { lines: { label: string; text: string }[]; isError?: boolean }) {
+export function LabelledLines({
+  lines,
+  isError,
+}: {
+  lines: { label: string; text: string }[];
+  isError?: boolean;
+}) {
   const styles = useStyles();
   const color = isError ? 'red' : 'text';
   if (lines.length === 0) return null;

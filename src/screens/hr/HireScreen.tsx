@@ -50,7 +50,14 @@ export function HireScreen({ navigation }: ScreenProps<'Hire'>) {
   return (
     <FormScreen title="New person" subtitle="Only the name is required" form={form} submitLabel="Add person">
       <Section label="Person">
-        <TextField control={control} name="displayName" label="Full name" icon="person-outline" autoCapitalize="words" autoCorrect={false} />
+        <TextField
+          control={control}
+          name="displayName"
+          label="Full name"
+          icon="person-outline"
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
         <TextField
           control={control}
           name="email"
@@ -60,24 +67,56 @@ export function HireScreen({ navigation }: ScreenProps<'Hire'>) {
           keyboardType="email-address"
           {...VERBATIM_INPUT}
         />
-        <TextField control={control} name="phone" label="Phone" icon="call-outline" keyboardType="phone-pad" returnKeyType="done" />
+        <TextField
+          control={control}
+          name="phone"
+          label="Phone"
+          icon="call-outline"
+          keyboardType="phone-pad"
+          returnKeyType="done"
+        />
       </Section>
       <Section label="Job">
         <DateField control={control} name="startDate" label="Start date" />
         <TermFields control={control} />
         <TeamsField control={control} name="teamIds" label="Teams" />
-        <SelectField control={control} name="mainSiteId" label="Main site" icon="location-outline" options={siteOptions} />
+        <SelectField
+          control={control}
+          name="mainSiteId"
+          label="Main site"
+          icon="location-outline"
+          options={siteOptions}
+        />
       </Section>
       <Section label="Contract">
-        <TextField control={control} name="employeeNumber" label="Employee number" icon="id-card-outline" {...VERBATIM_INPUT} />
+        <TextField
+          control={control}
+          name="employeeNumber"
+          label="Employee number"
+          icon="id-card-outline"
+          {...VERBATIM_INPUT}
+        />
         <DateField control={control} name="probationEndDate" label="Probation end" isOptional />
         <DateField control={control} name="contractEndDate" label="Contract end" isOptional />
       </Section>
       <Section label="Account">
-        <TextField control={control} name="username" label="Username" icon="at-outline" placeholder="Made from their name" returnKeyType="done" {...VERBATIM_INPUT} />
+        <TextField
+          control={control}
+          name="username"
+          label="Username"
+          icon="at-outline"
+          placeholder="Made from their name"
+          returnKeyType="done"
+          {...VERBATIM_INPUT}
+        />
         <CheckboxListField control={control} name="roles" label="Roles" options={roleOptions} />
         <ListCard>
-          <SwitchField control={control} name="shouldInvite" label="Invite now" hint="They can sign in before their first day" />
+          <SwitchField
+            control={control}
+            name="shouldInvite"
+            label="Invite now"
+            hint="They can sign in before their first day"
+          />
         </ListCard>
       </Section>
     </FormScreen>

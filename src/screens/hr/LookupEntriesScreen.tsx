@@ -30,13 +30,22 @@ export function LookupEntriesScreen({ route }: ScreenProps<'LookupEntries'>) {
       <QueryView query={query}>
         {(entries) =>
           entries.length === 0 ? (
-            <EmptyState icon={icon} title={`No ${noun}s yet`} message="Add them here, or while you fill in someone’s job.">
+            <EmptyState
+              icon={icon}
+              title={`No ${noun}s yet`}
+              message="Add them here, or while you fill in someone’s job."
+            >
               <Button label={`New ${noun}`} icon="add" onPress={addEntry} />
             </EmptyState>
           ) : (
             <ListCard>
               {entries.map((entry) => (
-                <ListRow key={entry.id} title={entry.name} leading={<IconBox icon={icon} tone="indigo" />} onPress={() => setSheetProps({ entry })} />
+                <ListRow
+                  key={entry.id}
+                  title={entry.name}
+                  leading={<IconBox icon={icon} tone="indigo" />}
+                  onPress={() => setSheetProps({ entry })}
+                />
               ))}
             </ListCard>
           )

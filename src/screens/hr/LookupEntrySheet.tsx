@@ -34,7 +34,15 @@ export function LookupEntrySheet({ kind, entry, onSaved, onClose }: LookupEntryS
   const deleteAction = useAction(async () => {
     if (!entry) return;
     const message = `Only a ${noun} that no record uses can be deleted.`;
-    if (!(await confirmAction({ title: `Delete ${entry.name}?`, message, confirmLabel: 'Delete', isDestructive: true }))) return;
+    if (
+      !(await confirmAction({
+        title: `Delete ${entry.name}?`,
+        message,
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      }))
+    )
+      return;
     await deleteEntry.mutateAsync(entry.id);
     showToast(`${label} deleted`);
     onClose();

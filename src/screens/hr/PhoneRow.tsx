@@ -13,7 +13,13 @@ function buildPhoneUrl(phone: string): string {
 }
 
 /** `children` are further buttons. */
-export function PhoneRow({ contact: { name, relationship, phone }, children }: { contact: EmergencyContact; children?: ReactNode }) {
+export function PhoneRow({
+  contact: { name, relationship, phone },
+  children,
+}: {
+  contact: EmergencyContact;
+  children?: ReactNode;
+}) {
   const callAction = useAction(() => openURL(buildPhoneUrl(phone)));
   return (
     <ListRow

@@ -14,7 +14,12 @@ export function RehireScreen({ route, navigation }: ScreenProps<'Rehire'>) {
   const rehireEmployee = useRehireEmployee(record.userId);
   const form = useApiForm({
     schema: rehireFormSchema,
-    defaultValues: { startDate: useToday(), probationEndDate: null, contractEndDate: null, term: buildTermFormValues(record) },
+    defaultValues: {
+      startDate: useToday(),
+      probationEndDate: null,
+      contractEndDate: null,
+      term: buildTermFormValues(record),
+    },
     async onSubmit(values) {
       await rehireEmployee.mutateAsync(values);
       showToast(`${record.displayName} rehired`);
@@ -23,7 +28,11 @@ export function RehireScreen({ route, navigation }: ScreenProps<'Rehire'>) {
   });
   return (
     <FormScreen title="Rehire" subtitle={record.displayName} form={form} submitLabel="Confirm rehire">
-      <Banner tone="sky" icon="information-circle" message="The same record continues, with its documents and history. They can sign in again at once." />
+      <Banner
+        tone="sky"
+        icon="information-circle"
+        message="The same record continues, with its documents and history. They can sign in again at once."
+      />
       <DateField control={form.control} name="startDate" label="New start date" />
       <TermFields control={form.control} />
       <DateField control={form.control} name="probationEndDate" label="Probation end" isOptional />

@@ -20,7 +20,11 @@ function TeamContactSheet({ member, onClose }: { member: TeamContact; onClose: (
   return (
     <Sheet title={displayName} onClose={onClose}>
       <ListCard>
-        {phone ? <PhoneRow contact={{ name: displayName, relationship: null, phone }} /> : <ListRow title="No phone number" detail={hint} />}
+        {phone ? (
+          <PhoneRow contact={{ name: displayName, relationship: null, phone }} />
+        ) : (
+          <ListRow title="No phone number" detail={hint} />
+        )}
       </ListCard>
       <Section label="In an emergency">
         <ListCard>
@@ -39,7 +43,11 @@ export function TeamContactsScreen() {
   const [selectedMember, setSelectedMember] = useState<TeamContact | null>(null);
   const query = useTeamContacts(search);
   const emptyState = (
-    <EmptyState icon="call-outline" title="No team members" message="Phone numbers and emergency contacts show here for the teams you manage." />
+    <EmptyState
+      icon="call-outline"
+      title="No team members"
+      message="Phone numbers and emergency contacts show here for the teams you manage."
+    />
   );
   return (
     <ScreenFrame title="Team contacts" subtitle="Phone and emergency contacts">

@@ -5,7 +5,10 @@ import type { TodoContext, TodoItem } from '../home/todoItem';
 
 export function listHrTodos({ dashboard: { hr }, navigation }: TodoContext): TodoItem[] {
   if (!hr) return [];
-  const buildLink = (status: PeopleStatusFilter) => ({ key: `hr.${status}`, onPress: () => navigation.navigate('People', { status }) });
+  const buildLink = (status: PeopleStatusFilter) => ({
+    key: `hr.${status}`,
+    onPress: () => navigation.navigate('People', { status }),
+  });
   return compact<TodoItem | false>([
     hr.probationEndingCount > 0 && {
       ...buildLink('probation_ending'),

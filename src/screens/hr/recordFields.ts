@@ -90,12 +90,17 @@ export function formatFieldValue(field: string, value: string): string {
 
 function listFieldValues(record: HrRecord, field: RecordField | 'termDates'): string[] {
   if (field === 'termDates') return record.terms.map((term) => term.effectiveFrom);
-  if (field === 'emergencyContacts') return record[field].map(({ name, relationship, phone }) => joinDetails(name, relationship, phone));
+  if (field === 'emergencyContacts')
+    return record[field].map(({ name, relationship, phone }) => joinDetails(name, relationship, phone));
   return [record[field] ?? []].flat().map(String);
 }
 
 export function listRecordChanges(oldRecord: HrRecord, newRecord: HrRecord): RecordChange[] {
   return [...(Object.keys(RECORD_FIELD_LABELS) as RecordField[]), 'termDates' as const]
-    .map((field) => ({ field, oldValues: listFieldValues(oldRecord, field), newValues: listFieldValues(newRecord, field) }))
+    .map((field) => ({
+      field,
+      oldValues: listFieldValues(oldRecord, field),
+      newValues: listFieldValues(newRecord, field),
+    }))
     .filter(({ oldValues, newValues }) => !isEqual(oldValues, newValues));
 }

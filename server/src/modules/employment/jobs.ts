@@ -25,11 +25,20 @@ function listDueUsers({ db }: Context, userCondition: SQL, today: LocalDate) {
 /** True until the check-out deadline of each shift that started before `dayStart`. */
 async function hasUnfinishedShift({ db, now }: Context, userId: string, dayStart: Date): Promise<boolean> {
   const earliestEnd = addMs(now, -ATTENDANCE_LIMITS.checkOutDeadlineMin * MINUTE_MS);
-  const isUnfinished = and(eq(shifts.status, 'published'), lt(shifts.start, dayStart), gt(shifts.end, earliestEnd));
+  const isUnfinished = and(
+    eq(shifts.status, 'published'),
+    lt(shifts.start, dayStart),
+    gt(shifts.end, earliestEnd),
+  );
   return (await db.$count(shifts, and(eq(shifts.userId, userId), isUnfinished))) > 0;
 }
 
-function deactivateDueUser(context: Context, userId: string, today: LocalDate, timezone: string): Promise<void> {
+function deactivateDueUser(
+  context: Context,
+  userId: string,
+  today: LocalDate,
+  timezone: string,
+): Promise<void> {
   return runInTransaction(context, async (context) => {
     // Read again under the lock, because HR can withdraw the departure concurrently.
     await lockUsers(context, eq(users.id, userId));

@@ -1,6 +1,13 @@
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { expectSuccess } from '../../../test/factories.js';
-import { buildHireInput, createHrWorkplace, getTestRecord, hireTestEmployee, listPeopleNames, updateTestRecord } from '../../../test/hrFactories.js';
+import {
+  buildHireInput,
+  createHrWorkplace,
+  getTestRecord,
+  hireTestEmployee,
+  listPeopleNames,
+  updateTestRecord,
+} from '../../../test/hrFactories.js';
 import { anonymousClient, runPendingJobs, sentMails } from '../../../test/testServer.js';
 
 let workplace, hr;
@@ -14,7 +21,11 @@ describe('POST /people', () => {
   beforeEach(setUpWorkplace);
 
   it('creates the record, first term and team membership', async () => {
-    const { id } = await hireTestEmployee(hr, { startDate: '2026-06-08', teamIds: [workplace.team.id], term: { contractHoursWeek: 40 } });
+    const { id } = await hireTestEmployee(hr, {
+      startDate: '2026-06-08',
+      teamIds: [workplace.team.id],
+      term: { contractHoursWeek: 40 },
+    });
     expect(await getTestRecord(hr, id)).toMatchObject({
       status: 'pending_start',
       teamNames: ['Front office'],
@@ -32,12 +43,15 @@ describe('POST /people', () => {
   it('mails the invitation to a new hire with email', async () => {
     await hireTestEmployee(hr, { email: 'ben@example.com', shouldInvite: true });
     await runPendingJobs();
-    expect(sentMails).toContainEqual(expect.objectContaining({ to: 'ben@example.com', subject: 'Join Test Hotel on Shiftmark' }));
+    expect(sentMails).toContainEqual(
+      expect.objectContaining({ to: 'ben@example.com', subject: 'Join Test Hotel on Shiftmark' }),
+    );
   });
 
   it('derives distinct usernames', async () => {
     const usernames = [];
-    for (const displayName of ['Zoë O’Neil', 'Zoe ONeil', '王芳']) usernames.push((await hireTestEmployee(hr, { displayName })).username);
+    for (const displayName of ['Zoë O’Neil', 'Zoe ONeil', '王芳'])
+      usernames.push((await hireTestEmployee(hr, { displayName })).username);
     expect(usernames).toEqual(['zoe.oneil', 'zoe.oneil2', 'staff']);
   });
 
@@ -47,7 +61,9 @@ describe('POST /people', () => {
   });
 
   it('refuses a privileged role without permission.manage', async () => {
-    expect((await hr.post('/people', buildHireInput({ roles: ['admin'] }))).body.code).toBe('privileged_account');
+    expect((await hr.post('/people', buildHireInput({ roles: ['admin'] }))).body.code).toBe(
+      'privileged_account',
+    );
   });
 });
 
@@ -59,9 +75,24 @@ describe('GET /people', () => {
     department = await expectSuccess(hr.post('/departments', { name: 'Café' }));
     const { id: jobTitleId } = await expectSuccess(hr.post('/job-titles', { name: 'Pâtissier' }));
     const term = { jobTitleId, departmentId: department.id };
-    await hireTestEmployee(hr, { displayName: 'Zoë Müller', employeeNumber: 'H-7', probationEndDate: '2026-06-01', mainSiteId: workplace.checkpoint.siteId, term });
-    await hireTestEmployee(hr, { displayName: 'Ben Novak', startDate: '2026-06-02', teamIds: [workplace.team.id], term });
-    const transferredUser = await hireTestEmployee(hr, { displayName: 'Émile Roy', contractEndDate: '2026-07-01', term: { contractHoursWeek: 40 } });
+    await hireTestEmployee(hr, {
+      displayName: 'Zoë Müller',
+      employeeNumber: 'H-7',
+      probationEndDate: '2026-06-01',
+      mainSiteId: workplace.checkpoint.siteId,
+      term,
+    });
+    await hireTestEmployee(hr, {
+      displayName: 'Ben Novak',
+      startDate: '2026-06-02',
+      teamIds: [workplace.team.id],
+      term,
+    });
+    const transferredUser = await hireTestEmployee(hr, {
+      displayName: 'Émile Roy',
+      contractEndDate: '2026-07-01',
+      term: { contractHoursWeek: 40 },
+    });
     await updateTestRecord(hr, transferredUser.id, { term: { ...term, effectiveFrom: '2026-06-02' } });
     const terminatedUser = await hireTestEmployee(hr, { displayName: 'Tom Reed' });
     await expectSuccess(hr.post(`/hr/${terminatedUser.id}/deactivate`, {}));
@@ -86,7 +117,11 @@ describe('GET /people', () => {
   });
 
   it('filters by team', async () => {
-    expect(await listPeopleNames(hr, { teamId: workplace.team.id })).toEqual(['Ben Novak', 'Test User', 'Test User']);
+    expect(await listPeopleNames(hr, { teamId: workplace.team.id })).toEqual([
+      'Ben Novak',
+      'Test User',
+      'Test User',
+    ]);
   });
 
   it('filters by main site', async () => {
@@ -95,15 +130,29 @@ describe('GET /people', () => {
 
   it('pages between people of the same name', async () => {
     const { nextCursor } = await expectSuccess(hr.get('/people', { limit: 5 }));
-    expect(await listPeopleNames(hr, { cursor: nextCursor })).toEqual(['Test User', 'Tom Reed', 'Zoë Müller']);
+    expect(await listPeopleNames(hr, { cursor: nextCursor })).toEqual([
+      'Test User',
+      'Tom Reed',
+      'Zoë Müller',
+    ]);
   });
 
   it('counts each status', async () => {
-    expect((await hr.get('/people/counts')).body).toMatchObject({ active: 7, employed: 6, pending_start: 1, probation: 1, terminated: 1 });
+    expect((await hr.get('/people/counts')).body).toMatchObject({
+      active: 7,
+      employed: 6,
+      pending_start: 1,
+      probation: 1,
+      terminated: 1,
+    });
   });
 
   it("counts ending probations and contracts on HR's dashboard only", async () => {
-    expect((await hr.get('/dashboard')).body.hr).toEqual({ probationEndingCount: 1, contractEndingCount: 1, incompleteCount: 5 });
+    expect((await hr.get('/dashboard')).body.hr).toEqual({
+      probationEndingCount: 1,
+      contractEndingCount: 1,
+      incompleteCount: 5,
+    });
     expect((await workplace.manager.get('/dashboard')).body.hr).toBeNull();
   });
 });

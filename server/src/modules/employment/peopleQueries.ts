@@ -110,7 +110,10 @@ export async function listPeople(context: UserContext, { cursor, limit, ...filte
 
   const today = getToday(context);
   const page = buildPage(rows, limit, ({ user }) => [user.normalizedName, user.id]);
-  const problemsByUserId = await countDocumentProblemsByUser(context, page.items.map(({ user }) => user.id));
+  const problemsByUserId = await countDocumentProblemsByUser(
+    context,
+    page.items.map(({ user }) => user.id),
+  );
   const items = page.items.map(({ user, ...values }) => ({
     userId: user.id,
     displayName: user.displayName,

@@ -40,7 +40,9 @@ export type PeopleQuery = z.infer<typeof PeopleQuerySchema>;
 
 export const PersonPageSchema = createPageSchema(
   'PersonSummaryPage',
-  z.object({ ...personShape, documentProblems: allowNull(DocumentProblemCountsSchema) }).openapi('PersonSummary'),
+  z
+    .object({ ...personShape, documentProblems: allowNull(DocumentProblemCountsSchema) })
+    .openapi('PersonSummary'),
 );
 
 export const PeopleExportSchema = z

@@ -16,7 +16,14 @@ beforeEach(async () => {
   // Night shifts that start at 23:00 local time.
   for (const day of [2, 3, 4]) {
     const interval = { start: `2026-06-0${day}T21:00:00Z`, end: `2026-06-0${day + 1}T05:00:00Z` };
-    const shift = await expectSuccess(manager.post('/shifts', { ...interval, userId: employee.id, siteId: workplace.checkpoint.siteId, unpaidBreakMin: 0 }));
+    const shift = await expectSuccess(
+      manager.post('/shifts', {
+        ...interval,
+        userId: employee.id,
+        siteId: workplace.checkpoint.siteId,
+        unpaidBreakMin: 0,
+      }),
+    );
     await expectSuccess(manager.post('/shifts/publish', { shiftIds: [shift.id] }));
   }
 });
@@ -36,7 +43,10 @@ async function runJobsAt(time) {
 
 describe('effects', () => {
   it('counts the shifts that start after lastWorkingDate', async () => {
-    expect(await getEffects(employee.id, { lastWorkingDate: '2026-06-03' })).toEqual({ cancelledShiftCount: 1, unmanagedTeamNames: [] });
+    expect(await getEffects(employee.id, { lastWorkingDate: '2026-06-03' })).toEqual({
+      cancelledShiftCount: 1,
+      unmanagedTeamNames: [],
+    });
   });
 
   it('names a team that loses its only manager', async () => {
@@ -44,7 +54,12 @@ describe('effects', () => {
   });
 
   it('omits a team with a second manager', async () => {
-    await expectSuccess(admin.put(`/teams/${workplace.team.id}`, { name: 'Front office', managerIds: [manager.id, employee.id] }));
+    await expectSuccess(
+      admin.put(`/teams/${workplace.team.id}`, {
+        name: 'Front office',
+        managerIds: [manager.id, employee.id],
+      }),
+    );
     expect((await getEffects(manager.id)).unmanagedTeamNames).toEqual([]);
   });
 });
@@ -52,7 +67,11 @@ describe('effects', () => {
 describe('immediate deactivation', () => {
   it('stores the reason and refuses further requests', async () => {
     await terminateEmployee({ reason: 'Resigned' });
-    expect(await getTestRecord(hr, employee.id)).toMatchObject({ status: 'terminated', lastWorkingDate: '2026-06-01', terminationReason: 'Resigned' });
+    expect(await getTestRecord(hr, employee.id)).toMatchObject({
+      status: 'terminated',
+      lastWorkingDate: '2026-06-01',
+      terminationReason: 'Resigned',
+    });
     expect((await employee.get('/me')).body.code).toBe('account_not_active');
   });
 
@@ -120,7 +139,9 @@ describe('rehire', () => {
       term: { effectiveFrom: '2025-01-01', contractHoursWeek: 40 },
     });
     await terminateEmployee({ reason: 'End of contract' });
-    await expectSuccess(hr.post(`/hr/${employee.id}/rehire`, { startDate: '2026-09-01', term: { contractHoursWeek: 20 } }));
+    await expectSuccess(
+      hr.post(`/hr/${employee.id}/rehire`, { startDate: '2026-09-01', term: { contractHoursWeek: 20 } }),
+    );
     expect(await getTestRecord(hr, employee.id)).toMatchObject({
       status: 'pending_start',
       employeeNumber: 'H-1',
@@ -132,6 +153,8 @@ describe('rehire', () => {
   });
 
   it('returns 409 for an active user', async () => {
-    expect((await hr.post(`/hr/${employee.id}/rehire`, { startDate: '2026-09-01' })).body.code).toBe('user_already_active');
+    expect((await hr.post(`/hr/${employee.id}/rehire`, { startDate: '2026-09-01' })).body.code).toBe(
+      'user_already_active',
+    );
   });
 });

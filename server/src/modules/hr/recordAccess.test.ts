@@ -1,11 +1,19 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createTestUser, expectSuccess } from '../../../test/factories.js';
 import { postFile } from '../../../test/fileFactories.js';
-import { buildHireInput, createHrWorkplace, getTestRecord, updateTestRecord } from '../../../test/hrFactories.js';
+import {
+  buildHireInput,
+  createHrWorkplace,
+  getTestRecord,
+  updateTestRecord,
+} from '../../../test/hrFactories.js';
 import { db } from '../../../test/testServer.js';
 import { permissions } from '../../db/schema/accounts.js';
 
-const CONTACT_VALUES = { phone: '040 123', emergencyContacts: [{ name: 'Li Chen', relationship: 'Mother', phone: '040 456' }] };
+const CONTACT_VALUES = {
+  phone: '040 123',
+  emergencyContacts: [{ name: 'Li Chen', relationship: 'Mother', phone: '040 456' }],
+};
 let clients, employee;
 
 beforeAll(async () => {
@@ -13,13 +21,21 @@ beforeAll(async () => {
   employee = workplace.employee;
   clients = {
     ...workplace,
-    colleague: await createTestUser(workplace, { displayName: 'Zed Colleague', teamIds: [workplace.team.id] }),
+    colleague: await createTestUser(workplace, {
+      displayName: 'Zed Colleague',
+      teamIds: [workplace.team.id],
+    }),
     finance: await createTestUser(workplace, { roles: ['finance'] }),
     otherManager: await createTestUser(workplace, { roles: ['manager'] }),
     foreignHr: (await createHrWorkplace()).hr,
   };
   await updateTestRecord(workplace.hr, employee.id, { ...CONTACT_VALUES, notes: 'Written warning' });
-  await expectSuccess(workplace.hr.post(`/hr/${employee.id}/deactivate`, { lastWorkingDate: '2026-12-31', reason: 'Dismissed' }));
+  await expectSuccess(
+    workplace.hr.post(`/hr/${employee.id}/deactivate`, {
+      lastWorkingDate: '2026-12-31',
+      reason: 'Dismissed',
+    }),
+  );
 });
 
 it.each([
@@ -43,22 +59,29 @@ it.each([
   expect(responses.map(({ status }) => status)).toEqual(responses.map(() => expectedStatus));
 });
 
-it.each(['colleague', 'manager', 'finance', 'admin'])('refuses the list, hiring, import and export to %s', async (clientName) => {
-  const client = clients[clientName];
-  const responses = await Promise.all([
-    client.get('/people'),
-    client.get('/people/counts'),
-    client.get('/people/export'),
-    client.post('/people', buildHireInput()),
-    postFile(client, 'Name\nBen Novak', '/people/import-preview'),
-    postFile(client, 'Name\nBen Novak', '/people/import'),
-  ]);
-  expect(responses.map(({ status }) => status)).toEqual(responses.map(() => 403));
-});
+it.each(['colleague', 'manager', 'finance', 'admin'])(
+  'refuses the list, hiring, import and export to %s',
+  async (clientName) => {
+    const client = clients[clientName];
+    const responses = await Promise.all([
+      client.get('/people'),
+      client.get('/people/counts'),
+      client.get('/people/export'),
+      client.post('/people', buildHireInput()),
+      postFile(client, 'Name\nBen Novak', '/people/import-preview'),
+      postFile(client, 'Name\nBen Novak', '/people/import'),
+    ]);
+    expect(responses.map(({ status }) => status)).toEqual(responses.map(() => 403));
+  },
+);
 
 describe("the record's owner", () => {
   it('reads it without notes and terminationReason', async () => {
-    expect(await getTestRecord(employee, employee.id)).toMatchObject({ ...CONTACT_VALUES, notes: null, terminationReason: null });
+    expect(await getTestRecord(employee, employee.id)).toMatchObject({
+      ...CONTACT_VALUES,
+      notes: null,
+      terminationReason: null,
+    });
   });
 
   it('cannot read its history', async () => {
@@ -66,15 +89,20 @@ describe("the record's owner", () => {
   });
 
   it('edits contact details', async () => {
-    expect(await updateTestRecord(employee, employee.id, { address: 'Dock 1' })).toMatchObject({ address: 'Dock 1', notes: null });
+    expect(await updateTestRecord(employee, employee.id, { address: 'Dock 1' })).toMatchObject({
+      address: 'Dock 1',
+      notes: null,
+    });
   });
 
-  it.each([{ notes: null }, { startDate: '2020-01-01' }, { teamIds: [] }, { term: { effectiveFrom: '2026-01-01', contractHoursWeek: 1 } }])(
-    'cannot save %j',
-    async (values) => {
-      expect((await employee.put(`/hr/${employee.id}`, { version: 2, ...values })).status).toBe(403);
-    },
-  );
+  it.each([
+    { notes: null },
+    { startDate: '2020-01-01' },
+    { teamIds: [] },
+    { term: { effectiveFrom: '2026-01-01', contractHoursWeek: 1 } },
+  ])('cannot save %j', async (values) => {
+    expect((await employee.put(`/hr/${employee.id}`, { version: 2, ...values })).status).toBe(403);
+  });
 });
 
 describe('GET /team-contacts', () => {

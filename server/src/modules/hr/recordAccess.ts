@@ -19,7 +19,11 @@ export async function requireRecordAccess({ db, currentUser }: UserContext, user
 
 /** For record changes that also create accounts or change team memberships. */
 export function assertCanManageAccounts({ permissions }: CurrentUser): void {
-  const hasFullAccess = permissions.get('hr.view') === 'organization' && permissions.get('hr.edit') === 'organization';
+  const hasFullAccess =
+    permissions.get('hr.view') === 'organization' && permissions.get('hr.edit') === 'organization';
   if (!hasFullAccess || !permissions.has('account.manage'))
-    throw new ApiError('forbidden', 'Missing permission: account.manage and organization-wide hr.view and hr.edit');
+    throw new ApiError(
+      'forbidden',
+      'Missing permission: account.manage and organization-wide hr.view and hr.edit',
+    );
 }

@@ -12,16 +12,22 @@ beforeEach(async () => {
 });
 
 const listHistory = async (query) => (await expectSuccess(hr.get(`/hr/${userId}/history`, query))).items;
-const saveTerm = (effectiveFrom, values) => updateTestRecord(hr, userId, { term: { effectiveFrom, ...values } });
+const saveTerm = (effectiveFrom, values) =>
+  updateTestRecord(hr, userId, { term: { effectiveFrom, ...values } });
 
 describe('PUT /hr/{userId}', () => {
   it('clears a null field and keeps an omitted one', async () => {
     await updateTestRecord(hr, userId, { phone: '040 123', address: 'Dock 1' });
-    expect(await updateTestRecord(hr, userId, { phone: null })).toMatchObject({ phone: null, address: 'Dock 1' });
+    expect(await updateTestRecord(hr, userId, { phone: null })).toMatchObject({
+      phone: null,
+      address: 'Dock 1',
+    });
   });
 
   it('accepts one of two concurrent saves and returns 409 for the other', async () => {
-    const responses = await Promise.all(['111', '222'].map((phone) => hr.put(`/hr/${userId}`, { version: 0, phone })));
+    const responses = await Promise.all(
+      ['111', '222'].map((phone) => hr.put(`/hr/${userId}`, { version: 0, phone })),
+    );
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
 
@@ -74,7 +80,10 @@ describe('employment terms', () => {
     setTime('2026-06-30T21:59:00Z');
     expect((await getTestRecord(hr, userId)).contractHoursWeek).toBe(40);
     setTime('2026-06-30T22:00:00Z');
-    expect(await getTestRecord(hr, userId)).toMatchObject({ contractHoursWeek: 32.5, employmentType: 'full_time' });
+    expect(await getTestRecord(hr, userId)).toMatchObject({
+      contractHoursWeek: 32.5,
+      employmentType: 'full_time',
+    });
   });
 
   it('propagates a change to a later term only in the fields that it leaves unchanged', async () => {
@@ -91,12 +100,19 @@ describe('employment terms', () => {
     await saveTerm('2026-07-01', { employmentType: 'temporary' });
     await saveTerm('2026-09-01', { contractHoursWeek: 20 });
     const { terms } = await expectSuccess(hr.delete(`/hr/${userId}/terms/2026-07-01`));
-    expect(terms).toMatchObject([{ contractHoursWeek: 40 }, { employmentType: 'full_time', contractHoursWeek: 20 }]);
+    expect(terms).toMatchObject([
+      { contractHoursWeek: 40 },
+      { employmentType: 'full_time', contractHoursWeek: 20 },
+    ]);
   });
 
   it('moves the first term with startDate', async () => {
     const record = await updateTestRecord(hr, userId, { startDate: '2026-08-01' });
-    expect(record).toMatchObject({ status: 'pending_start', contractHoursWeek: 40, terms: [{ effectiveFrom: '2026-08-01' }] });
+    expect(record).toMatchObject({
+      status: 'pending_start',
+      contractHoursWeek: 40,
+      terms: [{ effectiveFrom: '2026-08-01' }],
+    });
   });
 });
 

@@ -33,11 +33,19 @@ function LookupOptions({ entries, selectedId, onSelect }: LookupOptionsProps) {
     <>
       {entries.length >= MIN_SEARCHABLE_COUNT && <SearchField placeholder="Search" onSearch={setSearch} />}
       {matchingEntries.length === 0 ? (
-        <Text color="secondary">{search ? 'No matches. You can add it below.' : 'The list is empty. Add the first one below.'}</Text>
+        <Text color="secondary">
+          {search ? 'No matches. You can add it below.' : 'The list is empty. Add the first one below.'}
+        </Text>
       ) : (
         <ListCard>
           {matchingEntries.map((entry) => (
-            <OptionRow key={entry.id} role="radio" label={entry.name} isChecked={entry.id === selectedId} onPress={() => onSelect(entry)} />
+            <OptionRow
+              key={entry.id}
+              role="radio"
+              label={entry.name}
+              isChecked={entry.id === selectedId}
+              onPress={() => onSelect(entry)}
+            />
           ))}
         </ListCard>
       )}
@@ -46,7 +54,11 @@ function LookupOptions({ entries, selectedId, onSelect }: LookupOptionsProps) {
 }
 
 /** Chooses a department or job title, or adds one. */
-export function LookupField<Values extends FieldValues>({ control, name, kind }: Omit<FieldProps<Values, string | null>, 'label'> & { kind: LookupKind }) {
+export function LookupField<Values extends FieldValues>({
+  control,
+  name,
+  kind,
+}: Omit<FieldProps<Values, string | null>, 'label'> & { kind: LookupKind }) {
   const { label, noun, icon } = LOOKUP_KINDS[kind];
   const { field } = useController({ control, name });
   const query = useLookupEntries(kind);
@@ -69,8 +81,14 @@ export function LookupField<Values extends FieldValues>({ control, name, kind }:
         onClear={selectedId ? () => field.onChange(null) : undefined}
       />
       {optionSheet.isOpen && (
-        <Sheet title={label} footer={<Button label={`New ${noun}`} icon="add" variant="secondary" onPress={entrySheet.open} />} onClose={optionSheet.close}>
-          <QueryView query={query}>{(entries) => <LookupOptions entries={entries} selectedId={selectedId} onSelect={selectEntry} />}</QueryView>
+        <Sheet
+          title={label}
+          footer={<Button label={`New ${noun}`} icon="add" variant="secondary" onPress={entrySheet.open} />}
+          onClose={optionSheet.close}
+        >
+          <QueryView query={query}>
+            {(entries) => <LookupOptions entries={entries} selectedId={selectedId} onSelect={selectEntry} />}
+          </QueryView>
         </Sheet>
       )}
       {entrySheet.isOpen && <LookupEntrySheet kind={kind} onSaved={selectEntry} onClose={entrySheet.close} />}

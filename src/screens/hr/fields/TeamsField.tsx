@@ -10,7 +10,11 @@ import { describeManagers } from '../../accounts/describeManagers';
 import { QueryView } from '../../common/QueryView';
 
 /** Renders nothing in an organization without teams. */
-export function TeamsField<Values extends FieldValues>({ control, name, label }: FieldProps<Values, string[]>) {
+export function TeamsField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+}: FieldProps<Values, string[]>) {
   const query = useTeams();
   const sheet = useDisclosure();
   const teamIds: string[] = useWatch({ control, name });
@@ -19,7 +23,12 @@ export function TeamsField<Values extends FieldValues>({ control, name, label }:
   const selectedTeams = query.data?.filter(({ id }) => teamIds.includes(id)) ?? [];
   return (
     <>
-      <PickerField label={label} icon="people-outline" valueText={selectedTeams.map((team) => team.name).join(', ')} onPress={sheet.open} />
+      <PickerField
+        label={label}
+        icon="people-outline"
+        valueText={selectedTeams.map((team) => team.name).join(', ')}
+        onPress={sheet.open}
+      />
       {sheet.isOpen && (
         <Sheet title={label} footer={<Button label="Done" onPress={sheet.close} />} onClose={sheet.close}>
           <QueryView query={query}>
@@ -28,7 +37,11 @@ export function TeamsField<Values extends FieldValues>({ control, name, label }:
                 control={control}
                 name={name}
                 label="Member of"
-                options={teams.map((team) => ({ value: team.id, label: team.name, detail: describeManagers(team) }))}
+                options={teams.map((team) => ({
+                  value: team.id,
+                  label: team.name,
+                  detail: describeManagers(team),
+                }))}
               />
             )}
           </QueryView>

@@ -15,10 +15,17 @@ const EMPLOYMENT_TYPE_OPTIONS = [
 
 export function buildTermFormValues(term: InitialTermInput = {}): TermFormValues {
   const { jobTitleId = null, departmentId = null, employmentType = null } = term;
-  return { jobTitleId, departmentId, employmentType, contractHoursWeek: String(term.contractHoursWeek ?? '') };
+  return {
+    jobTitleId,
+    departmentId,
+    employmentType,
+    contractHoursWeek: String(term.contractHoursWeek ?? ''),
+  };
 }
 
-export function TermFields<Values extends { term: TermFormValues }>({ control }: Pick<FieldProps<Values, unknown>, 'control'>) {
+export function TermFields<Values extends { term: TermFormValues }>({
+  control,
+}: Pick<FieldProps<Values, unknown>, 'control'>) {
   // TypeScript cannot derive a path from the constraint on Values.
   const getPath = <Value,>(field: keyof TermFormValues) => `term.${field}` as FieldPathByValue<Values, Value>;
   return (
@@ -26,8 +33,19 @@ export function TermFields<Values extends { term: TermFormValues }>({ control }:
       <LookupField control={control} name={getPath<string | null>('jobTitleId')} kind="jobTitle" />
       <LookupField control={control} name={getPath<string | null>('departmentId')} kind="department" />
       <FieldRow>
-        <SelectField control={control} name={getPath<string | number | null>('employmentType')} label="Employment type" options={EMPLOYMENT_TYPE_OPTIONS} />
-        <TextField control={control} name={getPath<string>('contractHoursWeek')} label="Hours a week" keyboardType="decimal-pad" returnKeyType="done" />
+        <SelectField
+          control={control}
+          name={getPath<string | number | null>('employmentType')}
+          label="Employment type"
+          options={EMPLOYMENT_TYPE_OPTIONS}
+        />
+        <TextField
+          control={control}
+          name={getPath<string>('contractHoursWeek')}
+          label="Hours a week"
+          keyboardType="decimal-pad"
+          returnKeyType="done"
+        />
       </FieldRow>
     </>
   );

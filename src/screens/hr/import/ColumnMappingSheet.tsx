@@ -34,7 +34,12 @@ export function ColumnMappingSheet({ columns, onApply, onClose }: ColumnMappingS
 
   return (
     <>
-      <Sheet title="Columns" subtitle="Choose what each column holds" footer={<Button label="Apply" onPress={applyFields} />} onClose={onClose}>
+      <Sheet
+        title="Columns"
+        subtitle="Choose what each column holds"
+        footer={<Button label="Apply" onPress={applyFields} />}
+        onClose={onClose}
+      >
         {fields.map((field, index) => {
           const sampleText = columns[index]?.sampleText?.slice(0, MAX_SAMPLE_LENGTH);
           return (

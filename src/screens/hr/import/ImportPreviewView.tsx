@@ -52,7 +52,12 @@ export function ImportPreviewView({ file, onPickFile, onImported }: ImportPrevie
       <Screen {...frameProps}>
         <UploadProgress progress={progress} />
         {query.isError ? (
-          <EmptyState icon="alert-circle-outline" tone="amber" title="Could not read the file" message={describeError(query.error)}>
+          <EmptyState
+            icon="alert-circle-outline"
+            tone="amber"
+            title="Could not read the file"
+            message={describeError(query.error)}
+          >
             <Button label="Choose another file" onPress={onPickFile} />
             <Button label="Retry" variant="plain" onPress={query.refetch} />
           </EmptyState>
@@ -67,13 +72,24 @@ export function ImportPreviewView({ file, onPickFile, onImported }: ImportPrevie
     const rows = preview.rows.filter((row) => row.outcome === value);
     return { value, label: `${label} ${rows.length}`, rows };
   }).filter(({ rows }) => rows.length > 0);
-  const { value: outcome, rows = [] } = groups.find(({ value }) => value === selectedOutcome) ?? groups[0] ?? {};
+  const { value: outcome, rows = [] } =
+    groups.find(({ value }) => value === selectedOutcome) ?? groups[0] ?? {};
   const writeCount = preview.rows.filter((row) => row.outcome === 'new' || row.outcome === 'changed').length;
   const needsDateOrder = preview.ambiguousDate !== null && !params.dateOrder;
   const importLabel = writeCount > 0 ? `Import ${formatPeopleCount(writeCount)}` : 'Nothing to import';
 
   return (
-    <ScreenFrame {...frameProps} actions={<IconButton icon="folder-open-outline" label="Choose another file" isDisabled={importAction.isLoading} onPress={onPickFile} />}>
+    <ScreenFrame
+      {...frameProps}
+      actions={
+        <IconButton
+          icon="folder-open-outline"
+          label="Choose another file"
+          isDisabled={importAction.isLoading}
+          onPress={onPickFile}
+        />
+      }
+    >
       <FlashList
         data={rows}
         keyExtractor={(row) => String(row.rowNumber)}
@@ -106,5 +122,11 @@ export function ImportPreviewView({ file, onPickFile, onImported }: ImportPrevie
 const useStyles = createStyles((colors) => ({
   header: { paddingBottom: SPACING.md },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  footer: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 }));

@@ -14,10 +14,18 @@ export function ImportResultView({ result }: { result: ImportResult }) {
     <Screen footer={<Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />}>
       <SuccessHeader
         title="Import finished"
-        message={joinDetails(`${newCount} added`, changedCount > 0 && `${changedCount} changed`, unchangedCount > 0 && `${unchangedCount} unchanged`)}
+        message={joinDetails(
+          `${newCount} added`,
+          changedCount > 0 && `${changedCount} changed`,
+          unchangedCount > 0 && `${unchangedCount} unchanged`,
+        )}
       />
       {invalidCount > 0 && (
-        <Banner tone="amber" title={`${formatCount(invalidCount, 'row')} skipped`} message="Correct the file and import it again. Nobody is added twice." />
+        <Banner
+          tone="amber"
+          title={`${formatCount(invalidCount, 'row')} skipped`}
+          message="Correct the file and import it again. Nobody is added twice."
+        />
       )}
       {newCount > 0 && <InvitationCard createdSince={result.importedAt} />}
     </Screen>

@@ -11,7 +11,13 @@ export function ImportRow({ row, columns }: { row: ImportRowPreview; columns: Im
   return (
     <ListRow
       title={name || 'No name'}
-      detail={joinDetails(`Row ${row.rowNumber}`, outcome === 'invalid' && 'will be skipped', row.jobTitle, row.department, startDate && `from ${formatFullDate(startDate)}`)}
+      detail={joinDetails(
+        `Row ${row.rowNumber}`,
+        outcome === 'invalid' && 'will be skipped',
+        row.jobTitle,
+        row.department,
+        startDate && `from ${formatFullDate(startDate)}`,
+      )}
       leading={(outcome === 'new' || outcome === 'unchanged') && <Avatar name={name} />}
     >
       <ChangeList changes={row.changes} />

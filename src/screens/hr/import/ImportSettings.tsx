@@ -5,7 +5,13 @@ import { IconBox } from '../../../components/IconBox';
 import { ListRow } from '../../../components/ListRow';
 import { OptionRow } from '../../../components/OptionRow';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import type { AddedReference, AmbiguousDate, DateOrder, ImportPreview, PreviewImportParams } from '../../../services/generated/api';
+import type {
+  AddedReference,
+  AmbiguousDate,
+  DateOrder,
+  ImportPreview,
+  PreviewImportParams,
+} from '../../../services/generated/api';
 import { formatCount } from '../../../utils/text';
 import { formatFullDate } from '../recordFields';
 import { ColumnMappingSheet } from './ColumnMappingSheet';
@@ -28,12 +34,26 @@ interface DateOrderCardProps {
 }
 
 function DateOrderCard({ date, value, onChange }: DateOrderCardProps) {
-  const buildOptionProps = (dateOrder: DateOrder) => ({ role: 'radio' as const, isChecked: value === dateOrder, onPress: () => onChange(dateOrder) });
+  const buildOptionProps = (dateOrder: DateOrder) => ({
+    role: 'radio' as const,
+    isChecked: value === dateOrder,
+    onPress: () => onChange(dateOrder),
+  });
   return (
     <ListCard>
-      <ListRow title={`Which date is ${date.text}?`} detail="Your answer applies to the whole file" leading={<IconBox icon="calendar-outline" tone={value ? 'green' : 'amber'} />} />
-      <OptionRow label={formatFullDate(date.dayFirstDate) || 'Day first'} {...buildOptionProps('day_first')} />
-      <OptionRow label={formatFullDate(date.monthFirstDate) || 'Month first'} {...buildOptionProps('month_first')} />
+      <ListRow
+        title={`Which date is ${date.text}?`}
+        detail="Your answer applies to the whole file"
+        leading={<IconBox icon="calendar-outline" tone={value ? 'green' : 'amber'} />}
+      />
+      <OptionRow
+        label={formatFullDate(date.dayFirstDate) || 'Day first'}
+        {...buildOptionProps('day_first')}
+      />
+      <OptionRow
+        label={formatFullDate(date.monthFirstDate) || 'Month first'}
+        {...buildOptionProps('month_first')}
+      />
     </ListCard>
   );
 }
@@ -44,7 +64,11 @@ interface ImportSettingsProps {
   onChange: (params: PreviewImportParams) => void;
 }
 
-export function ImportSettings({ preview: { columns, ambiguousDate, addedReferences }, params, onChange }: ImportSettingsProps) {
+export function ImportSettings({
+  preview: { columns, ambiguousDate, addedReferences },
+  params,
+  onChange,
+}: ImportSettingsProps) {
   const mappingSheet = useDisclosure();
   const skippedColumns = columns.filter(({ field, sampleText }) => !field && sampleText);
   return (
@@ -52,15 +76,36 @@ export function ImportSettings({ preview: { columns, ambiguousDate, addedReferen
       <ListCard>
         <ListRow
           title={`${columns.filter(({ field }) => field).length} of ${formatCount(columns.length, 'column')} matched`}
-          detail={skippedColumns.length > 0 ? `Not imported: ${skippedColumns.map(({ header }) => header || 'no heading').join(', ')}` : 'Check or change them'}
+          detail={
+            skippedColumns.length > 0
+              ? `Not imported: ${skippedColumns.map(({ header }) => header || 'no heading').join(', ')}`
+              : 'Check or change them'
+          }
           leading={<IconBox icon="grid-outline" tone={skippedColumns.length > 0 ? 'amber' : 'green'} />}
           onPress={mappingSheet.open}
         />
       </ListCard>
-      {ambiguousDate && <DateOrderCard date={ambiguousDate} value={params.dateOrder} onChange={(dateOrder) => onChange({ ...params, dateOrder })} />}
-      {addedReferences.length > 0 && <Banner tone="sky" icon="add-circle" title="Will also be added" message={describeAddedReferences(addedReferences)} />}
+      {ambiguousDate && (
+        <DateOrderCard
+          date={ambiguousDate}
+          value={params.dateOrder}
+          onChange={(dateOrder) => onChange({ ...params, dateOrder })}
+        />
+      )}
+      {addedReferences.length > 0 && (
+        <Banner
+          tone="sky"
+          icon="add-circle"
+          title="Will also be added"
+          message={describeAddedReferences(addedReferences)}
+        />
+      )}
       {mappingSheet.isOpen && (
-        <ColumnMappingSheet columns={columns} onApply={(fields) => onChange({ ...params, columnFields: fields.join(',') })} onClose={mappingSheet.close} />
+        <ColumnMappingSheet
+          columns={columns}
+          onApply={(fields) => onChange({ ...params, columnFields: fields.join(',') })}
+          onClose={mappingSheet.close}
+        />
       )}
     </>
   );

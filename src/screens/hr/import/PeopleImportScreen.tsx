@@ -34,14 +34,36 @@ export function PeopleImportScreen() {
   });
 
   if (result) return <ImportResultView result={result} />;
-  if (file) return <ImportPreviewView key={file.uri} file={file} onPickFile={pickAction.onPress} onImported={setResult} />;
+  if (file)
+    return (
+      <ImportPreviewView key={file.uri} file={file} onPickFile={pickAction.onPress} onImported={setResult} />
+    );
   return (
-    <Screen title="Import people" footer={<Button label="Choose a file" icon="folder-open-outline" {...pickAction} />}>
-      <EmptyState icon="cloud-upload-outline" title="Bring your spreadsheet" message="A CSV or Excel file with headings and a row for each person, up to 10,000." />
+    <Screen
+      title="Import people"
+      footer={<Button label="Choose a file" icon="folder-open-outline" {...pickAction} />}
+    >
+      <EmptyState
+        icon="cloud-upload-outline"
+        title="Bring your spreadsheet"
+        message="A CSV or Excel file with headings and a row for each person, up to 10,000."
+      />
       <ListCard>
-        <ListRow title="Use the file you have" detail="Only a name is required" leading={<IconBox icon="grid-outline" tone="sky" />} />
-        <ListRow title="Check it first" detail="Nothing is saved until you confirm" leading={<IconBox icon="eye-outline" tone="amber" />} />
-        <ListRow title="Import again any time" detail="People already here are updated" leading={<IconBox icon="sync-outline" tone="green" />} />
+        <ListRow
+          title="Use the file you have"
+          detail="Only a name is required"
+          leading={<IconBox icon="grid-outline" tone="sky" />}
+        />
+        <ListRow
+          title="Check it first"
+          detail="Nothing is saved until you confirm"
+          leading={<IconBox icon="eye-outline" tone="amber" />}
+        />
+        <ListRow
+          title="Import again any time"
+          detail="People already here are updated"
+          leading={<IconBox icon="sync-outline" tone="green" />}
+        />
       </ListCard>
     </Screen>
   );

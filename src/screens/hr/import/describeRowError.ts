@@ -1,4 +1,9 @@
-import type { ImportColumn, ImportErrorCause, ImportField, ImportRowError } from '../../../services/generated/api';
+import type {
+  ImportColumn,
+  ImportErrorCause,
+  ImportField,
+  ImportRowError,
+} from '../../../services/generated/api';
 import { EMPLOYMENT_TYPE_LABELS, IMPORT_FIELD_LABELS } from '../recordFields';
 
 const EXPECTED_FORMATS: Partial<Record<ImportField, string>> = {
@@ -17,7 +22,10 @@ const EXPECTED_FORMATS: Partial<Record<ImportField, string>> = {
 };
 
 /** `label` is the column's own heading, or the field's name when the file lacks the column. */
-export function describeRowError({ field, cause, text, otherRowNumber }: ImportRowError, columns: ImportColumn[]) {
+export function describeRowError(
+  { field, cause, text, otherRowNumber }: ImportRowError,
+  columns: ImportColumn[],
+) {
   const messages: Record<ImportErrorCause, string> = {
     required: 'This is missing.',
     invalid_format: `“${text}” is not ${(field && EXPECTED_FORMATS[field]) ?? 'valid'}.`,
@@ -33,6 +41,8 @@ export function describeRowError({ field, cause, text, otherRowNumber }: ImportR
     extra_cells: 'It has more cells than there are headings.',
     summary_row: 'It looks like a total, not a person.',
   };
-  const label = field ? columns.find((column) => column.field === field)?.header || IMPORT_FIELD_LABELS[field] : 'Whole row';
+  const label = field
+    ? columns.find((column) => column.field === field)?.header || IMPORT_FIELD_LABELS[field]
+    : 'Whole row';
   return { label, text: messages[cause] };
 }

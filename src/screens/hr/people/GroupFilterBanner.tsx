@@ -9,5 +9,12 @@ import type { GroupFilters } from './PeopleFilterSheet';
 export function GroupFilterBanner({ filters, onClear }: { filters: GroupFilters; onClear: () => void }) {
   const entities = compact([useLookupEntries('department').data, useTeams().data, useSites().data]).flat();
   const names = entities.filter(({ id }) => Object.values(filters).includes(id)).map(({ name }) => name);
-  return <Banner tone="indigo" icon="options-outline" title={joinDetails(...names)} action={{ label: 'Clear', onPress: onClear }} />;
+  return (
+    <Banner
+      tone="indigo"
+      icon="options-outline"
+      title={joinDetails(...names)}
+      action={{ label: 'Clear', onPress: onClear }}
+    />
+  );
 }

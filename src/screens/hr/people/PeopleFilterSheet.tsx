@@ -35,16 +35,39 @@ export function PeopleFilterSheet({ filters, onApply, onClose }: PeopleFilterShe
   };
   const footer = (
     <Row>
-      <Button label="Reset" variant="secondary" isFlexible onPress={() => applyFilters({ ...NO_GROUP_FILTERS, status: 'active' })} />
+      <Button
+        label="Reset"
+        variant="secondary"
+        isFlexible
+        onPress={() => applyFilters({ ...NO_GROUP_FILTERS, status: 'active' })}
+      />
       <Button label="Show people" isFlexible onPress={() => applyFilters(getValues())} />
     </Row>
   );
   return (
     <Sheet title="Filters" footer={footer} onClose={onClose}>
-      <SelectField control={control} name="status" label="Status" icon="flag-outline" options={STATUS_OPTIONS} />
-      <SelectField control={control} name="departmentId" label="Department" icon="business-outline" options={departmentOptions} />
+      <SelectField
+        control={control}
+        name="status"
+        label="Status"
+        icon="flag-outline"
+        options={STATUS_OPTIONS}
+      />
+      <SelectField
+        control={control}
+        name="departmentId"
+        label="Department"
+        icon="business-outline"
+        options={departmentOptions}
+      />
       <SelectField control={control} name="teamId" label="Team" icon="people-outline" options={teamOptions} />
-      <SelectField control={control} name="siteId" label="Main site" icon="location-outline" options={siteOptions} />
+      <SelectField
+        control={control}
+        name="siteId"
+        label="Main site"
+        icon="location-outline"
+        options={siteOptions}
+      />
     </Sheet>
   );
 }

@@ -32,16 +32,39 @@ export function PeopleMenuButton({ exportParams }: { exportParams: ExportPeopleP
     onPress: () => navigation.navigate('LookupEntries', { kind }),
   });
   const items: (MenuItem | false)[] = [
-    canEdit && canManageAccounts && { label: 'Import people', detail: 'From a CSV or Excel file', icon: 'cloud-upload-outline', onPress: () => navigation.navigate('PeopleImport') },
-    { label: 'Export this list', detail: 'As a CSV file', icon: 'download-outline', tone: 'green', onPress: exportAction.onPress },
-    canManageAccounts && { label: 'Invite everyone', detail: 'Who has not signed in yet', icon: 'paper-plane-outline', tone: 'sky', onPress: invitationSheet.open },
+    canEdit &&
+      canManageAccounts && {
+        label: 'Import people',
+        detail: 'From a CSV or Excel file',
+        icon: 'cloud-upload-outline',
+        onPress: () => navigation.navigate('PeopleImport'),
+      },
+    {
+      label: 'Export this list',
+      detail: 'As a CSV file',
+      icon: 'download-outline',
+      tone: 'green',
+      onPress: exportAction.onPress,
+    },
+    canManageAccounts && {
+      label: 'Invite everyone',
+      detail: 'Who has not signed in yet',
+      icon: 'paper-plane-outline',
+      tone: 'sky',
+      onPress: invitationSheet.open,
+    },
     canEdit && buildLookupItem('department'),
     canEdit && buildLookupItem('jobTitle'),
   ];
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="Import, export and more" isDisabled={exportAction.isLoading} onPress={menu.open} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Import, export and more"
+        isDisabled={exportAction.isLoading}
+        onPress={menu.open}
+      />
       {menu.isOpen && <MenuSheet title="People" items={items} onClose={menu.close} />}
       {invitationSheet.isOpen && (
         <Sheet title="Invite everyone" onClose={invitationSheet.close}>

@@ -45,15 +45,27 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>) {
       <SearchField
         placeholder="Name, number or job title"
         onSearch={setSearch}
-        trailing={<IconButton icon="options-outline" label="Filters" variant="plain" onPress={filterSheet.open} />}
+        trailing={
+          <IconButton icon="options-outline" label="Filters" variant="plain" onPress={filterSheet.open} />
+        }
       />
-      {hasGroupFilter && <GroupFilterBanner filters={groupFilters} onClear={() => setGroupFilters(NO_GROUP_FILTERS)} />}
+      {hasGroupFilter && (
+        <GroupFilterBanner filters={groupFilters} onClear={() => setGroupFilters(NO_GROUP_FILTERS)} />
+      )}
       {!hasGroupFilter && search === '' && <DocumentStats />}
-      <FilterChips options={listStatusChips(status, counts)} value={status} onChange={(value) => navigation.setParams({ status: value })} />
+      <FilterChips
+        options={listStatusChips(status, counts)}
+        value={status}
+        onChange={(value) => navigation.setParams({ status: value })}
+      />
     </>
   );
   const emptyState =
-    search || hasGroupFilter ? <NoSearchResults /> : <EmptyState icon="people-outline" title="Nobody here" message="No one has this status at the moment." />;
+    search || hasGroupFilter ? (
+      <NoSearchResults />
+    ) : (
+      <EmptyState icon="people-outline" title="Nobody here" message="No one has this status at the moment." />
+    );
 
   const renderRow = (person: PersonSummary) => {
     const pill = findRowPill(person, status, today);
@@ -71,15 +83,35 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>) {
   return (
     <ScreenFrame
       title="People"
-      subtitle={totals ? joinDetails(`${totals.employed} employed`, totals.pending_start > 0 && `${totals.pending_start} starting soon`) : 'HR records'}
+      subtitle={
+        totals
+          ? joinDetails(
+              `${totals.employed} employed`,
+              totals.pending_start > 0 && `${totals.pending_start} starting soon`,
+            )
+          : 'HR records'
+      }
       actions={
         <>
           <PeopleMenuButton exportParams={{ ...params, status }} />
-          {canEdit && canManageAccounts && <IconButton icon="add" label="New person" variant="primary" onPress={() => navigation.navigate('Hire')} />}
+          {canEdit && canManageAccounts && (
+            <IconButton
+              icon="add"
+              label="New person"
+              variant="primary"
+              onPress={() => navigation.navigate('Hire')}
+            />
+          )}
         </>
       }
     >
-      <PagedList query={query} header={header} emptyState={emptyState} getKey={(person) => person.userId} renderRow={renderRow} />
+      <PagedList
+        query={query}
+        header={header}
+        emptyState={emptyState}
+        getKey={(person) => person.userId}
+        renderRow={renderRow}
+      />
       {filterSheet.isOpen && (
         <PeopleFilterSheet
           filters={{ ...groupFilters, status }}

@@ -18,5 +18,8 @@ const FIXED_CHIPS: PeopleStatusFilter[] = ['pending_start', 'probation', 'termin
 export function listStatusChips(selectedStatus: PeopleStatusFilter, counts: PeopleCounts | undefined) {
   const hasChip = selectedStatus === 'active' || FIXED_CHIPS.includes(selectedStatus);
   const statuses: PeopleStatusFilter[] = ['active', ...(hasChip ? [] : [selectedStatus]), ...FIXED_CHIPS];
-  return statuses.map((status) => ({ value: status, label: `${STATUS_FILTER_LABELS[status]} ${counts?.[status] ?? ''}`.trim() }));
+  return statuses.map((status) => ({
+    value: status,
+    label: `${STATUS_FILTER_LABELS[status]} ${counts?.[status] ?? ''}`.trim(),
+  }));
 }

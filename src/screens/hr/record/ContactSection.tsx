@@ -12,13 +12,25 @@ function ContactSheet({ record, onClose }: RecordSheetProps) {
     record,
     onClose,
     schema: contactFormSchema,
-    defaultValues: { phone: record.phone ?? '', personalEmail: record.personalEmail ?? '', address: record.address ?? '' },
+    defaultValues: {
+      phone: record.phone ?? '',
+      personalEmail: record.personalEmail ?? '',
+      address: record.address ?? '',
+    },
     buildInput: pickChangedValues,
   });
   const { control } = form;
   return (
     <RecordFormSheet title="Contact" form={form} onClose={onClose}>
-      <TextField control={control} name="phone" label="Phone" icon="call-outline" hint="Team managers see this too." keyboardType="phone-pad" autoComplete={isOwnRecord ? 'tel' : 'off'} />
+      <TextField
+        control={control}
+        name="phone"
+        label="Phone"
+        icon="call-outline"
+        hint="Team managers see this too."
+        keyboardType="phone-pad"
+        autoComplete={isOwnRecord ? 'tel' : 'off'}
+      />
       <TextField
         control={control}
         name="personalEmail"
@@ -28,7 +40,14 @@ function ContactSheet({ record, onClose }: RecordSheetProps) {
         autoComplete={isOwnRecord ? 'email' : 'off'}
         {...VERBATIM_INPUT}
       />
-      <TextField control={control} name="address" label="Address" autoCapitalize="words" autoComplete={isOwnRecord ? 'street-address' : 'off'} multiline />
+      <TextField
+        control={control}
+        name="address"
+        label="Address"
+        autoCapitalize="words"
+        autoComplete={isOwnRecord ? 'street-address' : 'off'}
+        multiline
+      />
     </RecordFormSheet>
   );
 }
@@ -40,5 +59,13 @@ export function ContactSection({ record, canEdit }: { record: HrRecord; canEdit:
     { label: 'Personal e-mail', value: record.personalEmail },
     { label: 'Address', value: record.address },
   ].map((detail) => ({ ...detail, isFullWidth: true }));
-  return <RecordSection label="Contact" record={record} details={details} canEdit={canEdit} EditSheet={ContactSheet} />;
+  return (
+    <RecordSection
+      label="Contact"
+      record={record}
+      details={details}
+      canEdit={canEdit}
+      EditSheet={ContactSheet}
+    />
+  );
 }

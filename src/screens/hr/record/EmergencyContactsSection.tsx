@@ -23,24 +23,48 @@ function RemoveContactButton({ record, contact, onClose }: RecordSheetProps & { 
   const updateRecord = useUpdateHrRecord(record.userId);
   const action = useAction(async () => {
     const message = 'They will no longer be called in an emergency.';
-    if (!(await confirmAction({ title: `Remove ${contact.name}?`, message, confirmLabel: 'Remove', isDestructive: true }))) return;
+    if (
+      !(await confirmAction({
+        title: `Remove ${contact.name}?`,
+        message,
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      }))
+    )
+      return;
     const { version, emergencyContacts } = await reloadRecord();
-    await updateRecord.mutateAsync({ version, emergencyContacts: emergencyContacts.filter((other) => !isEqual(other, contact)) });
+    await updateRecord.mutateAsync({
+      version,
+      emergencyContacts: emergencyContacts.filter((other) => !isEqual(other, contact)),
+    });
     showToast('Contact removed');
     onClose();
   });
   return <Button label="Remove contact" variant="danger" {...action} />;
 }
 
-function EmergencyContactSheet({ record, contact, onClose }: RecordSheetProps & { contact?: EmergencyContact }) {
+function EmergencyContactSheet({
+  record,
+  contact,
+  onClose,
+}: RecordSheetProps & { contact?: EmergencyContact }) {
   const form = useRecordForm({
     record,
     onClose,
     schema: emergencyContactFormSchema,
-    defaultValues: { name: contact?.name ?? '', relationship: contact?.relationship ?? '', phone: contact?.phone ?? '' },
+    defaultValues: {
+      name: contact?.name ?? '',
+      relationship: contact?.relationship ?? '',
+      phone: contact?.phone ?? '',
+    },
     buildInput(values, _initialRecord, { emergencyContacts: contacts }) {
       const editedIndex = contacts.findIndex((other) => isEqual(other, contact));
-      return { emergencyContacts: editedIndex < 0 ? [...contacts, values] : contacts.map((other, index) => (index === editedIndex ? values : other)) };
+      return {
+        emergencyContacts:
+          editedIndex < 0
+            ? [...contacts, values]
+            : contacts.map((other, index) => (index === editedIndex ? values : other)),
+      };
     },
   });
   const { control } = form;
@@ -52,9 +76,29 @@ function EmergencyContactSheet({ record, contact, onClose }: RecordSheetProps & 
       footer={contact && <RemoveContactButton record={record} contact={contact} onClose={onClose} />}
       onClose={onClose}
     >
-      <TextField control={control} name="name" label="Name" icon="person-outline" autoCapitalize="words" autoCorrect={false} />
-      <TextField control={control} name="relationship" label="Relationship" icon="heart-outline" placeholder="Partner, parent, friend…" />
-      <TextField control={control} name="phone" label="Phone" icon="call-outline" keyboardType="phone-pad" onSubmitEditing={form.submit} />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        icon="person-outline"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <TextField
+        control={control}
+        name="relationship"
+        label="Relationship"
+        icon="heart-outline"
+        placeholder="Partner, parent, friend…"
+      />
+      <TextField
+        control={control}
+        name="phone"
+        label="Phone"
+        icon="call-outline"
+        keyboardType="phone-pad"
+        onSubmitEditing={form.submit}
+      />
     </RecordFormSheet>
   );
 }
@@ -69,7 +113,13 @@ export function EmergencyContactsSection({ record, canEdit }: { record: HrRecord
       <ListCard>
         {contacts.map((contact, index) => (
           <PhoneRow key={index} contact={contact}>
-            {canEdit && <IconButton icon="create-outline" label={`Edit ${contact.name}`} onPress={() => setSheetProps({ contact })} />}
+            {canEdit && (
+              <IconButton
+                icon="create-outline"
+                label={`Edit ${contact.name}`}
+                onPress={() => setSheetProps({ contact })}
+              />
+            )}
           </PhoneRow>
         ))}
         {contacts.length === 0 && (
@@ -81,7 +131,9 @@ export function EmergencyContactsSection({ record, canEdit }: { record: HrRecord
           />
         )}
       </ListCard>
-      {sheetProps && <EmergencyContactSheet record={record} {...sheetProps} onClose={() => setSheetProps(null)} />}
+      {sheetProps && (
+        <EmergencyContactSheet record={record} {...sheetProps} onClose={() => setSheetProps(null)} />
+      )}
     </Section>
   );
 }

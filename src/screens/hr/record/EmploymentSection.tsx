@@ -29,11 +29,24 @@ function EmploymentSheet({ record, onClose }: RecordSheetProps) {
   const { control } = form;
   return (
     <RecordFormSheet title="Employment" form={form} onClose={onClose}>
-      <TextField control={control} name="employeeNumber" label="Employee number" icon="id-card-outline" returnKeyType="done" {...VERBATIM_INPUT} />
+      <TextField
+        control={control}
+        name="employeeNumber"
+        label="Employee number"
+        icon="id-card-outline"
+        returnKeyType="done"
+        {...VERBATIM_INPUT}
+      />
       <DateField control={control} name="startDate" label="Start date" isOptional />
       <DateField control={control} name="probationEndDate" label="Probation end" isOptional />
       <DateField control={control} name="contractEndDate" label="Contract end" isOptional />
-      <SelectField control={control} name="mainSiteId" label="Main site" icon="location-outline" options={siteOptions} />
+      <SelectField
+        control={control}
+        name="mainSiteId"
+        label="Main site"
+        icon="location-outline"
+        options={siteOptions}
+      />
       {canManageAccounts && <TeamsField control={control} name="teamIds" label="Teams" />}
     </RecordFormSheet>
   );
@@ -48,5 +61,13 @@ export function EmploymentSection({ record }: { record: HrRecord }) {
     { label: 'Main site', value: record.mainSite },
     { label: 'Teams', value: record.teamNames.join(', ') },
   ];
-  return <RecordSection label="Employment" record={record} details={details} canEdit={record.canEditAll} EditSheet={EmploymentSheet} />;
+  return (
+    <RecordSection
+      label="Employment"
+      record={record}
+      details={details}
+      canEdit={record.canEditAll}
+      EditSheet={EmploymentSheet}
+    />
+  );
 }

@@ -75,7 +75,11 @@ export function HrRecordScreen({ route, navigation }: ScreenProps<'HrRecord'>) {
   const renderHeader = (record: HrRecord) => (
     <>
       <RecordSummary record={record} />
-      <SegmentedControl options={TABS.filter(({ value }) => value !== 'history' || record.canViewAll)} value={tab} onChange={setTab} />
+      <SegmentedControl
+        options={TABS.filter(({ value }) => value !== 'history' || record.canViewAll)}
+        value={tab}
+        onChange={setTab}
+      />
     </>
   );
 
@@ -96,7 +100,13 @@ export function HrRecordScreen({ route, navigation }: ScreenProps<'HrRecord'>) {
             {tab === 'work' && <WorkTab record={record} />}
             {tab === 'personal' && <PersonalTab record={record} />}
             {tab === 'documents' && <EmployeeDocuments userId={userId} />}
-            {signInCode && <SignInCodeSheet user={record} signInCode={signInCode} onClose={() => navigation.setParams({ signInCode: null })} />}
+            {signInCode && (
+              <SignInCodeSheet
+                user={record}
+                signInCode={signInCode}
+                onClose={() => navigation.setParams({ signInCode: null })}
+              />
+            )}
           </>
         )}
       </QueryView>

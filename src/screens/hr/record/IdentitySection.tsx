@@ -18,15 +18,39 @@ function IdentitySheet({ record, onClose }: RecordSheetProps) {
     record,
     onClose,
     schema: identityFormSchema,
-    defaultValues: { displayName: record.displayName, legalName: record.legalName ?? '', dateOfBirth: record.dateOfBirth },
+    defaultValues: {
+      displayName: record.displayName,
+      legalName: record.legalName ?? '',
+      dateOfBirth: record.dateOfBirth,
+    },
     buildInput: pickChangedValues,
   });
   const { control } = form;
   return (
     <RecordFormSheet title="Personal details" form={form} onClose={onClose}>
-      <TextField control={control} name="displayName" label="Preferred name" icon="person-outline" hint="The full name that colleagues see." {...NAME_INPUT} />
-      <TextField control={control} name="legalName" label="Legal name" icon="id-card-outline" returnKeyType="done" {...NAME_INPUT} />
-      <DateField control={control} name="dateOfBirth" label="Date of birth" suggestedValue={suggestedBirthDate} isOptional />
+      <TextField
+        control={control}
+        name="displayName"
+        label="Preferred name"
+        icon="person-outline"
+        hint="The full name that colleagues see."
+        {...NAME_INPUT}
+      />
+      <TextField
+        control={control}
+        name="legalName"
+        label="Legal name"
+        icon="id-card-outline"
+        returnKeyType="done"
+        {...NAME_INPUT}
+      />
+      <DateField
+        control={control}
+        name="dateOfBirth"
+        label="Date of birth"
+        suggestedValue={suggestedBirthDate}
+        isOptional
+      />
     </RecordFormSheet>
   );
 }
@@ -37,5 +61,13 @@ export function IdentitySection({ record }: { record: HrRecord }) {
     { label: 'Legal name', value: record.legalName },
     { label: 'Date of birth', value: formatFullDate(record.dateOfBirth) },
   ];
-  return <RecordSection label="Personal details" record={record} details={details} canEdit={record.canEditAll} EditSheet={IdentitySheet} />;
+  return (
+    <RecordSection
+      label="Personal details"
+      record={record}
+      details={details}
+      canEdit={record.canEditAll}
+      EditSheet={IdentitySheet}
+    />
+  );
 }

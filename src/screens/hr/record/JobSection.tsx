@@ -10,7 +10,12 @@ import { EMPLOYMENT_TYPE_LABELS, formatContractHours, formatFullDate } from '../
 import { RecordSection } from './RecordSection';
 import { TermSheet } from './TermSheet';
 
-function listTermDetails({ jobTitle, department, employmentType, contractHoursWeek }: EmploymentTerm | HrRecord) {
+function listTermDetails({
+  jobTitle,
+  department,
+  employmentType,
+  contractHoursWeek,
+}: EmploymentTerm | HrRecord) {
   return [
     { label: 'Job title', value: jobTitle },
     { label: 'Department', value: department },
@@ -24,7 +29,13 @@ export function JobSection({ record }: { record: HrRecord }) {
   const [editedTerm, setEditedTerm] = useState<EmploymentTerm | null>(null);
   return (
     <>
-      <RecordSection label="Job" record={record} details={listTermDetails(record)} canEdit={record.canEditAll} EditSheet={TermSheet} />
+      <RecordSection
+        label="Job"
+        record={record}
+        details={listTermDetails(record)}
+        canEdit={record.canEditAll}
+        EditSheet={TermSheet}
+      />
       {record.terms.length > 1 && (
         <Section label="Job timeline">
           <ListCard>

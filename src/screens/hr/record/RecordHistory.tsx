@@ -31,12 +31,21 @@ export function RecordHistory({ userId, header }: { userId: string; header: Reac
     <PagedList
       query={query}
       header={header}
-      emptyState={<EmptyState icon="time-outline" title="No changes yet" message="Every change is listed here, with who made it." />}
+      emptyState={
+        <EmptyState
+          icon="time-outline"
+          title="No changes yet"
+          message="Every change is listed here, with who made it."
+        />
+      }
       getKey={(entry) => String(entry.id)}
       renderRow={({ action, actorName, createdAt, changes }) => (
         <ListRow
           title={ACTION_LABELS[action] ?? upperFirst(action.replace(/[._]/g, ' '))}
-          detail={joinDetails(actorName ?? 'Automatically', `${formatFullDate(getDate(createdAt))}, ${formatTime(createdAt)}`)}
+          detail={joinDetails(
+            actorName ?? 'Automatically',
+            `${formatFullDate(getDate(createdAt))}, ${formatTime(createdAt)}`,
+          )}
         >
           <ChangeList changes={changes} />
         </ListRow>

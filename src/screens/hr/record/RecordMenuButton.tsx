@@ -21,7 +21,8 @@ export function RecordMenuButton({ record }: { record: HrRecord }) {
   const reinstateEmployment = useReinstateEmployment(userId);
   const reinstateAction = useAction(async () => {
     const message = `${displayName} stays employed as before. Cancelled shifts must be planned again.`;
-    if (!(await confirmAction({ title: 'Withdraw the departure?', message, confirmLabel: 'Withdraw' }))) return;
+    if (!(await confirmAction({ title: 'Withdraw the departure?', message, confirmLabel: 'Withdraw' })))
+      return;
     await reinstateEmployment.mutateAsync();
     showToast('Departure withdrawn');
   });
@@ -35,7 +36,13 @@ export function RecordMenuButton({ record }: { record: HrRecord }) {
     onPress: () => navigation.navigate('Account', { userId }),
   };
   const statusItems: (MenuItem | false)[] = [
-    isTerminated && { label: 'Rehire', detail: 'Continue this record from a new start date', icon: 'person-add-outline', tone: 'green', onPress: () => navigation.navigate('Rehire', { record }) },
+    isTerminated && {
+      label: 'Rehire',
+      detail: 'Continue this record from a new start date',
+      icon: 'person-add-outline',
+      tone: 'green',
+      onPress: () => navigation.navigate('Rehire', { record }),
+    },
     !isTerminated && {
       label: hasTermination ? 'Change departure' : 'Record departure',
       detail: 'Deactivate now or after a last day',
@@ -43,7 +50,13 @@ export function RecordMenuButton({ record }: { record: HrRecord }) {
       tone: 'red',
       onPress: terminationSheet.open,
     },
-    hasTermination && { label: 'Withdraw departure', detail: 'They are staying, or it was a mistake', icon: 'arrow-undo-outline', tone: 'amber', onPress: reinstateAction.onPress },
+    hasTermination && {
+      label: 'Withdraw departure',
+      detail: 'They are staying, or it was a mistake',
+      icon: 'arrow-undo-outline',
+      tone: 'amber',
+      onPress: reinstateAction.onPress,
+    },
   ];
 
   return (
@@ -52,7 +65,11 @@ export function RecordMenuButton({ record }: { record: HrRecord }) {
       {menu.isOpen && (
         <MenuSheet
           title={displayName}
-          subtitle={canChangeStatus ? undefined : 'Only an administrator can deactivate HR, finance and admin accounts.'}
+          subtitle={
+            canChangeStatus
+              ? undefined
+              : 'Only an administrator can deactivate HR, finance and admin accounts.'
+          }
           items={[canManageAccounts && accountItem, ...(canChangeStatus ? statusItems : [])]}
           onClose={menu.close}
         />

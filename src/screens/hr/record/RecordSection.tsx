@@ -17,7 +17,12 @@ function DetailRow({ label, value, isFullWidth }: Detail) {
       <Text variant={isFullWidth ? 'detail' : 'body'} color="secondary" style={!isFullWidth && styles.label}>
         {label}
       </Text>
-      <Text variant={value ? 'bodyStrong' : 'body'} color={value ? 'text' : 'secondary'} selectable style={!isFullWidth && styles.value}>
+      <Text
+        variant={value ? 'bodyStrong' : 'body'}
+        color={value ? 'text' : 'secondary'}
+        selectable
+        style={!isFullWidth && styles.value}
+      >
         {value || 'Not set'}
       </Text>
     </Container>

@@ -22,7 +22,10 @@ export function RecordSummary({ record }: { record: HrRecord }) {
         details={[
           { label: 'Employee no.', value: record.employeeNumber },
           { label: 'Manager', value: record.managerNames.join(', ') },
-          { label: record.status === 'pending_start' ? 'Starts' : 'Started', value: formatFullDate(record.startDate) },
+          {
+            label: record.status === 'pending_start' ? 'Starts' : 'Started',
+            value: formatFullDate(record.startDate),
+          },
           { label: 'Contract', value: formatContractHours(record.contractHoursWeek) },
         ]}
       />
@@ -34,7 +37,9 @@ export function RecordSummary({ record }: { record: HrRecord }) {
           message={record.terminationReason ?? undefined}
         />
       )}
-      {record.isIncomplete && record.canEditAll && <Banner tone="pink" message={describeMissingFields(record)} />}
+      {record.isIncomplete && record.canEditAll && (
+        <Banner tone="pink" message={describeMissingFields(record)} />
+      )}
     </>
   );
 }

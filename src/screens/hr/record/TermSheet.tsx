@@ -21,7 +21,15 @@ function RemoveTermButton({ record, term, onClose }: RecordSheetProps & { term: 
   const deleteTerm = useDeleteEmploymentTerm(record.userId);
   const action = useAction(async () => {
     const message = `What changed on ${formatFullDate(term.effectiveFrom)} no longer applies. History keeps a note of it.`;
-    if (!(await confirmAction({ title: 'Remove this entry?', message, confirmLabel: 'Remove', isDestructive: true }))) return;
+    if (
+      !(await confirmAction({
+        title: 'Remove this entry?',
+        message,
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      }))
+    )
+      return;
     await deleteTerm.mutateAsync(term.effectiveFrom);
     showToast('Entry removed');
     onClose();
@@ -36,7 +44,10 @@ export function TermSheet({ record, term, onClose }: RecordSheetProps & { term?:
     record,
     onClose,
     schema: termFormSchema,
-    defaultValues: { effectiveFrom: term?.effectiveFrom ?? getDefaultEffectiveDate(record, today), term: buildTermFormValues(term ?? record) },
+    defaultValues: {
+      effectiveFrom: term?.effectiveFrom ?? getDefaultEffectiveDate(record, today),
+      term: buildTermFormValues(term ?? record),
+    },
     buildInput({ effectiveFrom, term: values }, { terms }) {
       const replacedTerm = terms.findLast((candidate) => candidate.effectiveFrom <= effectiveFrom);
       return { term: { effectiveFrom, ...pickChangedValues(values, replacedTerm ?? {}) } };
@@ -50,7 +61,14 @@ export function TermSheet({ record, term, onClose }: RecordSheetProps & { term?:
       footer={term && <RemoveTermButton record={record} term={term} onClose={onClose} />}
       onClose={onClose}
     >
-      {!term && <DateField control={form.control} name="effectiveFrom" label="Applies from" hint="A later date schedules the change." />}
+      {!term && (
+        <DateField
+          control={form.control}
+          name="effectiveFrom"
+          label="Applies from"
+          hint="A later date schedules the change."
+        />
+      )}
       <TermFields control={form.control} />
     </RecordFormSheet>
   );

@@ -25,7 +25,11 @@ export function TerminationSheet({ record, onClose }: RecordSheetProps) {
   const [unconfirmedInput, setUnconfirmedInput] = useState<TerminationInput | null>(null);
   const form = useApiForm({
     schema: terminationFormSchema,
-    defaultValues: { isImmediate: false, lastWorkingDate: record.lastWorkingDate ?? today, reason: record.terminationReason ?? '' },
+    defaultValues: {
+      isImmediate: false,
+      lastWorkingDate: record.lastWorkingDate ?? today,
+      reason: record.terminationReason ?? '',
+    },
     async onSubmit({ isImmediate, lastWorkingDate, reason }) {
       setUnconfirmedInput({ reason, lastWorkingDate: isImmediate ? undefined : lastWorkingDate });
     },
@@ -40,10 +44,26 @@ export function TerminationSheet({ record, onClose }: RecordSheetProps) {
 
   return (
     <>
-      <FormSheet title="Departure" subtitle={displayName} form={form} submitLabel="Continue" onClose={onClose}>
-        <SegmentedControl options={TIMING_OPTIONS} value={isImmediate} onChange={(value) => form.setValue('isImmediate', value)} />
+      <FormSheet
+        title="Departure"
+        subtitle={displayName}
+        form={form}
+        submitLabel="Continue"
+        onClose={onClose}
+      >
+        <SegmentedControl
+          options={TIMING_OPTIONS}
+          value={isImmediate}
+          onChange={(value) => form.setValue('isImmediate', value)}
+        />
         {!isImmediate && <DateField control={form.control} name="lastWorkingDate" label="Last working day" />}
-        <TextField control={form.control} name="reason" label="Reason" hint="Only HR sees the reason." multiline />
+        <TextField
+          control={form.control}
+          name="reason"
+          label="Reason"
+          hint="Only HR sees the reason."
+          multiline
+        />
       </FormSheet>
       {unconfirmedInput && (
         <DeactivationSheet

@@ -18,11 +18,18 @@ interface RecordFormOptions<Input extends FieldValues, Output> extends RecordShe
   schema: z.core.$ZodType<Output, Input>;
   defaultValues: NoInfer<Input & DefaultValues<Input>>;
   /** `initialRecord` is the one that filled the form. `latestRecord` differs from it after a conflict. */
-  buildInput: (values: NoInfer<Output>, initialRecord: HrRecord, latestRecord: HrRecord) => Omit<HrRecordInput, 'version'>;
+  buildInput: (
+    values: NoInfer<Output>,
+    initialRecord: HrRecord,
+    latestRecord: HrRecord,
+  ) => Omit<HrRecordInput, 'version'>;
 }
 
 /** Sending only these keeps another user's concurrent changes to the other fields. */
-export function pickChangedValues<Values extends FieldValues>(values: Values, oldValues: NoInfer<Partial<Values>>): Partial<Values> {
+export function pickChangedValues<Values extends FieldValues>(
+  values: Values,
+  oldValues: NoInfer<Partial<Values>>,
+): Partial<Values> {
   return pickBy(values, (value, field) => !isEqual(value, oldValues[field]));
 }
 

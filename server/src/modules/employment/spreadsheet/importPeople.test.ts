@@ -2,7 +2,13 @@ import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { expectSuccess } from '../../../../test/factories.js';
 import { postFile } from '../../../../test/fileFactories.js';
-import { createHrWorkplace, getTestRecord, hireTestEmployee, listPeopleNames, updateTestRecord } from '../../../../test/hrFactories.js';
+import {
+  createHrWorkplace,
+  getTestRecord,
+  hireTestEmployee,
+  listPeopleNames,
+  updateTestRecord,
+} from '../../../../test/hrFactories.js';
 import { advanceTime, anonymousClient, runPendingJobs, sentMails } from '../../../../test/testServer.js';
 
 let workplace, hr;
@@ -12,7 +18,8 @@ beforeEach(async () => {
   hr = workplace.hr;
 });
 
-const previewFile = (text, query = '') => expectSuccess(postFile(hr, text, `/people/import-preview?${query}`));
+const previewFile = (text, query = '') =>
+  expectSuccess(postFile(hr, text, `/people/import-preview?${query}`));
 const importFile = (text, query = '') => expectSuccess(postFile(hr, text, `/people/import?${query}`));
 const exportFile = async (query) => (await expectSuccess(hr.get('/people/export', query))).content;
 
@@ -24,7 +31,9 @@ async function findRecord(search) {
 
 describe('values', () => {
   it('creates the account, record, term, department and team of a row', async () => {
-    await importFile('Emp. No.;Name;Dept;Team;Contract type;Hours/week;Start;DOB;Shoe size\nH-1;Chen, Maya;Spa;front office, Bar;part time;37,5;25.03.25;1.2.68;38');
+    await importFile(
+      'Emp. No.;Name;Dept;Team;Contract type;Hours/week;Start;DOB;Shoe size\nH-1;Chen, Maya;Spa;front office, Bar;part time;37,5;25.03.25;1.2.68;38',
+    );
     expect(await findRecord('H-1')).toMatchObject({
       displayName: 'Maya Chen',
       username: 'maya.chen',
@@ -59,7 +68,11 @@ describe('values', () => {
 
   it('requires dateOrder for an ambiguous date', async () => {
     const text = 'Name,Start date\nMaya Chen,03/04/2025';
-    expect((await previewFile(text)).ambiguousDate).toEqual({ text: '03/04/2025', dayFirstDate: '2025-04-03', monthFirstDate: '2025-03-04' });
+    expect((await previewFile(text)).ambiguousDate).toEqual({
+      text: '03/04/2025',
+      dayFirstDate: '2025-04-03',
+      monthFirstDate: '2025-03-04',
+    });
     expect((await postFile(hr, text, '/people/import')).body.code).toBe('import_date_order_required');
     await importFile(text, 'dateOrder=month_first');
     expect((await findRecord('Chen')).startDate).toBe('2025-03-04');
@@ -87,7 +100,12 @@ describe('matching', () => {
   it('matches on employeeNumber and lists the changes', async () => {
     await hireTestEmployee(hr, { employeeNumber: 'H-1' });
     const { rows } = await previewFile('Employee number,Name\nH-1,Ben Meyer');
-    expect(rows).toMatchObject([{ outcome: 'changed', changes: [{ field: 'fullName', oldValues: ['Ben Novak'], newValues: ['Ben Meyer'] }] }]);
+    expect(rows).toMatchObject([
+      {
+        outcome: 'changed',
+        changes: [{ field: 'fullName', oldValues: ['Ben Novak'], newValues: ['Ben Meyer'] }],
+      },
+    ]);
   });
 
   it('keeps the stored value of an empty cell', async () => {
@@ -99,7 +117,10 @@ describe('matching', () => {
   it('starts a new term today for changed hours', async () => {
     await hireTestEmployee(hr, { employeeNumber: 'H-1', term: { contractHoursWeek: 40 } });
     await importFile('Employee number,Hours\nH-1,30');
-    expect((await findRecord('H-1')).terms).toMatchObject([{ contractHoursWeek: 40 }, { effectiveFrom: '2026-06-01', contractHoursWeek: 30 }]);
+    expect((await findRecord('H-1')).terms).toMatchObject([
+      { contractHoursWeek: 40 },
+      { effectiveFrom: '2026-06-01', contractHoursWeek: 30 },
+    ]);
   });
 
   it('treats a namesake with another employeeNumber as new', async () => {
@@ -121,15 +142,24 @@ describe('invalid rows', () => {
     [`Name\n${'x'.repeat(101)}`, { field: 'fullName', cause: 'too_long' }],
     ['Name,Site\nMaya Chen,Moon', { field: 'mainSite', cause: 'unknown_site' }],
     ['Name,Next of kin\nMaya Chen,Li Chen', { field: 'emergencyContactPhone', cause: 'required' }],
-    ['Name,Start,Contract end\nMaya Chen,2026-02-01,2026-01-01', { field: 'contractEndDate', cause: 'date_before_start' }],
-    ['Name,Staff ID\nMaya Chen,7\nBen Novak,7', { field: 'employeeNumber', cause: 'duplicate_row', otherRowNumber: 2 }],
+    [
+      'Name,Start,Contract end\nMaya Chen,2026-02-01,2026-01-01',
+      { field: 'contractEndDate', cause: 'date_before_start' },
+    ],
+    [
+      'Name,Staff ID\nMaya Chen,7\nBen Novak,7',
+      { field: 'employeeNumber', cause: 'duplicate_row', otherRowNumber: 2 },
+    ],
     ['Name\nTest User', { cause: 'ambiguous_name' }],
     ['Name,E-mail\nHana Sato,new@example.com', { field: 'email', cause: 'privileged_account' }],
     ['Name,Leaving date\nHana Sato,2026-01-01', { cause: 'termination_not_importable' }],
     ['Name,Team\nChen, Maya,Bar', { cause: 'extra_cells' }],
     ['Name,Hours\nMaya Chen,40\nTotal,40', { cause: 'summary_row' }],
   ])('reports the last row of %j', async (text, expectedError) => {
-    expect((await previewFile(text)).rows.at(-1)).toMatchObject({ outcome: 'invalid', errors: [expectedError] });
+    expect((await previewFile(text)).rows.at(-1)).toMatchObject({
+      outcome: 'invalid',
+      errors: [expectedError],
+    });
   });
 
   it("reports another person's email", async () => {
@@ -146,7 +176,9 @@ describe('invalid rows', () => {
 });
 
 it('writes nothing for a preview', async () => {
-  expect((await previewFile('Name,Department\nMaya Chen,Spa')).addedReferences).toEqual([{ kind: 'department', name: 'Spa' }]);
+  expect((await previewFile('Name,Department\nMaya Chen,Spa')).addedReferences).toEqual([
+    { kind: 'department', name: 'Spa' },
+  ]);
   expect(await listPeopleNames(hr, { search: 'Chen' })).toEqual([]);
   expect((await hr.get('/departments')).body.items).toEqual([]);
 });
@@ -154,9 +186,21 @@ it('writes nothing for a preview', async () => {
 describe('export', () => {
   it('imports as unchanged', async () => {
     const team = await expectSuccess(hr.post('/teams', { name: 'Bar; Lounge, Roof', managerIds: [] }));
-    const { id } = await hireTestEmployee(hr, { displayName: 'Novak, Ben "B"', employeeNumber: '007', teamIds: [team.id], phone: '+49 40 123' });
-    await updateTestRecord(hr, id, { address: '=Dock 1\r\nHamburg', term: { effectiveFrom: '2026-01-01', employmentType: 'casual', contractHoursWeek: 0 } });
-    expect(await importFile(await exportFile())).toMatchObject({ unchangedCount: 5, changedCount: 0, newCount: 0 });
+    const { id } = await hireTestEmployee(hr, {
+      displayName: 'Novak, Ben "B"',
+      employeeNumber: '007',
+      teamIds: [team.id],
+      phone: '+49 40 123',
+    });
+    await updateTestRecord(hr, id, {
+      address: '=Dock 1\r\nHamburg',
+      term: { effectiveFrom: '2026-01-01', employmentType: 'casual', contractHoursWeek: 0 },
+    });
+    expect(await importFile(await exportFile())).toMatchObject({
+      unchangedCount: 5,
+      changedCount: 0,
+      newCount: 0,
+    });
   });
 
   it('starts with a byte-order mark and keeps a formula as text', async () => {
@@ -191,15 +235,26 @@ describe('invitations', () => {
   });
 
   it('issues working codes for the others', async () => {
-    const { codes } = await expectSuccess(hr.post('/invitations/codes', { createdSince, excludesMailable: true }));
+    const { codes } = await expectSuccess(
+      hr.post('/invitations/codes', { createdSince, excludesMailable: true }),
+    );
     expect(codes).toMatchObject([{ username: 'omar.said' }]);
     const credentials = { orgCode: workplace.orgCode, identifier: 'omar.said', code: codes[0].code };
     expect((await anonymousClient.post('/auth/login', credentials)).status).toBe(200);
   });
 
   it('issues no code for a privileged account without permission.manage', async () => {
-    await expectSuccess(workplace.admin.post('/users', { displayName: 'New Admin', username: 'root', roles: ['admin'], teamIds: [] }));
-    const { codes } = await expectSuccess(hr.post('/invitations/codes', { createdSince, excludesMailable: false }));
+    await expectSuccess(
+      workplace.admin.post('/users', {
+        displayName: 'New Admin',
+        username: 'root',
+        roles: ['admin'],
+        teamIds: [],
+      }),
+    );
+    const { codes } = await expectSuccess(
+      hr.post('/invitations/codes', { createdSince, excludesMailable: false }),
+    );
     expect(codes.map((entry) => entry.displayName)).toEqual(['Maya Chen', 'Omar Said']);
   });
 });

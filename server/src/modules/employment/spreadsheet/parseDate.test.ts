@@ -18,16 +18,22 @@ it.each([
   expect(parseDate(text, 'day_first', 2046)).toBe('2025-03-04');
 });
 
-it.each(['31.02.2025', '13/13/2025', 'soon', 'March 2025', '4 Marx 2025', '1/2/345', '2025'])('rejects %s', (text) => {
-  expect(parseDate(text, 'day_first', 2046)).toBeUndefined();
-});
+it.each(['31.02.2025', '13/13/2025', 'soon', 'March 2025', '4 Marx 2025', '1/2/345', '2025'])(
+  'rejects %s',
+  (text) => {
+    expect(parseDate(text, 'day_first', 2046)).toBeUndefined();
+  },
+);
 
 it('reads the month first when dateOrder is month_first', () => {
   expect(parseDate('3/4/25', 'month_first', 2046)).toBe('2025-03-04');
 });
 
 it('expands a two-digit year to at most maxYear', () => {
-  expect([parseDate('1.1.40', 'day_first', 2026), parseDate('1.1.40', 'day_first', 2046)]).toEqual(['1940-01-01', '2040-01-01']);
+  expect([parseDate('1.1.40', 'day_first', 2026), parseDate('1.1.40', 'day_first', 2046)]).toEqual([
+    '1940-01-01',
+    '2040-01-01',
+  ]);
 });
 
 it.each([
