@@ -8,7 +8,7 @@ import {
   type DocumentType,
 } from '../../src/services/generated/api';
 import { addDaysToDate } from '../../src/utils/dates';
-import { DAY_MS } from '../../src/utils/duration';
+import { DAY_MS, HOUR_MS } from '../../src/utils/duration';
 import { DEMO_DOCUMENT_TYPES, type DemoDocumentType, type DemoUpload } from './demoDocuments';
 import { buildDemoCardImage, buildDemoPdf, uploadDemoFile } from './demoFiles';
 import type { DemoOrganization, DemoUser } from './demoOrganization';
@@ -33,7 +33,7 @@ async function createDemoType({ auth }: DemoUser, { input, jobTitleNames }: Demo
   );
 }
 
-function seedUpload(
+async function seedUpload(
   demo: DemoOrganization,
   owner: DemoUser,
   type: DocumentType,
@@ -42,14 +42,13 @@ function seedUpload(
 ) {
   const hr = demo.getUser(TEST_LOGINS.hr);
   const uploader = review ? owner : hr;
-  return runAtTime(new Date(Date.now() - daysAgo * DAY_MS), async () => {
+  const reviewTimeMs = Date.now() - daysAgo * DAY_MS;
+  const { id } = await runAtTime(new Date(reviewTimeMs - HOUR_MS), async () => {
     const { key } = await uploadDemoFile(uploader, file);
-    const input = {
-      documentTypeId: type.id,
-      fileKey: key,
-      expiryDate: addDaysToDate(demo.today, expiresInDays),
-    };
-    const { id } = await uploadDocument(owner.id, input, uploader.auth);
+    const expiryDate = addDaysToDate(demo.today, expiresInDays);
+    return uploadDocument(owner.id, { documentTypeId: type.id, fileKey: key, expiryDate }, uploader.auth);
+  });
+  await runAtTime(new Date(reviewTimeMs), async () => {
     if (review === 'verified') await verifyDocument(id, hr.auth);
     if (typeof review === 'object') await rejectDocument(id, review, hr.auth);
   });

@@ -1,5 +1,5 @@
-import { authenticateRequest } from '../src/http/authentication.js';
 import { createContext } from '../src/context.js';
+import { authenticateRequest } from '../src/http/authentication.js';
 import { createTestUser, createTestWorkplace, createUniqueName, expectSuccess } from './factories.js';
 import { uploadTestFile } from './fileFactories.js';
 import { dependencies } from './testServer.js';

@@ -9,7 +9,7 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { createStyles } from '../../theme/ThemeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
 
-export const IMAGE_PREVIEW_HEIGHT = 190;
+export const IMAGE_PREVIEW_HEIGHT = 200;
 
 interface ImagePreviewProps {
   uri: string;
@@ -29,7 +29,7 @@ export function ImagePreview({ uri, title, footer }: ImagePreviewProps) {
           source={{ uri }}
           accessibilityLabel={title}
           cachePolicy="none"
-          contentFit="contain"
+          contentFit="cover"
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.badge}>

@@ -51,6 +51,11 @@ export function DocumentSheet({ userId, documentTypeId, onClose }: DocumentSheet
   }
 
   const { type, status } = document;
+  if (uploadSheet.isOpen)
+    return (
+      <UploadDocumentSheet userId={userId} type={type} onClose={uploadSheet.close} onUploaded={onClose} />
+    );
+
   const isReviewing = status === 'pending_review' && list.canReview;
   const needsUpload = status !== 'verified' && status !== 'pending_review';
   const versionProps = { userId, type, canReview: list.canReview };
@@ -64,31 +69,26 @@ export function DocumentSheet({ userId, documentTypeId, onClose }: DocumentSheet
   );
 
   return (
-    <>
-      <Sheet
-        title={type.name}
-        subtitle={list.displayName}
-        footer={
-          isReviewing ? (
-            <ReviewActions
-              key={version.id}
-              versionId={version.id}
-              ownerName={list.displayName}
-              onReviewed={onClose}
-            />
-          ) : (
-            uploadButton
-          )
-        }
-        onClose={onClose}
-      >
-        {!isReviewing && <StatusBanner document={document} />}
-        <VersionDetails {...versionProps} version={version} onDeleted={onClose} />
-        {earlierVersions.length > 0 && <EarlierVersions {...versionProps} versions={earlierVersions} />}
-      </Sheet>
-      {uploadSheet.isOpen && (
-        <UploadDocumentSheet userId={userId} type={type} onClose={uploadSheet.close} onUploaded={onClose} />
-      )}
-    </>
+    <Sheet
+      title={type.name}
+      subtitle={list.displayName}
+      footer={
+        isReviewing ? (
+          <ReviewActions
+            key={version.id}
+            versionId={version.id}
+            ownerName={list.displayName}
+            onReviewed={onClose}
+          />
+        ) : (
+          uploadButton
+        )
+      }
+      onClose={onClose}
+    >
+      {!isReviewing && <StatusBanner document={document} />}
+      <VersionDetails {...versionProps} version={version} onDeleted={onClose} />
+      {earlierVersions.length > 0 && <EarlierVersions {...versionProps} versions={earlierVersions} />}
+    </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 import { compact } from 'es-toolkit';
 import { useCurrentUser } from '../../auth/AuthContext';
 import { useTimeFormat } from '../../auth/useTimeFormat';
-import { useToday } from '../../auth/useToday';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DetailGrid } from '../../components/DetailGrid';
@@ -14,8 +13,10 @@ import { downloadDocument, type DocumentType, type DocumentVersion } from '../..
 import { formatDate } from '../../utils/dates';
 import { FilePreview } from '../common/FilePreview';
 import { useAction } from '../common/useAction';
-import { DOCUMENT_STATUSES, formatInlineDate } from './documentDisplay';
+import { DOCUMENT_STATUSES } from './documentDisplay';
 import { ExpirySheet } from './ExpirySheet';
+
+const DATE_PATTERN = 'd MMM yyyy';
 
 export interface VersionContextProps {
   userId: string;
@@ -47,23 +48,22 @@ export function VersionDetails({
   version,
   onDeleted,
 }: VersionContextProps & { version: DocumentVersion; onDeleted: () => void }) {
-  const today = useToday();
   const { getDate } = useTimeFormat();
   const expirySheet = useDisclosure();
   const { id, file, expiryDate, reviewStatus, reviewedAt, rejectionReason } = version;
   const isOwner = useCurrentUser().id === userId;
   const canDelete = canReview || (isOwner && reviewStatus !== 'verified');
 
+  const formatInstant = (instant: string) => formatDate(getDate(instant), DATE_PATTERN);
+  const reviewLabel = DOCUMENT_STATUSES[reviewStatus].label;
+  // An upload by HR is verified at the same instant.
+  const hasSeparateReview = reviewedAt !== null && reviewedAt !== version.uploadedAt;
   const details = compact([
-    {
-      label: `Uploaded ${formatInlineDate(getDate(version.uploadedAt), today)}`,
-      value: version.uploaderName,
-    },
-    reviewedAt !== null && {
-      label: `${DOCUMENT_STATUSES[reviewStatus].label} ${formatInlineDate(getDate(reviewedAt), today)}`,
-      value: version.reviewerName,
-    },
-    type.hasExpiry && { label: 'Expiry date', value: expiryDate && formatDate(expiryDate, 'd MMM yyyy') },
+    { label: 'Uploaded', value: formatInstant(version.uploadedAt) },
+    { label: 'Uploaded by', value: version.uploaderName },
+    hasSeparateReview && { label: reviewLabel, value: formatInstant(reviewedAt) },
+    hasSeparateReview && { label: `${reviewLabel} by`, value: version.reviewerName },
+    type.hasExpiry && { label: 'Expiry date', value: expiryDate && formatDate(expiryDate, DATE_PATTERN) },
     !type.isVisibleToEmployee && { label: 'Visible to', value: 'HR only' },
   ]);
 

@@ -1,9 +1,10 @@
 import { useTimeFormat } from '../../auth/useTimeFormat';
 import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
 import { IconBox } from '../../components/IconBox';
 import { IconButton } from '../../components/IconButton';
+import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { Pill } from '../../components/Pill';
 import { ScreenFrame } from '../../components/screen/ScreenFrame';
 import { Text } from '../../components/Text';
 import type { Notification } from '../../services/generated/api';
@@ -28,7 +29,13 @@ function NotificationRow({ notification }: { notification: Notification }) {
     <ListRow
       title={notification.title}
       leading={<IconBox {...SUBJECT_ICONS[notification.subjectType]} />}
-      trailing={isUnread && <Pill label="New" tone="indigo" />}
+      trailing={
+        isUnread && (
+          <Column role="img" aria-label="Unread">
+            <Icon name="ellipse" size={12} color="accent" />
+          </Column>
+        )
+      }
       onPress={openSubject}
     >
       <Text variant="detail" numberOfLines={5}>

@@ -1,6 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requirePermission, requireSignIn } from '../../http/requirePermission.js';
 import { createRouter, describeBody, describeResponses } from '../../http/router.js';
+import { UserIdParamsSchema } from '../hr/schemas.js';
 import { countDocumentProblems } from './countDocumentProblems.js';
 import { listEmployeeDocuments } from './documentQueries.js';
 import { documentTypeRoutes } from './documentTypeRoutes.js';
@@ -13,7 +14,6 @@ import {
   DocumentUploadInputSchema,
   DocumentVersionSchema,
   EmployeeDocumentListSchema,
-  UserIdParamsSchema,
 } from './schemas.js';
 import { uploadDocument } from './uploadDocument.js';
 

@@ -79,8 +79,6 @@ export const EmployeeDocumentListSchema = z
   })
   .openapi('EmployeeDocumentList');
 
-export const UserIdParamsSchema = z.object({ userId: IdSchema });
-
 export const DocumentUploadInputSchema = z
   .object({ documentTypeId: IdSchema, fileKey: IdSchema, expiryDate: DateSchema.nullish() })
   .openapi('DocumentUploadInput');

@@ -114,6 +114,10 @@ it('does not read a multipart body sent to a JSON route', async () => {
   expect(body.byteCount).toBeLessThan(1024 * 1024);
 });
 
+it('limits a JSON body to 1 MB', async () => {
+  expect((await admin.post('/sites', { name: 'a'.repeat(1024 * 1024) })).status).toBe(413);
+});
+
 describe('buildDownloadResponse', () => {
   it.each([
     ['bytes=0-3', 206, '%PDF'],
