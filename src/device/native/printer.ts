@@ -1,8 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 import type { Printer } from '../Device';
 import { ignorePrintCancellation } from './ignorePrintCancellation';
+import { nativeFileAccess } from './fileAccess';
 
 /** A4 in points. The library's default is US Letter. */
 const PAGE_SIZE = { width: 595, height: 842 };
@@ -12,12 +12,10 @@ export const nativePrinter: Printer = {
 
   async shareHtmlAsPdf(html, title) {
     const { uri } = await printToFileAsync({ html, ...PAGE_SIZE });
-    const namedFile = new File(Paths.cache, `${title.replace(/[^\p{L}\p{N}]+/gu, '-').slice(0, 60)}.pdf`);
-    await new File(uri).move(namedFile, { overwrite: true });
-    await shareAsync(namedFile.uri, {
-      mimeType: 'application/pdf',
-      UTI: 'com.adobe.pdf',
-      dialogTitle: title,
-    });
+    const file = new File(uri);
+    const base64 = await file.base64();
+    // Code sheets and onboarding records must not stay in the cache.
+    file.delete();
+    await nativeFileAccess.shareFile({ name: `${title}.pdf`, mime: 'application/pdf', base64 });
   },
 };
