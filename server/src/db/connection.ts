@@ -25,5 +25,16 @@ export async function connectPool(databaseUrl: string, logger: Logger): Promise<
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return drizzle(pool, { casing: 'snake_case' });
+  const config = { casing: 'snake_case' } as const;
+  const db: Database = drizzle(pool, config);
+  const databasesByClient = new WeakMap<pg.PoolClient, Database>();
+
+  // Drizzle's own version loses prepared queries between transactions, and leaks the client when BEGIN fails.
+  db.transaction = async (callback, options) => {
+    const client = await pool.connect();
+    const clientDatabase = databasesByClient.get(client) ?? drizzle(client, config);
+    databasesByClient.set(client, clientDatabase);
+    return clientDatabase.transaction(callback, options).finally(() => client.release());
+  };
+  return db;
 }

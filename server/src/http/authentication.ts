@@ -6,6 +6,31 @@ import { overtimePolicies } from '../db/schema/timesheets.js';
 import { ApiError } from './errors.js';
 import { resolvePermissions, type PermissionOverride } from './permissions.js';
 import { verifyToken, type TokenAudience } from './tokens.js';
+import { definePreparedQuery } from '../db/preparedQueries.js';
+
+const selectAuthSession = definePreparedQuery('select_auth_session', (db) => {
+  const timezoneQuery = db
+    .select({ timezone: overtimePolicies.timezone })
+    .from(overtimePolicies)
+    .where(
+      and(eq(overtimePolicies.orgId, users.orgId), lte(overtimePolicies.effectiveAt, sql.placeholder('now'))),
+    )
+    .orderBy(desc(overtimePolicies.effectiveFrom))
+    .limit(1);
+  return db
+    .select({
+      user: { id: users.id, orgId: users.orgId, displayName: users.displayName, roles: users.roles },
+      isActive: users.active,
+      endedAt: authSessions.endedAt,
+      timezone: sql<string>`${timezoneQuery}`,
+      overrides: sql<
+        PermissionOverride[] | null
+      >`(select json_agg(${permissions}) from ${permissions} where ${permissions.orgId} = ${users.orgId})`,
+    })
+    .from(authSessions)
+    .innerJoin(users, eq(users.id, authSessions.userId))
+    .where(eq(authSessions.id, sql.placeholder('authSessionId')));
+});
 
 /** Reads status, roles and permissions from the database, so a change applies to the next request. */
 export async function authenticateRequest(
@@ -19,25 +44,7 @@ export async function authenticateRequest(
     audience,
     authorizationHeader.replace(/^Bearer /i, ''),
   );
-  const timezoneQuery = db
-    .select({ timezone: overtimePolicies.timezone })
-    .from(overtimePolicies)
-    .where(and(eq(overtimePolicies.orgId, users.orgId), lte(overtimePolicies.effectiveAt, now)))
-    .orderBy(desc(overtimePolicies.effectiveFrom))
-    .limit(1);
-  const [row] = await db
-    .select({
-      user: { id: users.id, orgId: users.orgId, displayName: users.displayName, roles: users.roles },
-      isActive: users.active,
-      endedAt: authSessions.endedAt,
-      timezone: sql<string>`${timezoneQuery}`,
-      overrides: sql<
-        PermissionOverride[] | null
-      >`(select json_agg(${permissions}) from ${permissions} where ${permissions.orgId} = ${users.orgId})`,
-    })
-    .from(authSessions)
-    .innerJoin(users, eq(users.id, authSessions.userId))
-    .where(eq(authSessions.id, authSessionId));
+  const [row] = await selectAuthSession(db, { authSessionId, now });
   if (!row) throw new ApiError('unauthorized', `Unknown authSessionId=${authSessionId}`);
 
   const currentUser: CurrentUser = {

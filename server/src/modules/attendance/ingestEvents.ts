@@ -1,5 +1,5 @@
 import { min } from 'date-fns/min';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { differenceBy, keyBy, uniqBy } from 'es-toolkit';
 import { runInTransaction, type UserContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
@@ -15,14 +15,28 @@ import { evaluateEvent, requiresScan } from './evaluateEvent.js';
 import type { EventBatch, EventInput } from './schemas.js';
 import type { RecordedEvent } from '../timesheets/applyCorrections.js';
 import { findEventDate, findEventSession, listChangedDates } from '../timesheets/eventDates.js';
+import { definePreparedInsert, definePreparedQuery, matchAnyPlaceholder } from '../../db/preparedQueries.js';
 
-function loadScannedCheckpoints({ db, currentUser }: UserContext, events: EventInput[]) {
-  const checkpointIds = events.flatMap((event) => event.checkpointId ?? []);
-  return db
+const selectCheckpoints = definePreparedQuery('select_checkpoints', (db) =>
+  db
     .select()
     .from(checkpoints)
-    .where(and(eq(checkpoints.orgId, currentUser.orgId), inArray(checkpoints.id, checkpointIds)));
-}
+    .where(and(eq(checkpoints.orgId, sql.placeholder('orgId')), matchAnyPlaceholder(checkpoints.id, 'ids'))),
+);
+
+const selectEventsById = definePreparedQuery('select_events_by_id', (db) =>
+  db
+    .select()
+    .from(attendanceEvents)
+    .where(
+      and(
+        eq(attendanceEvents.userId, sql.placeholder('userId')),
+        matchAnyPlaceholder(attendanceEvents.id, 'ids'),
+      ),
+    ),
+);
+
+const insertEvent = definePreparedInsert(attendanceEvents);
 
 /** True when the event belongs to a locked day or would change one's figures. */
 function affectsLockedDay(window: AttendanceWindow, event: RecordedEvent): boolean {
@@ -44,7 +58,10 @@ async function storeNewEvents(
   const clockOffsetMs = sentAt.getTime() - now.getTime();
   const earliestTime = addMs(min(events.map((event) => event.deviceTime)), -Math.max(0, clockOffsetMs));
   const window = await loadAttendanceWindow(context, currentUser, earliestTime);
-  const scannedCheckpoints = await loadScannedCheckpoints(context, events);
+  const scannedCheckpoints = await selectCheckpoints(db, {
+    orgId: currentUser.orgId,
+    ids: events.map((event) => event.checkpointId),
+  });
 
   const recordedEvents = [...window.events];
   const evaluatedEvents = events.map((event) => {
@@ -65,8 +82,8 @@ async function storeNewEvents(
       recordedEvent.rejectReason = 'period_locked';
     }
     recordedEvents.push(recordedEvent);
-    const method = requiresScan(event) ? event.method : null;
-    return { ...recordedEvent, deviceTime: event.deviceTime, checkpointId: checkpoint?.id, method };
+    const method = requiresScan(event) ? (event.method ?? null) : null;
+    return { ...recordedEvent, deviceTime: event.deviceTime, checkpointId: checkpoint?.id ?? null, method };
   });
 
   const derived = deriveAttendance({ ...window, events: recordedEvents });
@@ -81,7 +98,7 @@ async function storeNewEvents(
       clockOffsetMs,
     };
   });
-  await db.insert(attendanceEvents).values(rows);
+  for (const row of rows) await insertEvent(db, row);
   await saveDerivedAttendance(context, window, derived);
   return rows;
 }
@@ -92,10 +109,7 @@ export function ingestEvents(context: UserContext, batch: EventBatch, authSessio
     const userId = context.currentUser.id;
     const eventIds = batch.events.map((event) => event.id);
     await lockUsers(context, eq(users.id, userId));
-    const existingRows = await context.db
-      .select()
-      .from(attendanceEvents)
-      .where(and(eq(attendanceEvents.userId, userId), inArray(attendanceEvents.id, eventIds)));
+    const existingRows = await selectEventsById(context.db, { userId, ids: eventIds });
 
     const getId = (event: { id: string }) => event.id;
     const events = differenceBy(uniqBy(batch.events, getId), existingRows, getId);

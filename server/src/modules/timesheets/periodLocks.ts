@@ -1,4 +1,4 @@
-import { and, eq, exists, gte, inArray, type SQL } from 'drizzle-orm';
+import { sql, and, eq, exists, gte, inArray, type SQL } from 'drizzle-orm';
 import { QueryBuilder, type PgColumn } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
 import { periodLocks } from '../../db/schema/timesheets.js';
@@ -6,6 +6,7 @@ import { ApiError } from '../../http/errors.js';
 import type { LocalDate } from '../../utils/time.js';
 import { getPolicyDate } from './policyCalendar.js';
 import { loadPolicies } from './policyQueries.js';
+import { definePreparedQuery } from '../../db/preparedQueries.js';
 
 export function createPeriodLockedError(date: LocalDate): ApiError {
   return new ApiError('period_locked', `Period locked: date=${date}`);
@@ -20,15 +21,24 @@ export function buildLockedCondition(table: { orgId: PgColumn; date: PgColumn })
   );
 }
 
+const selectLockedDates = definePreparedQuery('select_locked_dates', (db) =>
+  db
+    .select({ date: periodLocks.date })
+    .from(periodLocks)
+    .where(
+      and(
+        eq(periodLocks.orgId, sql.placeholder('orgId')),
+        gte(periodLocks.date, sql.placeholder('fromDate')),
+      ),
+    ),
+);
+
 export async function loadLockedDates(
   { db }: Context,
   orgId: string,
   fromDate: LocalDate,
 ): Promise<Set<LocalDate>> {
-  const rows = await db
-    .select({ date: periodLocks.date })
-    .from(periodLocks)
-    .where(and(eq(periodLocks.orgId, orgId), gte(periodLocks.date, fromDate)));
+  const rows = await selectLockedDates(db, { orgId, fromDate });
   return new Set(rows.map((row) => row.date));
 }
 

@@ -1,8 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { sql, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { overtimePolicies } from '../../db/schema/timesheets.js';
 import { getStartOfDate } from '../../utils/time.js';
 import type { PolicyHistory } from './policyCalendar.js';
+import { definePreparedQuery } from '../../db/preparedQueries.js';
 
 const FIRST_POLICY_DATE = '2000-01-03';
 
@@ -18,12 +19,16 @@ export async function insertDefaultPolicy({ db }: Context, orgId: string, timezo
   });
 }
 
-export async function loadPolicies({ db }: Context, orgId: string): Promise<PolicyHistory> {
-  const [first, ...rest] = await db
+const selectPolicies = definePreparedQuery('select_policies', (db) =>
+  db
     .select()
     .from(overtimePolicies)
-    .where(eq(overtimePolicies.orgId, orgId))
-    .orderBy(overtimePolicies.effectiveFrom);
+    .where(eq(overtimePolicies.orgId, sql.placeholder('orgId')))
+    .orderBy(overtimePolicies.effectiveFrom),
+);
+
+export async function loadPolicies({ db }: Context, orgId: string): Promise<PolicyHistory> {
+  const [first, ...rest] = await selectPolicies(db, { orgId });
   if (!first) throw new Error(`No overtime policy for orgId=${orgId}`);
   return [first, ...rest];
 }

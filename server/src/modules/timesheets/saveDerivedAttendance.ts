@@ -1,13 +1,19 @@
-import { and, eq, gte, inArray } from 'drizzle-orm';
 import { differenceWith, isEqual } from 'es-toolkit';
 import type { Context } from '../../context.js';
-import { timesheets, workSessions } from '../../db/schema/timesheets.js';
 import type { LocalDate } from '../../utils/time.js';
 import type { WorkSession } from './buildWorkSessions.js';
 import type { TimesheetFigures } from './calculateTimesheets.js';
 import type { DerivedAttendance } from './deriveAttendance.js';
 import { saveExceptions } from './exceptions/saveExceptions.js';
 import type { AttendanceWindow } from './loadAttendanceWindow.js';
+import {
+  deleteSessions,
+  deleteTimesheets,
+  insertSession,
+  insertTimesheet,
+  selectStoredSessions,
+  selectStoredTimesheets,
+} from './derivedRowQueries.js';
 
 /** Compares the derived fields only, so an unchanged row keeps its other columns. */
 function diffRows<Derived extends { date: LocalDate }, Stored extends Derived>(
@@ -53,17 +59,13 @@ async function saveWorkSessions(
   { user, fromDate }: AttendanceWindow,
   sessions: WorkSession[],
 ) {
-  const isOwnRow = eq(workSessions.userId, user.id);
-  const storedRows = await db
-    .select()
-    .from(workSessions)
-    .where(and(isOwnRow, gte(workSessions.date, fromDate)));
-  const { staleRows, newRows } = diffRows(storedRows, sessions.map(convertToRow));
-  const staleIds = staleRows.map((row) => row.id);
-  if (staleIds.length > 0)
-    await db.delete(workSessions).where(and(isOwnRow, inArray(workSessions.id, staleIds)));
-  for (const row of newRows)
-    await db.insert(workSessions).values({ ...row, orgId: user.orgId, userId: user.id });
+  const userId = user.id;
+  const { staleRows, newRows } = diffRows(
+    await selectStoredSessions(db, { userId, fromDate }),
+    sessions.map(convertToRow),
+  );
+  if (staleRows.length > 0) await deleteSessions(db, { userId, ids: staleRows.map((row) => row.id) });
+  for (const row of newRows) await insertSession(db, { ...row, orgId: user.orgId, userId });
 }
 
 /** A changed day is inserted anew, which withdraws its approval. */
@@ -72,18 +74,16 @@ async function saveTimesheets(
   { user, fromDate, lockedDates }: AttendanceWindow,
   derivedRows: TimesheetFigures[],
 ) {
-  const isOwnRow = eq(timesheets.userId, user.id);
+  const userId = user.id;
   const isUnlocked = (row: TimesheetFigures) => !lockedDates.has(row.date);
-  const storedRows = await db
-    .select()
-    .from(timesheets)
-    .where(and(isOwnRow, gte(timesheets.date, fromDate)));
-  const { staleRows, newRows } = diffRows(storedRows, derivedRows);
-  const staleDates = staleRows.filter(isUnlocked).map((row) => row.date);
-  if (staleDates.length > 0)
-    await db.delete(timesheets).where(and(isOwnRow, inArray(timesheets.date, staleDates)));
+  const { staleRows, newRows } = diffRows(
+    await selectStoredTimesheets(db, { userId, fromDate }),
+    derivedRows,
+  );
+  const dates = staleRows.filter(isUnlocked).map((row) => row.date);
+  if (dates.length > 0) await deleteTimesheets(db, { userId, dates });
   for (const row of newRows.filter(isUnlocked))
-    await db.insert(timesheets).values({ ...row, orgId: user.orgId, userId: user.id });
+    await insertTimesheet(db, { ...row, orgId: user.orgId, userId, isApproved: false });
   return { blockedDate: [...staleRows, ...newRows].find((row) => !isUnlocked(row))?.date };
 }
 

@@ -25,7 +25,7 @@ function getNextState(state: ClockState, type: EventType): ClockState {
 /** Sorts by time, then by validity in the current state, then by id, so arrival order never matters. */
 export function sortEvents<Event extends SortableEvent>(events: Event[]): Event[] {
   const chronologicalEvents = sortBy(events, [(event) => event.occurredAt.getTime()]);
-  const groups = Object.values(groupBy(chronologicalEvents, (event) => event.occurredAt.toISOString()));
+  const groups = Object.values(groupBy(chronologicalEvents, (event) => `${event.occurredAt.getTime()} ms`));
   const sortedEvents: Event[] = [];
   let state: ClockState = 'off';
   for (const group of groups) {

@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, ne } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { differenceBy, isEqual, keyBy } from 'es-toolkit';
 import type { Context, UserContext } from '../../../context.js';
 import {
@@ -8,6 +8,7 @@ import {
 } from '../../../db/schema/timesheets.js';
 import type { AttendanceWindow } from '../loadAttendanceWindow.js';
 import type { DerivedException } from './derivedException.js';
+import { selectStoredExceptions } from '../derivedRowQueries.js';
 
 const getKey = ({ kind, subjectId }: Pick<DerivedException, 'kind' | 'subjectId'>) => `${kind}:${subjectId}`;
 
@@ -17,11 +18,8 @@ export async function saveExceptions(
   { user, fromDate }: AttendanceWindow,
   exceptions: DerivedException[],
 ): Promise<void> {
-  const { id, userId, kind, subjectId, date, status } = attendanceExceptions;
-  const storedRows = await db
-    .select()
-    .from(attendanceExceptions)
-    .where(and(eq(userId, user.id), ne(status, 'resolved'), gte(date, fromDate)));
+  const { id, userId, kind, subjectId } = attendanceExceptions;
+  const storedRows = await selectStoredExceptions(db, { userId: user.id, fromDate });
   const resolvedIds = differenceBy(storedRows, exceptions, getKey).map((row) => row.id);
   if (resolvedIds.length > 0)
     await db.update(attendanceExceptions).set({ status: 'resolved' }).where(inArray(id, resolvedIds));
