@@ -2,7 +2,6 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { parseTime, recordSession } from '../../../test/attendanceFactories.js';
 import {
   createTestCheckpoint,
-  createTestUser,
   createTestWorkplace,
   expectSuccess,
 } from '../../../test/factories.js';

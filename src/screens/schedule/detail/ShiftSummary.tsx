@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { DetailGrid } from '../../../components/DetailGrid';
 import { FeaturedCard } from '../../../components/FeaturedCard';
@@ -11,7 +12,6 @@ import { formatDuration } from '../../../utils/duration';
 import { describeShiftAssignment, sumPlannedMinutes } from '../../roster/shiftDisplay';
 import { useShiftFormat } from '../../roster/useShiftFormat';
 import { getShiftStatusPill } from '../getShiftStatusPill';
-import { StyleSheet } from 'react-native';
 
 export function ShiftHeaderCard({ shift, hasStatus }: { shift: Shift; hasStatus: boolean }) {
   const { formatShiftTimes, getDate } = useShiftFormat();
