@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { range } from 'es-toolkit';
 import * as api from '../src/services/generated/api';
 import { test } from './support/AppDriver';
 import { createTestDrafts, dragShift, getWeekDate } from './support/scheduleData';
@@ -109,4 +110,26 @@ test('the manager sees that an edit was acknowledged', async ({ app, page }) => 
 
   await openNextWeek(app, workplace.manager, 'Schedule');
   await expectCell(app, 'Eli Park, Friday: 10:00 – 16:00, published');
+});
+
+test('a grid of 200 people is virtualized, and dragging works after scrolling', async ({ app, page }) => {
+  const workplace = await createTestWorkplace();
+  for (const number of range(100, 298)) {
+    const input = {
+      displayName: `Worker ${number}`,
+      username: `worker${number}`,
+      roles: ['employee'],
+      teamIds: [workplace.team.id],
+    };
+    const user = await api.createUser(input, workplace.admin.auth);
+    await createTestDrafts(workplace, [7], user.id);
+  }
+  await openNextWeek(app, workplace.manager, 'Schedule');
+  await page.getByRole('button', { name: 'Worker 100, Monday' }).hover();
+  await page.mouse.wheel(0, 5400);
+
+  await dragShift(app, 'Worker 200, Monday', 'Worker 201, Tuesday');
+  await page.mouse.up();
+  await expectCell(app, 'Worker 201, Tuesday: 08:00 – 16:00, draft');
+  expect(await page.getByRole('button', { name: /^Worker \d+, Monday/ }).count()).toBeLessThan(40);
 });

@@ -15,7 +15,7 @@ interface DemoDraft {
 /** Each falls on the person's day off. Lena's follows a late shift, which raises a rest warning. */
 const DRAFTS_BY_USERNAME: Record<string, DemoDraft> = {
   'lena.fox': { dayIndex: 0, startTime: '07:00', note: 'A coach party checks out at 08:00.' },
-  'dev.patel': { dayIndex: 5, startTime: '12:00' },
+  'dev.patel': { dayIndex: 5, startTime: '06:00' },
   'omar.said': { dayIndex: 2, startTime: '22:00' },
 };
 

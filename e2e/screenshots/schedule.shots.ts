@@ -49,6 +49,9 @@ test('roster', async ({ app }) => {
   await app.expectText('Recorded');
   await captureScreen(app, 'shift');
   await app.returnToTabs();
+  await app.openTab('Profile');
+  await app.getText('Shift reminders').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'profile-reminders');
   await app.openTab('Home');
   await app.pressButton(/^Check your roster changes/);
   await captureScreen(app, 'roster-changed');

@@ -5,7 +5,9 @@ import type { IconName } from '../../components/Icon';
 import type { Shift } from '../../services/generated/api';
 import { useAcknowledgeShifts } from '../../services/roster';
 import { formatDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { useAction } from '../common/useAction';
+import { describeBreak, describeShiftAssignment } from './shiftDisplay';
 import { useShiftFormat, type ShiftFormat } from './useShiftFormat';
 
 /** Further changes appear as these are acknowledged. */
@@ -24,7 +26,7 @@ function describeEdit(
     return `${day} is now ${formatTimeRange(shift.start, shift.end)}, not ${formatTimeRange(previous.start, previous.end)}.`;
   if (previous.end !== shift.end)
     return `${day} now ends at ${formatTime(shift.end)}, not ${formatTime(previous.end)}.`;
-  return `${day} has the same times, but a new site, role, break or note.`;
+  return `${day} has new details: ${joinDetails(describeShiftAssignment(shift), describeBreak(shift.unpaidBreakMin), shift.note)}`;
 }
 
 function ChangeBanner({ shifts, icon, message }: { shifts: Shift[]; icon: IconName; message: string }) {

@@ -2,7 +2,7 @@ import { range, sumBy } from 'es-toolkit';
 import type { Shift } from '../../services/generated/api';
 import type { Tone } from '../../theme/colors';
 import { addDaysToDate, type LocalDate } from '../../utils/dates';
-import { countMinutes } from '../../utils/duration';
+import { countMinutes, formatDuration } from '../../utils/duration';
 import { joinDetails } from '../../utils/text';
 
 /** Early shifts are sky, late shifts green and night shifts pink. `startTime` is `HH:mm`. */
@@ -17,6 +17,10 @@ export function sumPlannedMinutes(shifts: Shift[]): number {
 
 export function describeShiftAssignment({ siteName, jobRole }: Shift): string {
   return joinDetails(siteName, jobRole);
+}
+
+export function describeBreak(breakMin: number): string {
+  return breakMin > 0 ? `${formatDuration(breakMin)} break` : 'No break';
 }
 
 export function listWeekDates(from: LocalDate): LocalDate[] {

@@ -39,7 +39,7 @@ export function WarningsSheet({ members, onClose }: ReviewSheetProps) {
   return (
     <ListSheet
       title="Worth a look"
-      subtitle="Warnings do not stop you from publishing. A dot marks a shift that has not been seen."
+      subtitle="Warnings do not stop you from publishing."
       items={members.filter((member) => member.warnings.length > 0 || member.pendingChangeCount > 0)}
       getKey={(member) => member.id}
       renderRow={(member) =>

@@ -23,7 +23,7 @@ export function describeWarning(displayName: string, { kind, date, durationMin }
     case 'over_contract':
       return `${name} is ${duration} over contract hours`;
     case 'not_ready':
-      return `${name} is not ready to work. Ask HR`;
+      return `${name} is not ready to work`;
   }
 }
 

@@ -1,5 +1,5 @@
-import { and, count, desc, eq, gte, inArray, isNotNull, max, ne, sql } from 'drizzle-orm';
-import { compact, sortBy } from 'es-toolkit';
+import { and, count, desc, eq, gte, inArray, isNotNull, max, ne, sql, type SQL } from 'drizzle-orm';
+import { compact, isEqual, sortBy, uniqWith } from 'es-toolkit';
 import type { UserContext } from '../../context.js';
 import { teamMembers, teams } from '../../db/schema/accounts.js';
 import { shifts } from '../../db/schema/shifts.js';
@@ -8,6 +8,7 @@ import { addMs, DAY_MS } from '../../utils/time.js';
 
 const RECENT_PERIOD_MS = 28 * DAY_MS;
 const RECENT_TIMES_COUNT = 6;
+const LATEST_TIMES_COUNT = 2;
 const RECENT_JOB_ROLE_COUNT = 12;
 
 function listPlannedTeams({ db, currentUser }: UserContext) {
@@ -34,9 +35,9 @@ function buildRecentShiftCondition({ now, currentUser }: UserContext) {
   );
 }
 
-async function listRecentTimes(context: UserContext) {
+function selectShiftTimes(context: UserContext, rank: SQL) {
   const { timezone } = context.currentUser;
-  const rows = await context.db
+  return context.db
     .select({
       startTime: sql<string>`to_char(${shifts.start} at time zone ${timezone}, 'HH24:MI')`.as('start_time'),
       endTime: sql<string>`to_char(${shifts.end} at time zone ${timezone}, 'HH24:MI')`.as('end_time'),
@@ -45,10 +46,15 @@ async function listRecentTimes(context: UserContext) {
     .from(shifts)
     .where(buildRecentShiftCondition(context))
     .groupBy(({ startTime, endTime, unpaidBreakMin }) => [startTime, endTime, unpaidBreakMin])
-    .orderBy(desc(max(shifts.updatedAt)), desc(count()))
-    .limit(RECENT_TIMES_COUNT);
-  // A stable order keeps each button in its position while a week is being planned.
-  return sortBy(rows, ['startTime', 'endTime', 'unpaidBreakMin']);
+    .orderBy(({ startTime, endTime }) => [desc(rank), startTime, endTime]);
+}
+
+/** The latest times and the most frequent ones, so that one-off shifts do not displace the usual times. */
+async function listRecentTimes(context: UserContext) {
+  const latestTimes = await selectShiftTimes(context, max(shifts.updatedAt)).limit(LATEST_TIMES_COUNT);
+  const frequentTimes = await selectShiftTimes(context, count()).limit(RECENT_TIMES_COUNT);
+  const times = uniqWith([...latestTimes, ...frequentTimes], isEqual).slice(0, RECENT_TIMES_COUNT);
+  return sortBy(times, ['startTime', 'endTime', 'unpaidBreakMin']);
 }
 
 async function listRecentJobRoles(context: UserContext) {

@@ -1,10 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { parseTime, recordSession } from '../../../test/attendanceFactories.js';
-import {
-  createTestCheckpoint,
-  createTestWorkplace,
-  expectSuccess,
-} from '../../../test/factories.js';
+import { createTestCheckpoint, createTestWorkplace, expectSuccess } from '../../../test/factories.js';
 import {
   createDraft,
   createPublishedShift,

@@ -11,7 +11,7 @@ import {
   createPublishedShift,
   getEmployeeScheduleRow,
 } from '../../../test/scheduleFactories.js';
-import { db } from '../../../test/testServer.js';
+import { advanceTime, db } from '../../../test/testServer.js';
 import { users } from '../../db/schema/accounts.js';
 import { employmentTerms, hrRecords } from '../../db/schema/hr.js';
 
@@ -190,6 +190,15 @@ describe('GET /schedule/options', () => {
       recentTimes: [{ startTime: '22:00', endTime: '06:30', unpaidBreakMin: 30 }],
       recentJobRoles: ['Night desk'],
     });
+  });
+
+  it('keeps a frequent time after many one-off shifts', async () => {
+    for (const day of [1, 2]) await createDraft(workplace, `06-0${day} 20:00`, `06-0${day} 23:00`);
+    advanceTime(1000);
+    for (const day of [3, 4, 5, 6, 7, 8])
+      await createDraft(workplace, `06-0${day} 0${day}:00`, `06-0${day} 12:00`);
+    const { body } = await workplace.manager.get('/schedule/options');
+    expect(body.recentTimes).toContainEqual({ startTime: '20:00', endTime: '23:00', unpaidBreakMin: 0 });
   });
 });
 

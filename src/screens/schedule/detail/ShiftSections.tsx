@@ -8,17 +8,23 @@ import { useNow } from '../../../hooks/useNow';
 import type { Shift, ShiftAttendance, ShiftColleague } from '../../../services/generated/api';
 import { formatDuration, MINUTE_MS } from '../../../utils/duration';
 import { joinDetails } from '../../../utils/text';
+import { describeBreak } from '../../roster/shiftDisplay';
 import { useShiftFormat } from '../../roster/useShiftFormat';
+import { useAppNavigation } from '../../routes';
 
 const COLLAPSED_COLLEAGUE_COUNT = 5;
 
 export function RecordedSection({ shift, attendance }: { shift: Shift; attendance: ShiftAttendance }) {
-  const { formatTime } = useShiftFormat();
+  const navigation = useAppNavigation();
+  const { formatTime, getDate } = useShiftFormat();
   const hasStarted = useNow(MINUTE_MS) >= Date.parse(shift.start);
   const { workSessions, dayWorkedMin, dayBreakMin } = attendance;
   if (!hasStarted && workSessions.length === 0) return null;
+
+  const openDay = () =>
+    navigation.navigate('AttendanceDay', { userId: shift.userId, date: getDate(shift.start) });
   return (
-    <Section label="Recorded">
+    <Section label="Recorded" action={{ label: 'Open day', onPress: openDay }}>
       <ListCard>
         {workSessions.length === 0 && (
           <ListRow
@@ -38,7 +44,7 @@ export function RecordedSection({ shift, attendance }: { shift: Shift; attendanc
         {workSessions.length > 0 && dayWorkedMin > 0 && (
           <ListRow
             title={`${formatDuration(dayWorkedMin)} worked that day`}
-            detail={dayBreakMin > 0 ? `${formatDuration(dayBreakMin)} break` : null}
+            detail={describeBreak(dayBreakMin)}
             leading={<IconBox icon="stopwatch-outline" tone="indigo" />}
           />
         )}

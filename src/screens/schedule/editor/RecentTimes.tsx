@@ -7,8 +7,7 @@ import type { ShiftTimes } from '../../../services/generated/api';
 import { useScheduleOptions } from '../../../services/schedule';
 import { useColors } from '../../../theme/ThemeContext';
 import { RADIUS, SIZES, SPACING } from '../../../theme/tokens';
-import { formatDuration } from '../../../utils/duration';
-import { getStartTimeTone } from '../../roster/shiftDisplay';
+import { describeBreak, getStartTimeTone } from '../../roster/shiftDisplay';
 
 interface RecentTimesProps {
   label: string;
@@ -26,8 +25,7 @@ export function RecentTimes({ label, onSelect }: RecentTimesProps) {
         {recentTimes.map((times) => {
           const tone = getStartTimeTone(times.startTime);
           const timesText = `${formatWallClockTime(times.startTime)} – ${formatWallClockTime(times.endTime)}`;
-          const breakText =
-            times.unpaidBreakMin > 0 ? `${formatDuration(times.unpaidBreakMin)} break` : 'No break';
+          const breakText = describeBreak(times.unpaidBreakMin);
           return (
             <Touchable
               key={timesText + breakText}
