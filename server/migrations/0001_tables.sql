@@ -9,6 +9,12 @@ CREATE TYPE "public"."document_requirement" AS ENUM('everyone', 'job_titles', 'o
 CREATE TYPE "public"."review_status" AS ENUM('pending_review', 'verified', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."employment_type" AS ENUM('full_time', 'part_time', 'temporary', 'casual', 'apprentice', 'contractor');--> statement-breakpoint
 CREATE TYPE "public"."notification_subject_type" AS ENUM('employee_documents', 'onboarding_run', 'onboarding_overview', 'shift', 'roster', 'attendance_day', 'ticket', 'course');--> statement-breakpoint
+CREATE TYPE "public"."onboarding_profile_section" AS ENUM('personal_details', 'emergency_contacts');--> statement-breakpoint
+CREATE TYPE "public"."onboarding_event_type" AS ENUM('started', 'step_added', 'step_submitted', 'step_rejected', 'step_completed', 'step_waived', 'step_reopened', 'reminder_sent', 'completed', 'reopened', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."onboarding_run_status" AS ENUM('open', 'completed', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."onboarding_step_kind" AS ENUM('task', 'profile_form', 'document', 'acknowledgement');--> statement-breakpoint
+CREATE TYPE "public"."onboarding_step_owner" AS ENUM('self', 'hr');--> statement-breakpoint
+CREATE TYPE "public"."onboarding_step_status" AS ENUM('pending', 'pending_review', 'rejected', 'done', 'waived');--> statement-breakpoint
 CREATE TYPE "public"."checkpoint_kind" AS ENUM('qr', 'nfc');--> statement-breakpoint
 CREATE TYPE "public"."checkpoint_status" AS ENUM('active', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."shift_change_kind" AS ENUM('added', 'changed', 'cancelled');--> statement-breakpoint
@@ -247,6 +253,82 @@ CREATE TABLE "notifications" (
 	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "onboarding_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "onboarding_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"org_id" uuid NOT NULL,
+	"run_id" uuid NOT NULL,
+	"type" "onboarding_event_type" NOT NULL,
+	"step_title" text,
+	"note" text,
+	"actor_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "onboarding_run_steps" (
+	"run_id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"order" integer NOT NULL,
+	"kind" "onboarding_step_kind" NOT NULL,
+	"title" text NOT NULL,
+	"instructions" text,
+	"owner" "onboarding_step_owner" NOT NULL,
+	"due_day_offset" integer NOT NULL,
+	"is_required_before_first_shift" boolean NOT NULL,
+	"profile_section" "onboarding_profile_section",
+	"document_type_id" uuid,
+	"content_text" text,
+	"file_key" uuid,
+	"content_version" integer,
+	"status" "onboarding_step_status" DEFAULT 'pending' NOT NULL,
+	"done_at" timestamp (3) with time zone,
+	"done_by_id" uuid,
+	"reason" text,
+	"signed_name" text,
+	"reopened_at" timestamp (3) with time zone,
+	CONSTRAINT "onboarding_run_steps_run_id_order_pk" PRIMARY KEY("run_id","order")
+);
+--> statement-breakpoint
+CREATE TABLE "onboarding_runs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"template_id" uuid NOT NULL,
+	"template_name" text NOT NULL,
+	"status" "onboarding_run_status" DEFAULT 'open' NOT NULL,
+	"start_date" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "onboarding_template_steps" (
+	"template_id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"order" integer NOT NULL,
+	"kind" "onboarding_step_kind" NOT NULL,
+	"title" text NOT NULL,
+	"instructions" text,
+	"owner" "onboarding_step_owner" NOT NULL,
+	"due_day_offset" integer NOT NULL,
+	"is_required_before_first_shift" boolean NOT NULL,
+	"profile_section" "onboarding_profile_section",
+	"document_type_id" uuid,
+	"content_text" text,
+	"file_key" uuid,
+	"content_version" integer,
+	CONSTRAINT "onboarding_template_steps_template_id_order_pk" PRIMARY KEY("template_id","order")
+);
+--> statement-breakpoint
+CREATE TABLE "onboarding_templates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"department_ids" uuid[] NOT NULL,
+	"job_title_ids" uuid[] NOT NULL,
+	"is_fallback" boolean NOT NULL,
+	"is_archived" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "checkpoints" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -400,6 +482,22 @@ ALTER TABLE "hr_records" ADD CONSTRAINT "hr_records_main_site_id_sites_id_fk" FO
 ALTER TABLE "job_titles" ADD CONSTRAINT "job_titles_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_events" ADD CONSTRAINT "onboarding_events_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_events" ADD CONSTRAINT "onboarding_events_run_id_onboarding_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."onboarding_runs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_events" ADD CONSTRAINT "onboarding_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_run_steps" ADD CONSTRAINT "onboarding_run_steps_run_id_onboarding_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."onboarding_runs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_run_steps" ADD CONSTRAINT "onboarding_run_steps_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_run_steps" ADD CONSTRAINT "onboarding_run_steps_document_type_id_document_types_id_fk" FOREIGN KEY ("document_type_id") REFERENCES "public"."document_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_run_steps" ADD CONSTRAINT "onboarding_run_steps_file_key_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_run_steps" ADD CONSTRAINT "onboarding_run_steps_done_by_id_users_id_fk" FOREIGN KEY ("done_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_runs" ADD CONSTRAINT "onboarding_runs_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_runs" ADD CONSTRAINT "onboarding_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_runs" ADD CONSTRAINT "onboarding_runs_template_id_onboarding_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."onboarding_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_template_steps" ADD CONSTRAINT "onboarding_template_steps_template_id_onboarding_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."onboarding_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_template_steps" ADD CONSTRAINT "onboarding_template_steps_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_template_steps" ADD CONSTRAINT "onboarding_template_steps_document_type_id_document_types_id_fk" FOREIGN KEY ("document_type_id") REFERENCES "public"."document_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_template_steps" ADD CONSTRAINT "onboarding_template_steps_file_key_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_templates" ADD CONSTRAINT "onboarding_templates_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkpoints" ADD CONSTRAINT "checkpoints_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkpoints" ADD CONSTRAINT "checkpoints_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -440,6 +538,11 @@ CREATE UNIQUE INDEX "job_titles_name_unique" ON "job_titles" USING btree ("org_i
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_deduplication_unique" ON "notifications" USING btree ("user_id","deduplication_key");--> statement-breakpoint
+CREATE INDEX "onboarding_events_run_index" ON "onboarding_events" USING btree ("run_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "onboarding_runs_open_unique" ON "onboarding_runs" USING btree ("user_id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "onboarding_runs_status_index" ON "onboarding_runs" USING btree ("org_id","status");--> statement-breakpoint
+CREATE INDEX "onboarding_runs_user_index" ON "onboarding_runs" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "onboarding_templates_name_unique" ON "onboarding_templates" USING btree ("org_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "checkpoints_site_index" ON "checkpoints" USING btree ("site_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "checkpoints_active_secret_unique" ON "checkpoints" USING btree ("org_id","secret") WHERE status = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "sites_name_unique" ON "sites" USING btree ("org_id",lower("name"));--> statement-breakpoint

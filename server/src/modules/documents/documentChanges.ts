@@ -3,6 +3,7 @@ import { runInTransaction, type Context, type UserContext } from '../../context.
 import type { FieldChange } from '../../db/schema/audit.js';
 import { documentVersions } from '../../db/schema/documents.js';
 import { listFieldChanges, recordAuditEntry } from '../audit/recordAuditEntry.js';
+import { syncDerivedSteps } from '../onboarding/runs/stepProgress.js';
 import { getDocumentVersion, type LoadedVersion } from './documentQueries.js';
 
 /** Serializes changes to one user's documents until the transaction ends. */
@@ -59,4 +60,5 @@ export async function recordDocumentChange(
     subjectId: version.userId,
     changes: [...listFieldChanges({}, details), ...changes],
   });
+  await syncDerivedSteps(context, version.userId, (step) => step.documentTypeId === type.id);
 }

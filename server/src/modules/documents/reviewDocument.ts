@@ -3,6 +3,7 @@ import type { UserContext } from '../../context.js';
 import { documentVersions } from '../../db/schema/documents.js';
 import { ApiError } from '../../http/errors.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
+import { findRunAwaitingDocument } from '../onboarding/runs/findRunAwaitingDocument.js';
 import { assertCanReview } from './documentAccess.js';
 import { changeDocumentVersion, recordDocumentChange } from './documentChanges.js';
 import type { LoadedVersion } from './documentQueries.js';
@@ -39,11 +40,12 @@ export function rejectDocument(context: UserContext, versionId: string, reason: 
     await saveReview(context, document, { reviewStatus: 'rejected', rejectionReason: reason });
     const { type, version } = document;
     if (!type.isVisibleToEmployee) return;
+    const runId = await findRunAwaitingDocument(context, version.userId, type.id);
     await notifyUsers(context, [version.userId], {
       title: `${type.name} was returned`,
       body: reason,
-      subjectType: 'employee_documents',
-      subjectId: version.userId,
+      subjectType: runId ? 'onboarding_run' : 'employee_documents',
+      subjectId: runId ?? version.userId,
     });
   });
 }

@@ -1,1 +1,20 @@
-export const ONBOARDING_JOBS = [];
+import { z } from 'zod';
+import { defineJob } from '../../jobs/defineJob.js';
+import { listOrganizationDates } from '../../jobs/listOrganizationDates.js';
+import { sendDailyDigests } from './reminders.js';
+
+/** In the organization's time zone. */
+const DIGEST_HOUR = 8;
+
+export const sendOnboardingDigestsJob = defineJob({
+  name: 'send_onboarding_digests',
+  schedule: '10 * * * *',
+  payloadSchema: z.unknown(),
+  async handle(context) {
+    for (const { orgId, timezone, hoursSinceMidnight } of await listOrganizationDates(context)) {
+      if (hoursSinceMidnight >= DIGEST_HOUR) await sendDailyDigests(context, orgId, timezone);
+    }
+  },
+});
+
+export const ONBOARDING_JOBS = [sendOnboardingDigestsJob];
