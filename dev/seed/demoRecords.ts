@@ -30,7 +30,6 @@ export function buildDemoRecord(displayName: string, today: LocalDate) {
   const checksum = sumBy([...username], (character) => character.charCodeAt(0) ** 2);
   const { start, contractEnd } = DATE_OFFSETS[username] ?? { start: -500 - (checksum % 1500) };
   const [relativeName, relationship] = RELATIVES[checksum % RELATIVES.length] ?? RELATIVES[0];
-  // German numbers reserved for fiction.
   const buildPhone = (offset: number) => `+49 40 66969 ${100 + ((checksum + offset) % 900)}`;
   return {
     ...buildEmploymentDates(addDaysToDate(today, start)),

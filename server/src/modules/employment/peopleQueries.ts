@@ -3,7 +3,7 @@ import { mapValues } from 'es-toolkit';
 import type { UserContext } from '../../context.js';
 import { buildSearchCondition, getSingleRow } from '../../db/queries.js';
 import { teamMembers, users } from '../../db/schema/accounts.js';
-import { hrRecords } from '../../db/schema/hr.js';
+import { departments, hrRecords, jobTitles } from '../../db/schema/hr.js';
 import { buildCursorCondition, buildPage } from '../../http/pagination.js';
 import { buildScopeCondition } from '../../http/scope.js';
 import { addDaysToDate, type LocalDate } from '../../utils/time.js';
@@ -43,7 +43,7 @@ function buildQueryParts(
   const today = getToday(context);
   const term = buildEffectiveTermQuery(users.id, today);
   const statusConditions = buildStatusConditions(term, today);
-  const searchText = sql`normalize_text(concat_ws(' ', ${users.displayName}, ${hrRecords.legalName}, ${hrRecords.employeeNumber}, ${term.jobTitle}))`;
+  const searchText = sql`concat_ws(' ', ${users.normalizedName}, ${hrRecords.searchText}, ${jobTitles.normalizedName})`;
   const condition = and(
     eq(users.orgId, currentUser.orgId),
     buildScopeCondition(currentUser, 'hr.view', users.id),
@@ -68,6 +68,7 @@ export async function listPersonIds(context: UserContext, filter: PeopleFilter):
     .from(users)
     .leftJoin(hrRecords, eq(hrRecords.userId, users.id))
     .leftJoinLateral(term, sql`true`)
+    .leftJoin(jobTitles, eq(jobTitles.id, term.jobTitleId))
     .where(condition);
   return rows.map((row) => row.id);
 }
@@ -84,6 +85,7 @@ export async function countPeople(context: UserContext, filter: Omit<PeopleFilte
     .from(users)
     .leftJoin(hrRecords, eq(hrRecords.userId, users.id))
     .leftJoinLateral(term, sql`true`)
+    .leftJoin(jobTitles, eq(jobTitles.id, term.jobTitleId))
     .where(condition);
   return getSingleRow(rows);
 }
@@ -98,12 +100,15 @@ export async function listPeople(context: UserContext, { cursor, limit, ...filte
       probationEndDate: hrRecords.probationEndDate,
       contractEndDate: hrRecords.contractEndDate,
       lastWorkingDate: hrRecords.lastWorkingDate,
-      jobTitle: term.jobTitle,
-      department: term.department,
+      // Joined outside the lateral subquery, which would repeat both joins for every searched row.
+      jobTitle: jobTitles.name,
+      department: departments.name,
     })
     .from(users)
     .leftJoin(hrRecords, eq(hrRecords.userId, users.id))
     .leftJoinLateral(term, sql`true`)
+    .leftJoin(jobTitles, eq(jobTitles.id, term.jobTitleId))
+    .leftJoin(departments, eq(departments.id, term.departmentId))
     .where(and(condition, buildCursorCondition([users.normalizedName, users.id], cursor)))
     .orderBy(users.normalizedName, users.id)
     .limit(limit + 1);

@@ -8,7 +8,7 @@ import type { Account } from '../accounts/upsertAccounts.js';
 import { getUserForUpdate } from '../accounts/userQueries.js';
 import type { EmploymentTerm } from './employmentTerms.js';
 
-export type RecordValues = Omit<typeof hrRecords.$inferSelect, 'userId' | 'orgId' | 'version'>;
+export type RecordValues = Omit<typeof hrRecords.$inferSelect, 'userId' | 'orgId' | 'version' | 'searchText'>;
 
 /** An account with its HR record. */
 export interface Person {
@@ -66,7 +66,7 @@ export async function loadPeople({ db, currentUser }: UserContext, userCondition
   return rows.map(({ user, record }) => ({
     account: { ...user, teamIds: membershipsByUserId[user.id]?.map((row) => row.teamId) ?? [] },
     version: record?.version ?? 0,
-    values: record ? omit(record, ['userId', 'orgId', 'version']) : EMPTY_RECORD_VALUES,
+    values: record ? omit(record, ['userId', 'orgId', 'version', 'searchText']) : EMPTY_RECORD_VALUES,
     terms: termRowsByUserId[user.id]?.map((row) => row.term) ?? [],
   }));
 }

@@ -45,7 +45,7 @@ export function ImportPreviewView({ file, onPickFile, onImported }: ImportPrevie
   const importPeople = useImportPeople(params);
   const importAction = useAction(async () => onImported(await importPeople.mutateAsync(file)));
   const preview = query.data;
-  const frameProps = { title: 'Check the import', subtitle: file.name };
+  const frameProps = { title: 'Preview', subtitle: file.name };
 
   if (!preview) {
     return (

@@ -86,3 +86,26 @@ describe('import', () => {
     expect(getLastQuery('POST /people/import')).toEqual({ dateOrder: 'month_first' });
   });
 });
+
+describe('invitations', () => {
+  beforeEach(async () => {
+    phone.api.setResponse('GET /invitations/counts', { totalCount: 5, mailableCount: 3 });
+    phone.api.setResponse('POST /invitations/mails', { mailedCount: 3 });
+    phone.api.setResponse('POST /invitations/codes', { codes: [], expiresAt: '2026-06-04T10:00:00Z' });
+    await pressByRole('tab', 'People');
+    await pressButton('Import, export and more');
+    await pressButton(/Invite everyone/);
+  });
+
+  it('offers codes only for the people who got no mail', async () => {
+    await pressButton('E-mail 3 people');
+    await expectText('Print codes for 2 people');
+  });
+
+  it('issues codes once when the sheet is printed twice', async () => {
+    await pressButton('Print codes for 5 people');
+    await pressButton('Print codes for 5 people');
+    await screen.findByRole('button', { name: 'Print codes for 5 people', disabled: false });
+    expect(phone.api.listRequestBodies('POST /invitations/codes')).toHaveLength(1);
+  });
+});

@@ -10,21 +10,18 @@ import { EMPLOYMENT_TYPE_LABELS, formatContractHours, formatFullDate } from '../
 import { RecordSection } from './RecordSection';
 import { TermSheet } from './TermSheet';
 
-function listTermDetails({
-  jobTitle,
-  department,
-  employmentType,
-  contractHoursWeek,
-}: EmploymentTerm | HrRecord) {
-  return [
-    { label: 'Job title', value: jobTitle },
-    { label: 'Department', value: department },
-    { label: 'Employment type', value: employmentType && EMPLOYMENT_TYPE_LABELS[employmentType] },
-    { label: 'Contract hours', value: formatContractHours(contractHoursWeek) },
-  ];
+function describeTerm({ effectiveFrom, employmentType, contractHoursWeek }: EmploymentTerm): string {
+  const contract = joinDetails(employmentType && EMPLOYMENT_TYPE_LABELS[employmentType], formatContractHours(contractHoursWeek));
+  return `From ${formatFullDate(effectiveFrom)}\n${contract}`.trim();
 }
 
 export function JobSection({ record }: { record: HrRecord }) {
+  const details = [
+    { label: 'Job title', value: record.jobTitle },
+    { label: 'Department', value: record.department },
+    { label: 'Employment type', value: record.employmentType && EMPLOYMENT_TYPE_LABELS[record.employmentType] },
+    { label: 'Contract hours', value: formatContractHours(record.contractHoursWeek) },
+  ];
   const today = useToday();
   const [editedTerm, setEditedTerm] = useState<EmploymentTerm | null>(null);
   return (
@@ -32,7 +29,7 @@ export function JobSection({ record }: { record: HrRecord }) {
       <RecordSection
         label="Job"
         record={record}
-        details={listTermDetails(record)}
+        details={details}
         canEdit={record.canEditAll}
         EditSheet={TermSheet}
       />
@@ -42,9 +39,9 @@ export function JobSection({ record }: { record: HrRecord }) {
             {[...record.terms].reverse().map((term) => (
               <ListRow
                 key={term.effectiveFrom}
-                title={`From ${formatFullDate(term.effectiveFrom)}`}
-                detail={joinDetails(...listTermDetails(term).map(({ value }) => value))}
-                trailing={term.effectiveFrom > today && <Pill label="Planned" tone="indigo" />}
+                title={joinDetails(term.jobTitle ?? 'No job title', term.department)}
+detail={describeTerm(term)}
+trailing={term.effectiveFrom > today && <Pill label="Planned" tone="indigo" />}
                 onPress={record.canEditAll ? () => setEditedTerm(term) : undefined}
               />
             ))}

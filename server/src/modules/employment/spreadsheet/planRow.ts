@@ -1,4 +1,4 @@
-import { compact, omit, omitBy } from 'es-toolkit';
+import { compact, omit, omitBy, pick } from 'es-toolkit';
 import type { CurrentUser } from '../../../context.js';
 import { NameSchema } from '../../../http/schemas.js';
 import { canManageRoles } from '../../accounts/accountGuards.js';
@@ -12,7 +12,7 @@ import {
   type RowUpdate,
   type RowUpdateContext,
 } from './buildRowUpdate.js';
-import { IMPORT_FIELDS, type ImportField, type RowCells } from './fields.js';
+import { DATE_FIELDS, IMPORT_FIELDS, type ImportField, type RowCells } from './fields.js';
 import { formatPersonCells, type PersonCells } from './formatPersonCells.js';
 import { getRowName, type ImportRow } from './matchRows.js';
 import type { RowSchema, RowValues } from './parseRowCells.js';
@@ -61,7 +61,7 @@ function listRuleErrors(values: RowValues, person: Person | undefined, context: 
   const contact = mergeEmergencyContact(values, person);
   if (contact?.name === '') addError('emergencyContactName', 'required');
   if (contact?.phone === '') addError('emergencyContactPhone', 'required');
-  const dateError = findDateError({ ...(person?.values ?? EMPTY_RECORD_VALUES), ...values }, context.today);
+  const dateError = findDateError({ ...(person?.values ?? EMPTY_RECORD_VALUES), ...pick(values, DATE_FIELDS) }, context.today);
   if (dateError) addError(dateError.field, dateError.code);
   if (!person) return errors;
 
