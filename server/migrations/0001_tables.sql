@@ -230,13 +230,15 @@ CREATE TABLE "hr_records" (
 	"main_site_id" uuid,
 	"notes" text,
 	"last_working_date" date,
-	"termination_reason" text
+	"termination_reason" text,
+	"search_text" text GENERATED ALWAYS AS (normalize_text(coalesce(legal_name, '') || ' ' || coalesce(employee_number, ''))) STORED NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "job_titles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
-	"name" text NOT NULL
+	"name" text NOT NULL,
+	"normalized_name" text GENERATED ALWAYS AS (normalize_text(name)) STORED NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (

@@ -44,7 +44,8 @@ function InvitationActions({
       <Column gap="xs">
         <Text variant="heading">{`${formatPeopleCount(totalCount)} to invite`}</Text>
         <Text color="secondary">
-          Each gets a code that works once, for three days. Printing replaces any code you handed out before.</Text>
+          Each gets a code that works once, for three days. Printing replaces any code you handed out before.
+        </Text>
       </Column>
       {canMail && (
         <Button label={`E-mail ${formatPeopleCount(mailableCount)}`} icon="mail-outline" {...mailAction} />

@@ -29,7 +29,14 @@ export const departments = pgTable(
 
 export const jobTitles = pgTable(
   'job_titles',
-  { id: defineIdColumn(), orgId: defineOrgIdColumn(), name: text().notNull(), normalizedName: text().notNull().generatedAlwaysAs(sql`normalize_text(name)`) },
+  {
+    id: defineIdColumn(),
+    orgId: defineOrgIdColumn(),
+    name: text().notNull(),
+    normalizedName: text()
+      .notNull()
+      .generatedAlwaysAs(sql`normalize_text(name)`),
+  },
   (table) => [uniqueIndex('job_titles_name_unique').on(table.orgId, sql`lower(${table.name})`)],
 );
 
@@ -56,7 +63,11 @@ export const hrRecords = pgTable(
     lastWorkingDate: date(),
     terminationReason: text(),
     /** Stored, because normalizing every row on each search is slow. */
-    searchText: text().notNull().generatedAlwaysAs(sql`normalize_text(coalesce(legal_name, '') || ' ' || coalesce(employee_number, ''))`),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`normalize_text(coalesce(legal_name, '') || ' ' || coalesce(employee_number, ''))`,
+      ),
   },
   (table) => [
     uniqueIndex('hr_records_employee_number_unique').on(table.orgId, sql`lower(${table.employeeNumber})`),

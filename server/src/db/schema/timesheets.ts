@@ -14,9 +14,9 @@ import {
 } from 'drizzle-orm/pg-core';
 import { defineIdColumn, defineInstantColumn } from '../columns.js';
 import { defineUserIdColumn } from './accounts.js';
+import type { EventType, RejectReason } from './attendance.js';
 import { sites, defineOrgIdColumn } from './organization.js';
 import { shifts } from './shifts.js';
-import type { EventType, RejectReason } from './attendance.js';
 
 export const overtimePolicies = pgTable(
   'overtime_policies',

@@ -11,7 +11,10 @@ import { RecordSection } from './RecordSection';
 import { TermSheet } from './TermSheet';
 
 function describeTerm({ effectiveFrom, employmentType, contractHoursWeek }: EmploymentTerm): string {
-  const contract = joinDetails(employmentType && EMPLOYMENT_TYPE_LABELS[employmentType], formatContractHours(contractHoursWeek));
+  const contract = joinDetails(
+    employmentType && EMPLOYMENT_TYPE_LABELS[employmentType],
+    formatContractHours(contractHoursWeek),
+  );
   return `From ${formatFullDate(effectiveFrom)}\n${contract}`.trim();
 }
 
@@ -19,7 +22,10 @@ export function JobSection({ record }: { record: HrRecord }) {
   const details = [
     { label: 'Job title', value: record.jobTitle },
     { label: 'Department', value: record.department },
-    { label: 'Employment type', value: record.employmentType && EMPLOYMENT_TYPE_LABELS[record.employmentType] },
+    {
+      label: 'Employment type',
+      value: record.employmentType && EMPLOYMENT_TYPE_LABELS[record.employmentType],
+    },
     { label: 'Contract hours', value: formatContractHours(record.contractHoursWeek) },
   ];
   const today = useToday();
@@ -40,8 +46,8 @@ export function JobSection({ record }: { record: HrRecord }) {
               <ListRow
                 key={term.effectiveFrom}
                 title={joinDetails(term.jobTitle ?? 'No job title', term.department)}
-detail={describeTerm(term)}
-trailing={term.effectiveFrom > today && <Pill label="Planned" tone="indigo" />}
+                detail={describeTerm(term)}
+                trailing={term.effectiveFrom > today && <Pill label="Planned" tone="indigo" />}
                 onPress={record.canEditAll ? () => setEditedTerm(term) : undefined}
               />
             ))}

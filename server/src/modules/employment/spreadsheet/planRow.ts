@@ -61,7 +61,10 @@ function listRuleErrors(values: RowValues, person: Person | undefined, context: 
   const contact = mergeEmergencyContact(values, person);
   if (contact?.name === '') addError('emergencyContactName', 'required');
   if (contact?.phone === '') addError('emergencyContactPhone', 'required');
-  const dateError = findDateError({ ...(person?.values ?? EMPTY_RECORD_VALUES), ...pick(values, DATE_FIELDS) }, context.today);
+  const dateError = findDateError(
+    { ...(person?.values ?? EMPTY_RECORD_VALUES), ...pick(values, DATE_FIELDS) },
+    context.today,
+  );
   if (dateError) addError(dateError.field, dateError.code);
   if (!person) return errors;
 
