@@ -1,4 +1,4 @@
-import { and, desc, eq, like, lt, or } from 'drizzle-orm';
+import { and, desc, eq, like, or, sql } from 'drizzle-orm';
 import { compact, isPlainObject } from 'es-toolkit';
 import type { UserContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
@@ -35,10 +35,10 @@ export async function listRecordHistory(
         eq(auditEntries.orgId, context.currentUser.orgId),
         eq(auditEntries.subjectId, userId),
         or(...ACTION_PATTERNS.map((pattern) => like(action, pattern))),
-        cursor && lt(id, cursor[0]),
+        cursor && sql`(${createdAt}, ${id}) < (${new Date(cursor[0]).toISOString()}, ${cursor[1]})`,
       ),
     )
-    .orderBy(desc(id))
+    .orderBy(desc(createdAt), desc(id))
     .limit(limit + 1);
 
   const resolveName = await loadNameResolver(context);
@@ -50,5 +50,5 @@ export async function listRecordHistory(
       newValues: formatValues(field, newValue, resolveName),
     })),
   }));
-  return buildPage(entries, limit, (entry) => [entry.id]);
+  return buildPage(entries, limit, (entry) => [entry.createdAt.getTime(), entry.id]);
 }

@@ -127,6 +127,12 @@ describe('history', () => {
     });
   });
 
+  it('sorts by createdAt, newest first', async () => {
+    setTime('2026-05-01T10:00:00Z');
+    await updateTestRecord(hr, userId, { phone: '111' });
+    expect((await listHistory()).at(-1).action).toBe('hr_record.created');
+  });
+
   it('replaces ids with names', async () => {
     const jobTitle = await expectSuccess(hr.post('/job-titles', { name: 'Porter' }));
     await saveTerm('2026-01-01', { jobTitleId: jobTitle.id });

@@ -108,7 +108,8 @@ export const HrRecordSchema = z
   })
   .openapi('HrRecord');
 
-export const HistoryQuerySchema = z.object(createPageQueryShape(z.tuple([z.int()])));
+const EpochMsSchema = z.int().min(0).max(Date.UTC(2200, 0));
+export const HistoryQuerySchema = z.object(createPageQueryShape(z.tuple([EpochMsSchema, z.int()])));
 export type HistoryQuery = z.infer<typeof HistoryQuerySchema>;
 
 export const RecordChangeSchema = z
