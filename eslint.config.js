@@ -35,6 +35,7 @@ const SERVER_MODULES = [
   'attendance',
   'employment',
   'reports',
+  'administration',
   'dashboard',
 ];
 

@@ -6,6 +6,8 @@ import { AuthController } from './src/auth/AuthController';
 import { registerBackgroundTask } from './src/device/native/backgroundTask';
 import { createNativeDevice } from './src/device/native/nativeDevice';
 import { syncShiftNotifications } from './src/screens/roster/notifications/shiftNotificationSync';
+import { deleteTemporaryFiles } from './src/device/native/fileAccess';
+import { useEffect } from 'react';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set at build time');
@@ -20,6 +22,7 @@ registerBackgroundTask(async () => {
 });
 
 function Root() {
+  useEffect(() => deleteTemporaryFiles(), []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <App device={nativeDevice} auth={auth} />

@@ -58,6 +58,7 @@ export function buildDashboard(overrides: Partial<Dashboard> = {}): Dashboard {
     onboarding: null,
     reports: null,
     tickets: null,
+    training: null,
     setup: null,
     ...overrides,
   };

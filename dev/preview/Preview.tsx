@@ -7,6 +7,7 @@ import { fakeDeviceStore } from '../device/fakeDeviceStore';
 import { ControlPanels } from './ControlPanels';
 import { FileDialogs } from './FileDialogs';
 import { ScanPanel } from './ScanPanel';
+import { NotificationPanel } from './NotificationPanel';
 
 const PHONE_INSETS = { top: 48, right: 0, bottom: 34, left: 0 };
 
@@ -45,6 +46,7 @@ export function Preview({
           </button>
           <aside className="preview-sidebar" data-open={isOpen}>
             <ScanPanel />
+            <NotificationPanel />
             <ControlPanels auth={auth} />
           </aside>
         </>

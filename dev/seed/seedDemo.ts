@@ -15,6 +15,7 @@ import { seedReviews } from './seedReviews';
 import { seedOnboarding } from './seedOnboarding';
 import { seedReports } from './seedReports';
 import { seedTickets } from './seedTickets';
+import { seedTraining } from './seedTraining';
 
 const FOREIGN_CODES: DemoCode[] = [
   {
@@ -62,6 +63,7 @@ export async function seedDemo(dependencies: Dependencies): Promise<DemoCode[]> 
   await seedOnboarding(demo);
   await seedReports(demo);
   await seedTickets(demo);
+  await seedTraining(demo);
 
   const codes = demo.checkpoints.map((checkpoint) =>
     buildDemoCode(checkpoint.status === 'active' ? 'Active' : 'Revoked', checkpoint),

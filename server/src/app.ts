@@ -3,11 +3,12 @@ import { bodyLimit } from 'hono/body-limit';
 import { except } from 'hono/combine';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
-import { createContext, type Dependencies } from './context.js';
+import type { Dependencies } from './context.js';
 import { ApiError } from './http/errors.js';
 import { handleError } from './http/handleError.js';
 import type { AppEnv } from './http/router.js';
 import { apiRoutes } from './routes.js';
+import { trackRequests } from './http/trackRequests.js';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 
@@ -24,11 +25,7 @@ function isMultipart(contentType = ''): boolean {
 
 export function createApp(dependencies: Dependencies) {
   const app = new Hono<AppEnv>();
-  app.use(async (c, next) => {
-    c.set('publicContext', createContext(dependencies));
-    c.header('Cache-Control', 'no-store');
-    await next();
-  });
+  app.use(trackRequests(dependencies));
   // Requests carry bearer tokens and no cookies, so an origin grants nothing.
   app.use(cors({ maxAge: 7200 }));
   app.use(secureHeaders({ crossOriginResourcePolicy: 'cross-origin' }));

@@ -3,13 +3,19 @@ import { serve } from '@hono/node-server';
 import { createApp } from './app.js';
 import { runCommand } from './cli/runCommand.js';
 import { startWorker } from './jobs/worker.js';
+import { migrateDatabase } from './db/migrate.js';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 await runCommand(async ({ config, pool, dependencies }) => {
+  await migrateDatabase(pool);
   const worker = await startWorker(pool, dependencies);
   const server = serve({ fetch: createApp(dependencies).fetch, port: config.PORT });
   await once(server, 'listening');
   dependencies.logger.info({ port: config.PORT }, 'Server listening');
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  dependencies.logger.info('Server stopping');
+  setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
   await Promise.all([once(server.close(), 'close'), worker.stop()]);
 });

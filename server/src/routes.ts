@@ -18,6 +18,9 @@ import { lockRoutes } from './modules/timesheets/lockRoutes.js';
 import { onboardingRoutes } from './modules/onboarding/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
 import { ticketRoutes } from './modules/tickets/routes.js';
+import { administrationRoutes } from './modules/administration/routes.js';
+import { policyRoutes } from './modules/timesheets/policyRoutes.js';
+import { trainingRoutes } from './modules/training/routes.js';
 
 export const apiRoutes = createRouter();
 
@@ -40,3 +43,6 @@ apiRoutes.route('/', lockRoutes);
 apiRoutes.route('/', onboardingRoutes);
 apiRoutes.route('/', reportRoutes);
 apiRoutes.route('/', ticketRoutes);
+apiRoutes.route('/', policyRoutes);
+apiRoutes.route('/', administrationRoutes);
+apiRoutes.route('/', trainingRoutes);

@@ -18,14 +18,15 @@ import { ScanFlowProvider } from '../screens/clock/ScanFlowProvider';
 import { ShiftNotificationEffects } from '../screens/roster/notifications/ShiftNotificationEffects';
 import { useColors } from '../theme/ThemeContext';
 import { MainNavigator } from './MainNavigator';
+import { MINUTE_MS } from '../utils/duration';
 
 function SignedInNavigator() {
   const session = useUserSession();
   const colors = useColors();
   const { mustChoosePassword } = useCurrentUser();
   const hasRoster = useHasPermission('attendance.record');
-  // As a query, the profile and its permissions refresh on foreground, on reconnect and after every write.
-  useQuery({ queryKey: ['profile'], queryFn: () => session.refreshProfile() });
+  // As a query, the profile and its permissions also refresh on foreground, on reconnect and after every write.
+  useQuery({ queryKey: ['profile'], queryFn: () => session.refreshProfile(), refetchInterval: MINUTE_MS });
 
   return (
     <NavigationContainer

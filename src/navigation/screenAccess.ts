@@ -30,7 +30,8 @@ export function listTabs(user: UserAccess): ScreenName[] {
 export function listHomeTiles(user: UserAccess): HomeTile[] {
   const tabs = listTabs(user);
   return listPermittedScreens(user).flatMap((name) => {
-    const { entry } = SCREENS[name];
-    return entry && !tabs.includes(name) ? [{ name, ...entry }] : [];
+    const { entry, tileRole } = SCREENS[name];
+    const hasRole = !tileRole || user.roles.includes(tileRole);
+    return entry && hasRole && !tabs.includes(name) ? [{ name, ...entry }] : [];
   });
 }

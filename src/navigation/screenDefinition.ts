@@ -2,7 +2,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import type { ComponentType } from 'react';
 import type { IconName } from '../components/Icon';
 import type { ScreenName, ScreenProps } from '../screens/routes';
-import type { PermissionKey } from '../services/generated/api';
+import type { Role, PermissionKey } from '../services/generated/api';
 import type { Tone } from '../theme/colors';
 
 interface ScreenDefinition<Name extends ScreenName> {
@@ -11,6 +11,8 @@ interface ScreenDefinition<Name extends ScreenName> {
   permissions?: PermissionKey[];
   /** Shows the screen as a tab, or otherwise as a tile on Home. */
   entry?: { label: string; icon: IconName; selectedIcon?: IconName; tone: Tone };
+  /** Limits the tile to one role, for a screen that is of no use to the others. */
+  tileRole?: Role;
   options?: NativeStackNavigationOptions;
 }
 

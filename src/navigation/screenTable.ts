@@ -25,6 +25,11 @@ import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { ONBOARDING_SCREENS } from './screens/onboardingScreens';
 import { REPORTS_SCREENS } from './screens/reportsScreens';
 import { TICKETS_SCREENS } from './screens/ticketsScreens';
+import { AuditLogScreen } from '../screens/admin/AuditLogScreen';
+import { OrganizationScreen } from '../screens/admin/OrganizationScreen';
+import { OvertimeFormScreen } from '../screens/admin/OvertimeFormScreen';
+import { PermissionsScreen } from '../screens/admin/PermissionsScreen';
+import { TRAINING_SCREENS } from './screens/trainingScreens';
 
 export const SCREENS: ScreenTable<ScreenName> = {
   Home: {
@@ -71,11 +76,12 @@ export const SCREENS: ScreenTable<ScreenName> = {
   ...ONBOARDING_SCREENS,
   ...REPORTS_SCREENS,
   ...TICKETS_SCREENS,
+  ...TRAINING_SCREENS,
 
   // Administration
   Admin: {
     component: AdminScreen,
-    permissions: ['organization.manage', 'checkpoint.manage', 'permission.manage'],
+    permissions: ['organization.manage', 'checkpoint.manage', 'permission.manage', 'audit.view'],
     entry: { label: 'Admin', icon: 'settings-outline', selectedIcon: 'settings', tone: 'neutral' },
   },
   Accounts: {
@@ -91,6 +97,10 @@ export const SCREENS: ScreenTable<ScreenName> = {
     entry: { label: 'Teams', icon: 'people-outline', tone: 'amber' },
   },
   Team: { component: TeamScreen, permissions: ['account.manage'] },
+  Organization: { component: OrganizationScreen, permissions: ['organization.manage'] },
+  OvertimeForm: { component: OvertimeFormScreen, permissions: ['organization.manage'] },
+  Permissions: { component: PermissionsScreen, permissions: ['permission.manage'] },
+  AuditLog: { component: AuditLogScreen, permissions: ['audit.view'] },
   Sites: { component: SitesScreen, permissions: ['organization.manage'] },
   Checkpoints: {
     component: CheckpointsScreen,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { MonitorFilter, CheckpointKind, Role, User } from '../services/generated/api';
+import type { OvertimePolicy, MonitorFilter, CheckpointKind, Role, User } from '../services/generated/api';
 import type { HrScreenParams } from './hr/screenParams';
 import type { DocumentsScreenParams } from './documents/screenParams';
 import type { ScheduleScreenParams } from './schedule/screenParams';
@@ -8,6 +8,7 @@ import type { LocalDate } from '../utils/dates';
 import type { OnboardingScreenParams } from './onboarding/screenParams';
 import type { ReportsScreenParams } from './reports/screenParams';
 import type { TicketsScreenParams } from './tickets/screenParams';
+import type { TrainingScreenParams } from './training/screenParams';
 
 export type ScanEventType = 'check_in' | 'check_out';
 
@@ -42,13 +43,18 @@ type ScreenParams = {
   Teams: undefined;
   Team: { teamId: string };
   Sites: undefined;
+  Organization: undefined;
+  OvertimeForm: { latestPolicy: OvertimePolicy };
+  Permissions: undefined;
+  AuditLog: undefined;
   Checkpoints: { kind: CheckpointKind } | undefined;
 } & HrScreenParams &
   DocumentsScreenParams &
   ScheduleScreenParams &
   OnboardingScreenParams &
   ReportsScreenParams &
-  TicketsScreenParams;
+  TicketsScreenParams &
+  TrainingScreenParams;
 
 export type ScreenName = keyof ScreenParams;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenParams, Name>;

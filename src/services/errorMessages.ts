@@ -7,6 +7,7 @@ import { SCHEDULE_ERROR_MESSAGES } from './errorMessages/schedule';
 import { ONBOARDING_ERROR_MESSAGES } from './errorMessages/onboarding';
 import { REPORTS_ERROR_MESSAGES } from './errorMessages/reports';
 import { TICKETS_ERROR_MESSAGES } from './errorMessages/tickets';
+import { TRAINING_ERROR_MESSAGES } from './errorMessages/training';
 
 const ERROR_MESSAGES: Record<ErrorCode, string> = {
   // General
@@ -27,6 +28,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   username_taken: 'Someone already has this username.',
   email_taken: 'Someone already has this e-mail address.',
   last_admin: 'Make someone else an administrator first. Your organization needs one.',
+  permission_required: 'Administrators always keep this, so that nobody is locked out.',
   user_inactive: 'This account is deactivated.',
 
   // Organization
@@ -49,6 +51,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   ...ONBOARDING_ERROR_MESSAGES,
   ...REPORTS_ERROR_MESSAGES,
   ...TICKETS_ERROR_MESSAGES,
+  ...TRAINING_ERROR_MESSAGES,
 };
 
 /** The message that a user sees for any failure. */

@@ -4,6 +4,7 @@ import { SCHEDULE_ERROR_STATUSES } from './errorCodes/schedule.js';
 import { ONBOARDING_ERROR_STATUSES } from './errorCodes/onboarding.js';
 import { REPORTS_ERROR_STATUSES } from './errorCodes/reports.js';
 import { TICKETS_ERROR_STATUSES } from './errorCodes/tickets.js';
+import { TRAINING_ERROR_STATUSES } from './errorCodes/training.js';
 
 /** Every error code with its HTTP status. The app words each code for its users. */
 export const ERROR_STATUSES = {
@@ -25,6 +26,7 @@ export const ERROR_STATUSES = {
   username_taken: 409,
   email_taken: 409,
   last_admin: 409,
+  permission_required: 409,
   user_inactive: 409,
 
   // Organization
@@ -47,6 +49,7 @@ export const ERROR_STATUSES = {
   ...ONBOARDING_ERROR_STATUSES,
   ...REPORTS_ERROR_STATUSES,
   ...TICKETS_ERROR_STATUSES,
+  ...TRAINING_ERROR_STATUSES,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -15,7 +15,7 @@ function convertToApiError(error: Error): ApiError {
 export function handleError(error: Error, c: HonoContext<AppEnv>) {
   const { code, message, fields } = convertToApiError(error);
   if (code === 'internal_error') {
-    c.var.publicContext.logger.error({ error, method: c.req.method, path: c.req.path }, 'Request failed');
+    c.var.publicContext.logger.error({ error }, 'Request failed');
   }
   return c.json({ code, message, fields }, ERROR_STATUSES[code]);
 }

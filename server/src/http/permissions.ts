@@ -33,7 +33,7 @@ export function isPrivilegedRole(role: Role): boolean {
   return role === 'hr' || role === 'finance' || role === 'admin';
 }
 
-function isAllowed(role: Role, key: PermissionKey, overrides: PermissionOverride[]): boolean {
+export function isAllowed(role: Role, key: PermissionKey, overrides: PermissionOverride[]): boolean {
   const override = overrides.find((candidate) => candidate.role === role && candidate.key === key);
   return override?.allowed ?? DEFAULT_ROLES[key].includes(role);
 }

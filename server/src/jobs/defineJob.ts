@@ -18,8 +18,10 @@ export function defineJob<Payload>({ name, payloadSchema, schedule, handle }: Jo
     run: (context: Context, payload: unknown) => handle(context, payloadSchema.parse(payload)),
     /** Uses the caller's transaction, so the job exists only if that commits. */
     async enqueue({ db }: Context, ...payloads: Payload[]): Promise<void> {
+      if (payloads.length === 0) return;
+      const specs = JSON.stringify(payloads.map((payload) => ({ identifier: name, payload })));
       await db.execute(
-        sql`select graphile_worker.add_job(${name}, value) from json_array_elements(${JSON.stringify(payloads)}::json)`,
+        sql`select from graphile_worker.add_jobs(array(select json_populate_recordset(null::graphile_worker.job_spec, ${specs})))`,
       );
     },
   };

@@ -24,6 +24,7 @@ export const HR_SCREENS: ScreenTable<keyof HrScreenParams> = {
   LookupEntries: { component: LookupEntriesScreen, permissions: ['hr.edit'] },
   TeamContacts: {
     component: TeamContactsScreen,
+    tileRole: 'manager',
     permissions: ['schedule.edit', 'attendance.correct'],
     entry: { label: 'Team contacts', icon: 'call-outline', tone: 'green' },
   },

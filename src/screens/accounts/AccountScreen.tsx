@@ -14,6 +14,7 @@ import type { ScreenProps } from '../routes';
 import { getAccountNotice } from './accountStatus';
 import { AccountStatusButton } from './AccountStatusButton';
 import { SignInCodeCard } from './SignInCodeCard';
+import { SignOutAllDevicesButton } from './SignOutAllDevicesButton';
 
 function AccountDetails({ user }: { user: User }) {
   const { formatDateTime } = useTimeFormat();
@@ -44,6 +45,7 @@ function AccountDetails({ user }: { user: User }) {
         />
       )}
       {canManage && user.active && <SignInCodeCard user={user} />}
+      {canManage && user.active && user.lastSignInAt !== null && <SignOutAllDevicesButton user={user} />}
       {canManage && <AccountStatusButton user={user} />}
     </>
   );

@@ -4,62 +4,106 @@ import { IconBox } from '../../components/IconBox';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/screen/Screen';
 import { Section } from '../../components/Section';
-import type { ScreenProps } from '../routes';
+import { useAppNavigation, type AppNavigation } from '../routes';
+import { groupBy } from 'es-toolkit';
 
-export function AdminScreen({ navigation }: ScreenProps<'Admin'>) {
+function listAdminLinks({ navigate }: AppNavigation) {
+  return [
+    {
+      group: 'Checking in',
+      title: 'Sites',
+      detail: 'The places where people work',
+      icon: 'location-outline',
+      tone: 'sky',
+      permission: 'organization.manage',
+      onPress: () => navigate('Sites'),
+    },
+    {
+      group: 'Checking in',
+      title: 'QR codes',
+      detail: 'Generate, print and revoke',
+      icon: 'qr-code-outline',
+      tone: 'indigo',
+      permission: 'checkpoint.manage',
+      onPress: () => navigate('Checkpoints', { kind: 'qr' }),
+    },
+    {
+      group: 'Checking in',
+      title: 'NFC tags',
+      detail: 'Register by tapping, and revoke',
+      icon: 'radio-outline',
+      tone: 'green',
+      permission: 'checkpoint.manage',
+      onPress: () => navigate('Checkpoints', { kind: 'nfc' }),
+    },
+    {
+      group: 'People',
+      title: 'Accounts',
+      detail: 'Roles, invitations and deactivation',
+      icon: 'key-outline',
+      tone: 'pink',
+      permission: 'account.manage',
+      onPress: () => navigate('Accounts'),
+    },
+    {
+      group: 'People',
+      title: 'Teams',
+      detail: 'Who manages whom',
+      icon: 'people-outline',
+      tone: 'amber',
+      permission: 'account.manage',
+      onPress: () => navigate('Teams'),
+    },
+    {
+      group: 'People',
+      title: 'Permissions',
+      detail: 'What each role may do',
+      icon: 'shield-checkmark-outline',
+      tone: 'green',
+      permission: 'permission.manage',
+      onPress: () => navigate('Permissions'),
+    },
+    {
+      group: 'Settings',
+      title: 'Organization',
+      detail: 'Name, time zone and overtime',
+      icon: 'business-outline',
+      tone: 'indigo',
+      permission: 'organization.manage',
+      onPress: () => navigate('Organization'),
+    },
+    {
+      group: 'Settings',
+      title: 'Audit log',
+      detail: 'Who changed what, and when',
+      icon: 'reader-outline',
+      tone: 'neutral',
+      permission: 'audit.view',
+      onPress: () => navigate('AuditLog'),
+    },
+  ] as const;
+}
+
+export function AdminScreen() {
   const { organization, permissions } = useCurrentUser();
-  const canManageSites = permissions.includes('organization.manage');
-  const canManageCheckpoints = permissions.includes('checkpoint.manage');
+  const links = listAdminLinks(useAppNavigation()).filter((link) => permissions.includes(link.permission));
   return (
     <Screen title="Admin" subtitle={`${organization.name} · organization code “${organization.code}”`}>
-      {(canManageSites || canManageCheckpoints) && (
-        <Section label="Checking in">
+      {Object.entries(groupBy(links, (link) => link.group)).map(([group, groupLinks]) => (
+        <Section key={group} label={group}>
           <ListCard>
-            {canManageSites && (
+            {groupLinks.map(({ title, detail, icon, tone, onPress }) => (
               <ListRow
-                title="Sites"
-                detail="The places where people work"
-                leading={<IconBox icon="location-outline" tone="sky" />}
-                onPress={() => navigation.navigate('Sites')}
+                key={title}
+                title={title}
+                detail={detail}
+                leading={<IconBox icon={icon} tone={tone} />}
+                onPress={onPress}
               />
-            )}
-            {canManageCheckpoints && (
-              <ListRow
-                title="QR codes"
-                detail="Generate, print and revoke"
-                leading={<IconBox icon="qr-code-outline" tone="indigo" />}
-                onPress={() => navigation.navigate('Checkpoints', { kind: 'qr' })}
-              />
-            )}
-            {canManageCheckpoints && (
-              <ListRow
-                title="NFC tags"
-                detail="Register by tapping, and revoke"
-                leading={<IconBox icon="radio-outline" tone="green" />}
-                onPress={() => navigation.navigate('Checkpoints', { kind: 'nfc' })}
-              />
-            )}
+            ))}
           </ListCard>
         </Section>
-      )}
-      {permissions.includes('account.manage') && (
-        <Section label="People">
-          <ListCard>
-            <ListRow
-              title="Accounts"
-              detail="Roles, invitations and deactivation"
-              leading={<IconBox icon="key-outline" tone="pink" />}
-              onPress={() => navigation.navigate('Accounts')}
-            />
-            <ListRow
-              title="Teams"
-              detail="Who manages whom"
-              leading={<IconBox icon="people-outline" tone="amber" />}
-              onPress={() => navigation.navigate('Teams')}
-            />
-          </ListCard>
-        </Section>
-      )}
+      ))}
     </Screen>
   );
 }

@@ -16,10 +16,12 @@ import { listReviewTodos } from '../review/listReviewTodos';
 import { listOnboardingTodos } from '../onboarding/listOnboardingTodos';
 import { listReportsTodos } from '../reports/listReportsTodos';
 import { listTicketsTodos } from '../tickets/listTicketsTodos';
+import { listTrainingTodos } from '../training/listTrainingTodos';
 
 const COLLAPSED_ITEM_COUNT = 5;
 
 const TODO_SOURCES = [
+  listTrainingTodos,
   listTicketsTodos,
   listReportsTodos,
   listOnboardingTodos,

@@ -11,7 +11,8 @@ import {
   SearchSchema,
 } from '../../http/schemas.js';
 
-const RoleSchema = z.enum(role.enumValues).openapi('Role');
+export const PermissionKeySchema = z.enum(permissionKey.enumValues).openapi('PermissionKey');
+export const RoleSchema = z.enum(role.enumValues).openapi('Role');
 
 /** Excludes "@", so that a username never equals another account's e-mail address. */
 export const UsernameSchema = z
@@ -69,7 +70,7 @@ export const ProfileSchema = z
   .object({
     ...UserSchema.shape,
     teamNames: z.array(z.string()),
-    permissions: z.array(z.enum(permissionKey.enumValues).openapi('PermissionKey')),
+    permissions: z.array(PermissionKeySchema),
     mustChoosePassword: z.boolean(),
     organization: z
       .object({

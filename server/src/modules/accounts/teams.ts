@@ -2,7 +2,7 @@ import { and, count, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { runInTransaction, type UserContext } from '../../context.js';
 import { getSingleRow } from '../../db/queries.js';
 import { teamMembers, teams, users } from '../../db/schema/accounts.js';
-import { createFieldError, mapConstraintErrors, requireFound } from '../../http/errors.js';
+import { ApiError, createFieldError, mapConstraintErrors, requireFound } from '../../http/errors.js';
 import { buildSinglePage } from '../../http/pagination.js';
 import { listFieldChanges, recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { updateUser } from './saveUser.js';
@@ -36,6 +36,16 @@ async function getTeam(context: UserContext, id: string) {
   return requireFound(team, 'Team', id);
 }
 
+/** A team-scoped holder could otherwise widen their own scope. */
+function assertCanManageTeams({ currentUser }: UserContext): void {
+  if (currentUser.permissions.get('account.manage') !== 'organization')
+    throw new ApiError('forbidden', 'Changing teams requires organization-wide account.manage');
+}
+
+function getAuditedValues({ name, managers }: { name: string; managers: UserSummary[] }) {
+  return { name, managerNames: managers.map((manager) => manager.displayName) };
+}
+
 /** A former manager stays a member. */
 async function setTeamManagers(
   { db, currentUser: { orgId } }: UserContext,
@@ -60,6 +70,7 @@ export async function listTeams(context: UserContext) {
 
 export function createTeam(context: UserContext, input: TeamInput) {
   return runInTransaction(context, async (context) => {
+    assertCanManageTeams(context);
     const rows = await context.db
       .insert(teams)
       .values({ orgId: context.currentUser.orgId, name: input.name })
@@ -67,17 +78,19 @@ export function createTeam(context: UserContext, input: TeamInput) {
       .catch(mapNameConflict(input.name));
     const { id } = getSingleRow(rows);
     await setTeamManagers(context, id, input.managerIds);
+    const savedTeam = await getTeam(context, id);
     await recordAuditEntry(context, {
       action: 'team.created',
       subjectId: id,
-      changes: listFieldChanges({}, input),
+      changes: listFieldChanges({}, getAuditedValues(savedTeam)),
     });
-    return getTeam(context, id);
+    return savedTeam;
   });
 }
 
 export function updateTeam(context: UserContext, id: string, input: TeamInput) {
   return runInTransaction(context, async (context) => {
+    assertCanManageTeams(context);
     const team = await getTeam(context, id);
     await context.db
       .update(teams)
@@ -85,17 +98,19 @@ export function updateTeam(context: UserContext, id: string, input: TeamInput) {
       .where(eq(teams.id, id))
       .catch(mapNameConflict(input.name));
     await setTeamManagers(context, id, input.managerIds);
+    const savedTeam = await getTeam(context, id);
     await recordAuditEntry(context, {
       action: 'team.updated',
       subjectId: id,
-      changes: listFieldChanges(team, input),
+      changes: listFieldChanges(getAuditedValues(team), getAuditedValues(savedTeam)),
     });
-    return getTeam(context, id);
+    return savedTeam;
   });
 }
 
 export function deleteTeam(context: UserContext, id: string): Promise<void> {
   return runInTransaction(context, async (context) => {
+    assertCanManageTeams(context);
     const team = await getTeam(context, id);
     await context.db.delete(teams).where(eq(teams.id, id));
     await recordAuditEntry(context, {

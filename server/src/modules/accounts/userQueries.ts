@@ -1,11 +1,12 @@
-import { and, arrayContains, eq, isNull, sql } from 'drizzle-orm';
+import { or, and, arrayContains, eq, isNull, sql } from 'drizzle-orm';
 import type { UserContext } from '../../context.js';
 import { buildSearchCondition } from '../../db/queries.js';
 import { teamMembers, users } from '../../db/schema/accounts.js';
 import { credentials } from '../../db/schema/auth.js';
-import { requireFound } from '../../http/errors.js';
+import { ApiError, requireFound } from '../../http/errors.js';
 import { buildCursorCondition, buildPage } from '../../http/pagination.js';
 import type { UserQuery } from './schemas.js';
+import { buildScopeCondition } from '../../http/scope.js';
 
 const userColumns = {
   id: users.id,
@@ -27,13 +28,21 @@ const STATUS_CONDITIONS = {
   deactivated: eq(users.active, false),
 };
 
+/** Throws 403 unless the user is the current one, or within the scope of their `account.manage` or `hr.edit`. */
 export async function getUser({ db, currentUser }: UserContext, id: string) {
-  const [user] = await db
-    .select(userColumns)
+  const scopeCondition = or(
+    eq(users.id, currentUser.id),
+    buildScopeCondition(currentUser, 'account.manage', users.id),
+    buildScopeCondition(currentUser, 'hr.edit', users.id),
+  );
+  const [row] = await db
+    .select({ user: userColumns, isInScope: sql<boolean>`${scopeCondition}` })
     .from(users)
     .leftJoin(credentials, eq(credentials.userId, users.id))
     .where(and(eq(users.id, id), eq(users.orgId, currentUser.orgId)));
-  return requireFound(user, 'User', id);
+  const { user, isInScope } = requireFound(row, 'User', id);
+  if (!isInScope) throw new ApiError('forbidden', `No permission reaches userId=${id}`);
+  return user;
 }
 
 /** Locks the row first, so that checks on the result hold until the transaction ends. */
@@ -57,6 +66,7 @@ export async function listUsers(
     .where(
       and(
         eq(users.orgId, currentUser.orgId),
+        buildScopeCondition(currentUser, 'account.manage', users.id),
         status && STATUS_CONDITIONS[status],
         role && arrayContains(users.roles, [role]),
         teamId

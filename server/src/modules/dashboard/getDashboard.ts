@@ -9,6 +9,7 @@ import { getMonitorCounts, getReviewSummary } from './getAttendanceSummary.js';
 import { getOnboardingSummary } from './getOnboardingSummary.js';
 import { getReportsSummary } from './getReportsSummary.js';
 import { getTicketsSummary } from './getTicketsSummary.js';
+import { getTrainingSummary } from './getTrainingSummary.js';
 
 export async function getDashboard(context: UserContext) {
   const { permissions } = context.currentUser;
@@ -23,6 +24,7 @@ export async function getDashboard(context: UserContext) {
     onboarding: await getOnboardingSummary(context),
     reports: await getReportsSummary(context),
     tickets: await getTicketsSummary(context),
+    training: await getTrainingSummary(context),
     setup: permissions.has('organization.manage') ? await getSetupSummary(context) : null,
   };
 }

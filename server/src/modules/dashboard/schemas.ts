@@ -8,6 +8,7 @@ import { ReviewSummarySchema } from './getAttendanceSummary.js';
 import { OnboardingSummarySchema } from './getOnboardingSummary.js';
 import { ReportsSummarySchema } from './getReportsSummary.js';
 import { TicketsSummarySchema } from './getTicketsSummary.js';
+import { TrainingSummarySchema } from './getTrainingSummary.js';
 
 const WeekSummarySchema = z.object({ workedMin: z.int(), plannedMin: z.int() }).openapi('WeekSummary');
 
@@ -38,6 +39,7 @@ export const DashboardSchema = z
     onboarding: allowNull(OnboardingSummarySchema),
     reports: allowNull(ReportsSummarySchema),
     tickets: allowNull(TicketsSummarySchema),
+    training: allowNull(TrainingSummarySchema),
     setup: allowNull(SetupSummarySchema),
   })
   .openapi('Dashboard');

@@ -2,7 +2,7 @@ import { runInTransaction, type Context } from '../../context.js';
 import { insertUser } from '../accounts/saveUser.js';
 import { recordSystemAuditEntry } from '../audit/recordAuditEntry.js';
 import { createSignInCode } from '../auth/signInCodes.js';
-import { insertOrganization } from '../organization/insertOrganization.js';
+import { insertOrganization } from '../organization/organizations.js';
 import { insertDefaultPolicy } from '../timesheets/policyQueries.js';
 
 interface OrganizationInput {

@@ -15,14 +15,18 @@ export async function storeFile(
   mime: string,
   content: Readable,
 ): Promise<FileRef> {
-  // The row comes first, so the cleanup job also finds a partly written file.
+  // The row comes first, so the cleanup job also finds a file that a killed process left partly written.
   const { key } = getSingleRow(
     await db
       .insert(files)
       .values({ orgId: currentUser.orgId, uploaderId: currentUser.id, mime, size: 0, createdAt: now })
       .returning({ key: files.key }),
   );
-  const size = await storage.writeFile(key, content);
+  const size = await storage.writeFile(key, content).catch(async (error: unknown) => {
+    await storage.deleteFile(key);
+    await db.delete(files).where(eq(files.key, key));
+    throw error;
+  });
   await db.update(files).set({ size }).where(eq(files.key, key));
   return { key, mime, size };
 }

@@ -17,7 +17,10 @@ function countExcessMinutes(totalMin: number, thresholdMin: number | null): numb
 }
 
 /** `shiftTotals` must cover whole weeks, because weekly overtime depends on the earlier days. */
-export function calculateTimesheets(shiftTotals: ShiftTotals[], policies: PolicyHistory): TimesheetFigures[] {
+export function calculateTimesheets(
+  shiftTotals: Pick<ShiftTotals, 'date' | 'workedMin' | 'breakMin' | 'late'>[],
+  policies: PolicyHistory,
+): TimesheetFigures[] {
   const totalsByDate = groupBy(sortBy(shiftTotals, ['date']), (totals) => totals.date);
   const regularMinByWeek = new Map<LocalDate, number>();
 

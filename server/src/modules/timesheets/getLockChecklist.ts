@@ -1,4 +1,4 @@
-import { and, between, count, eq, gt, gte, min, not, sql } from 'drizzle-orm';
+import { or, and, between, count, eq, gt, gte, min, not, sql } from 'drizzle-orm';
 import type { UserContext } from '../../context.js';
 import { getSingleRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
@@ -7,6 +7,7 @@ import { attendanceExceptions, timesheets, workSessions } from '../../db/schema/
 import { addDaysToDate, getLocalDate, getStartOfDate, type LocalDate } from '../../utils/time.js';
 import { buildLockedCondition, loadLockedDates } from './periodLocks.js';
 import type { DateRange } from './schemas.js';
+import { buildScopeCondition } from '../../http/scope.js';
 
 const MAX_LISTED_DAY_COUNT = 200;
 
@@ -45,9 +46,17 @@ async function findFirstRunningDate(
   return dates.reduce((earliest, date) => (date < earliest ? date : earliest), today);
 }
 
-async function listUnresolvedDays({ db, currentUser: { orgId } }: UserContext, { from, to }: DateRange) {
+async function listUnresolvedDays({ db, currentUser }: UserContext, { from, to }: DateRange) {
   const isInRange = (table: typeof timesheets | typeof attendanceExceptions) =>
-    and(eq(table.orgId, orgId), between(table.date, from, to), not(buildLockedCondition(table)));
+    and(
+      eq(table.orgId, currentUser.orgId),
+      or(
+        buildScopeCondition(currentUser, 'period.lock', table.userId),
+        buildScopeCondition(currentUser, 'period.unlock', table.userId),
+      ),
+      between(table.date, from, to),
+      not(buildLockedCondition(table)),
+    );
   const isUnapproved = and(isInRange(timesheets), eq(timesheets.isApproved, false));
   const isOpenException = and(isInRange(attendanceExceptions), eq(attendanceExceptions.status, 'open'));
   const days = db

@@ -14,7 +14,7 @@ import {
 } from './windowQueries.js';
 
 /** Exceeds the distance between an event and its shift's start: a 24-hour shift plus the deadline. */
-const MARGIN_MS = 2 * DAY_MS;
+export const MARGIN_MS = 2 * DAY_MS;
 
 /** Precedes every instant that the API accepts. */
 const EARLIEST_TIME = new Date('1899-01-01');

@@ -2,9 +2,10 @@ import type { SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { deriveAttendance } from './deriveAttendance.js';
-import { loadAttendanceWindow, type UserReference } from './loadAttendanceWindow.js';
+import { MARGIN_MS, loadAttendanceWindow, type UserReference } from './loadAttendanceWindow.js';
 import { saveDerivedAttendance } from './saveDerivedAttendance.js';
 import { createPeriodLockedError } from './periodLocks.js';
+import { addMs } from '../../utils/time.js';
 
 /** Serializes changes to each user's attendance inputs. The fixed order prevents deadlocks. */
 export function lockUsers({ db }: Context, condition: SQL): Promise<UserReference[]> {
@@ -22,6 +23,8 @@ export async function recalculateTimesheets(
   user: UserReference,
   changedAt: Date,
 ): Promise<void> {
+  // A window never includes shifts this far ahead.
+  if (changedAt >= addMs(context.now, MARGIN_MS)) return;
   const window = await loadAttendanceWindow(context, user, changedAt);
   const { blockedDate } = await saveDerivedAttendance(context, window, deriveAttendance(window));
   if (blockedDate) throw createPeriodLockedError(blockedDate);

@@ -1,17 +1,12 @@
 import { createRoute } from '@hono/zod-openapi';
-import { buildSinglePage } from '../../http/pagination.js';
 import { requirePermission } from '../../http/requirePermission.js';
 import { createRouter, describeBody, describeResponses } from '../../http/router.js';
-import { createPolicyVersion } from './createPolicyVersion.js';
 import { listTimesheets } from './listTimesheets.js';
-import { loadPolicies } from './policyQueries.js';
 import {
   ApprovalInputSchema,
   ApprovalQuerySchema,
   ApprovalResultSchema,
   UserTimesheetsPageSchema,
-  OvertimePolicyPageSchema,
-  OvertimePolicySchema,
   TimesheetPageSchema,
   TimesheetQuerySchema,
 } from './schemas.js';
@@ -29,30 +24,6 @@ timesheetRoutes.openapi(
     responses: describeResponses(TimesheetPageSchema),
   }),
   async (c) => c.json(await listTimesheets(c.var.context, c.req.valid('query')), 200),
-);
-
-timesheetRoutes.openapi(
-  createRoute({
-    operationId: 'listOvertimePolicies',
-    method: 'get',
-    path: '/overtime-policies',
-    ...requirePermission('organization.manage'),
-    responses: describeResponses(OvertimePolicyPageSchema),
-  }),
-  async (c) =>
-    c.json(buildSinglePage(await loadPolicies(c.var.context, c.var.context.currentUser.orgId)), 200),
-);
-
-timesheetRoutes.openapi(
-  createRoute({
-    operationId: 'createOvertimePolicy',
-    method: 'post',
-    path: '/overtime-policies',
-    ...requirePermission('organization.manage'),
-    request: { body: describeBody(OvertimePolicySchema) },
-    responses: describeResponses(OvertimePolicySchema),
-  }),
-  async (c) => c.json(await createPolicyVersion(c.var.context, c.req.valid('json')), 200),
 );
 
 timesheetRoutes.openapi(

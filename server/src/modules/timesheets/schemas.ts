@@ -48,6 +48,23 @@ export const OvertimePolicySchema = z
 export type OvertimePolicyInput = z.infer<typeof OvertimePolicySchema>;
 export const OvertimePolicyPageSchema = createPageSchema('OvertimePolicyPage', OvertimePolicySchema);
 
+export const PolicyParamsSchema = z.object({ effectiveFrom: DateSchema });
+
+const ThresholdQuerySchema = z.coerce.number().int().min(1).max(10_080).optional();
+export const OvertimeExampleQuerySchema = z.object({
+  overtimeDailyMin: ThresholdQuerySchema,
+  overtimeWeeklyMin: ThresholdQuerySchema,
+});
+export const OvertimeExampleSchema = z
+  .object({
+    days: z.array(
+      TimesheetSchema.pick({ workedMin: true, dailyOvertimeMin: true, weeklyOvertimeMin: true }).openapi(
+        'OvertimeExampleDay',
+      ),
+    ),
+  })
+  .openapi('OvertimeExample');
+
 export const ApprovalQuerySchema = DateRangeSchema.safeExtend(createPageQueryShape(NameCursorSchema));
 export type ApprovalQuery = z.infer<typeof ApprovalQuerySchema>;
 

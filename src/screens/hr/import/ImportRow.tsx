@@ -2,7 +2,7 @@ import { Avatar } from '../../../components/Avatar';
 import { ListRow } from '../../../components/ListRow';
 import type { ImportColumn, ImportRowPreview } from '../../../services/generated/api';
 import { joinDetails } from '../../../utils/text';
-import { ChangeList, LabelledLines } from '../ChangeList';
+import { ChangeList, LabelledLines } from '../../audit/ChangeList';
 import { formatFullDate } from '../recordFields';
 import { describeRowError } from './describeRowError';
 

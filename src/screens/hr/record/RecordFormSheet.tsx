@@ -5,7 +5,7 @@ import { Column } from '../../../components/Layout';
 import type { SheetProps } from '../../../components/sheet/Sheet';
 import { Text } from '../../../components/Text';
 import type { RecordChange } from '../../../services/generated/api';
-import { ChangeList } from '../ChangeList';
+import { ChangeList } from '../../audit/ChangeList';
 
 interface RecordFormSheetProps extends SheetProps {
   form: FormStatus & { conflictingChanges: RecordChange[] };

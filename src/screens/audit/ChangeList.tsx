@@ -3,7 +3,7 @@ import { Text } from '../../components/Text';
 import type { RecordChange } from '../../services/generated/api';
 import { createStyles } from '../../theme/ThemeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { CHANGE_FIELD_LABELS, formatFieldValue } from './recordFields';
+import { describeChanges } from './describeChanges';
 
 /** Labelled lines in an inset box, under a list row's title. */
 export function LabelledLines({
@@ -28,18 +28,8 @@ export function LabelledLines({
   );
 }
 
-function describeChange({ field, oldValues, newValues }: RecordChange): string {
-  const formatValues = (values: string[]) => values.map((value) => formatFieldValue(field, value)).join(', ');
-  const newText = formatValues(newValues) || 'cleared';
-  return oldValues.length > 0 ? `${formatValues(oldValues)} → ${newText}` : newText;
-}
-
 export function ChangeList({ changes }: { changes: RecordChange[] }) {
-  const lines = changes.flatMap((change) => {
-    const label = CHANGE_FIELD_LABELS[change.field];
-    return label ? { label, text: describeChange(change) } : [];
-  });
-  return <LabelledLines lines={lines} />;
+  return <LabelledLines lines={describeChanges(changes)} />;
 }
 
 const useStyles = createStyles((colors) => ({

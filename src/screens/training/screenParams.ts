@@ -1,0 +1,1 @@
+export type TrainingScreenParams = Record<never, never>;
