@@ -26,7 +26,7 @@ import { OvertimeExample } from './OvertimeExample';
 import { describeThresholds, formatTimezone, formatWeekday } from './policyVersions';
 
 const describeCalendar = (policy: OvertimePolicy) =>
-  `${formatTimezone(policy.timezone)} · from ${formatWeekday(policy.weekStartsOn)}`;
+  `${formatTimezone(policy.timezone)} · weeks start ${formatWeekday(policy.weekStartsOn)}`;
 
 function PolicyVersionRow({ policy, isCancellable }: { policy: OvertimePolicy; isCancellable: boolean }) {
   const deletePolicy = useDeleteOvertimePolicy();

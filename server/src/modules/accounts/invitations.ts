@@ -7,6 +7,7 @@ import { recordAuditEntries } from '../audit/recordAuditEntry.js';
 import { mailSignInCodeJob } from '../auth/mailSignInCodeJob.js';
 import { createSignInCodes } from '../auth/signInCodes.js';
 import { canManageRoles } from './accountGuards.js';
+import { buildScopeCondition } from '../../http/scope.js';
 
 interface InviteeFilter {
   createdSince?: Date;
@@ -20,6 +21,7 @@ async function listInvitees({ db, currentUser }: UserContext, { createdSince }: 
     .where(
       and(
         eq(users.orgId, currentUser.orgId),
+        buildScopeCondition(currentUser, 'account.manage', users.id),
         eq(users.active, true),
         createdSince && gte(users.createdAt, createdSince),
         notExists(db.select().from(credentials).where(eq(credentials.userId, users.id))),

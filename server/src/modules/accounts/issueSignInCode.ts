@@ -2,11 +2,10 @@ import { runInTransaction, type Context, type UserContext } from '../../context.
 import { ApiError } from '../../http/errors.js';
 import { recordAuditEntry, recordSystemAuditEntry } from '../audit/recordAuditEntry.js';
 import { endUserAuthSessions } from '../auth/authSessions.js';
-import { findActiveAccount } from '../auth/findAccount.js';
+import { buildAccountKey, findActiveAccount } from '../auth/findAccount.js';
 import { mailSignInCodeJob } from '../auth/mailSignInCodeJob.js';
 import type { AccountReference } from '../auth/schemas.js';
 import { calculateCodeExpiry, createSignInCode } from '../auth/signInCodes.js';
-import { buildAccountKey } from '../auth/throttling.js';
 import { assertCanManageRoles } from './accountGuards.js';
 import { getUserForUpdate } from './userQueries.js';
 

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { allowNull, IdSchema, InstantInputSchema, InstantSchema } from '../../http/schemas.js';
+import { SecretSchema, allowNull, IdSchema, InstantInputSchema, InstantSchema } from '../../http/schemas.js';
 import { CheckpointKindSchema } from '../organization/schemas.js';
 import { ShiftSchema } from '../shifts/schemas.js';
 import { CorrectionRequestSchema } from './correctionSchemas.js';
@@ -12,7 +12,7 @@ const EventInputSchema = z
     deviceTime: InstantInputSchema,
     checkpointId: IdSchema.nullish(),
     method: allowNull(CheckpointKindSchema).optional(),
-    secret: z.string().max(200).nullish(),
+    secret: SecretSchema.nullish(),
   })
   .openapi('EventInput');
 export type EventInput = z.infer<typeof EventInputSchema>;

@@ -3,6 +3,7 @@ import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { organizations } from '../../db/schema/organization.js';
 import type { AccountReference } from './schemas.js';
+import { computeSha256 } from '../../utils/digest.js';
 
 export async function findActiveAccount({ db }: Context, { orgCode, identifier }: AccountReference) {
   const [account] = await db
@@ -18,3 +19,9 @@ export async function findActiveAccount({ db }: Context, { orgCode, identifier }
     );
   return account;
 }
+
+/** The rate limit key. Derived from the typed identifier, so unknown accounts are throttled like existing ones. */
+export function buildAccountKey({ orgCode, identifier }: AccountReference): string {
+  return computeSha256(JSON.stringify([orgCode, identifier]));
+}
+

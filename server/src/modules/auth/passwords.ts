@@ -9,7 +9,7 @@ import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { endUserAuthSessions } from './authSessions.js';
 import type { PasswordInput } from './schemas.js';
 import { deleteSignInCodes } from './signInCodes.js';
-import { consumeAttempt } from './throttling.js';
+import { consumeAttempt } from '../../http/rateLimiters.js';
 
 /** Verified when a user has no password, so that both cases take the same time. */
 const UNMATCHABLE_HASH = hashSync(randomUUID());

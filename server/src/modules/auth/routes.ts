@@ -61,7 +61,7 @@ authRoutes.openapi(
     responses: NO_CONTENT_RESPONSES,
   }),
   async (c) => {
-    await requestSignInCode(c.var.publicContext, c.req.valid('json'));
+    await requestSignInCode(c.var.publicContext, c.req.valid('json'), getClientAddress(c));
     return c.body(null, 204);
   },
 );

@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
-import { createTextSchema } from '../../http/schemas.js';
+import { SecretSchema, createTextSchema } from '../../http/schemas.js';
 
-const PasswordSchema = z.string().min(1).max(200);
+const PasswordSchema = SecretSchema.min(1);
 
 export const AccountReferenceSchema = z
   .object({ orgCode: createTextSchema(40).toLowerCase(), identifier: createTextSchema(254).toLowerCase() })
@@ -22,7 +22,7 @@ export const LoginInputSchema = z
 export type LoginInput = z.infer<typeof LoginInputSchema>;
 
 export const RefreshTokenInputSchema = z
-  .object({ refreshToken: z.string().min(1).max(2000) })
+  .object({ refreshToken: SecretSchema.min(1) })
   .openapi('RefreshTokenInput');
 
 export const TokensSchema = z
@@ -30,6 +30,6 @@ export const TokensSchema = z
   .openapi('Tokens');
 
 export const PasswordInputSchema = z
-  .object({ currentPassword: PasswordSchema.optional(), newPassword: z.string().min(10).max(200) })
+  .object({ currentPassword: PasswordSchema.optional(), newPassword: SecretSchema.min(10) })
   .openapi('PasswordInput');
 export type PasswordInput = z.infer<typeof PasswordInputSchema>;

@@ -80,7 +80,7 @@ async function approveUserDays(
   await recordAuditEntry(context, {
     action: 'timesheet.approved',
     subjectId: userId,
-    changes: listReviewChanges(context, userId, { dates }),
+    changes: listReviewChanges(context, userId, { from: dates[0], to: dates.at(-1), approvedDates: dates }),
   });
   return dates.length;
 }
