@@ -4,7 +4,9 @@ import { addDaysToDate } from '../utils/time.js';
 const MAX_RANGE_DAYS = 366;
 
 /** PostgreSQL stores neither NUL nor, in JSON, an unpaired surrogate. */
-const StorableStringSchema = z.string().refine((text) => !text.includes('\0') && text.isWellFormed(), 'Contains a NUL byte or invalid Unicode');
+const StorableStringSchema = z
+  .string()
+  .refine((text) => !text.includes('\0') && text.isWellFormed(), 'Contains a NUL byte or invalid Unicode');
 const StorableTextSchema = StorableStringSchema.trim();
 
 /** For passwords and tokens, whose spaces are significant. */

@@ -21,10 +21,19 @@ async function createRecord(client, path, body) {
 async function createAttendanceRecords(workplace) {
   const shift = await publishTestShift(workplace, '08:00', '12:00');
   const [event] = await recordEvents(workplace, ['check_in', '08:00']);
-  const request = { id: randomUUID(), date: '2026-06-01', reason: 'Forgot', ...buildChange('check_out', '12:00') };
+  const request = {
+    id: randomUUID(),
+    date: '2026-06-01',
+    reason: 'Forgot',
+    ...buildChange('check_out', '12:00'),
+  };
   return {
     '/shifts': shift.id,
-    '/attendance/correction-requests': await createRecord(workplace.employee, '/attendance/correction-requests', request),
+    '/attendance/correction-requests': await createRecord(
+      workplace.employee,
+      '/attendance/correction-requests',
+      request,
+    ),
     shiftId: shift.id,
     eventId: event.id,
     exceptionId: (await workplace.manager.get('/attendance/exceptions')).body.items[0].id,
@@ -48,7 +57,10 @@ async function createHrRecords({ hr, employee, type }) {
 
 async function createOnboardingRecords({ hr, employee }) {
   const { key: fileKey } = await uploadTestFile(hr);
-  const steps = [{ title: 'Key card', owner: 'hr' }, { title: 'Handbook', owner: 'self', kind: 'acknowledgement', fileKey }];
+  const steps = [
+    { title: 'Key card', owner: 'hr' },
+    { title: 'Handbook', owner: 'self', kind: 'acknowledgement', fileKey },
+  ];
   const templateId = await createRecord(hr, '/onboarding/templates', { name: 'Kitchen', steps });
   return {
     '/onboarding/templates': templateId,
@@ -87,7 +99,12 @@ export async function createAccessFixture() {
 /** Every row of every table that mentions one of `ids`, as text. */
 export async function dumpRowsMentioning(ids) {
   const { rows: tables } = await db.execute(sql`select tablename from pg_tables where schemaname = 'public'`);
-  const selections = tables.map(({ tablename }) => sql`select ${tablename} || t::text as text from ${sql.identifier(tablename)} t`);
+  const selections = tables.map(
+    ({ tablename }) => sql`select ${tablename} || t::text as text from ${sql.identifier(tablename)} t`,
+  );
   const { rows } = await db.execute(sql.join(selections, sql` union all `));
-  return rows.map((row) => row.text).filter((text) => ids.some((id) => text.includes(id))).sort();
+  return rows
+    .map((row) => row.text)
+    .filter((text) => ids.some((id) => text.includes(id)))
+    .sort();
 }

@@ -21,17 +21,21 @@ function buildParameterSchema(parameters, location) {
 
 /** Every operation in openapi.json, so that a new route is tested without being listed here. */
 export const OPERATIONS = Object.entries(document.paths).flatMap(([path, methods]) =>
-  Object.entries(methods).map(([method, { operationId, security, parameters = [], requestBody, ...extensions }]) => ({
-    operationId,
-    method: method.toUpperCase(),
-    path,
-    isUpload: requestBody?.content['multipart/form-data'] !== undefined,
-    isPublic: security === undefined,
-    permissions: extensions['x-permissions'] ?? [],
-    schemas: {
-      params: buildParameterSchema(parameters, 'path'),
-      query: buildParameterSchema(parameters, 'query'),
-      ...(requestBody?.content['application/json'] && { body: requestBody.content['application/json'].schema }),
-    },
-  })),
+  Object.entries(methods).map(
+    ([method, { operationId, security, parameters = [], requestBody, ...extensions }]) => ({
+      operationId,
+      method: method.toUpperCase(),
+      path,
+      isUpload: requestBody?.content['multipart/form-data'] !== undefined,
+      isPublic: security === undefined,
+      permissions: extensions['x-permissions'] ?? [],
+      schemas: {
+        params: buildParameterSchema(parameters, 'path'),
+        query: buildParameterSchema(parameters, 'query'),
+        ...(requestBody?.content['application/json'] && {
+          body: requestBody.content['application/json'].schema,
+        }),
+      },
+    }),
+  ),
 );

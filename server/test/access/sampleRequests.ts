@@ -15,7 +15,11 @@ const VALUES_BY_NAME = {
   timezone: 'Europe/Berlin',
 };
 
-const VALUES_BY_FORMAT = { date: '2026-06-01', 'date-time': '2026-06-03T08:00:00Z', email: 'sample@example.com' };
+const VALUES_BY_FORMAT = {
+  date: '2026-06-01',
+  'date-time': '2026-06-03T08:00:00Z',
+  email: 'sample@example.com',
+};
 
 function buildValue(unresolvedSchema, name, getId) {
   const schema = resolveSchema(unresolvedSchema);
@@ -26,7 +30,9 @@ function buildValue(unresolvedSchema, name, getId) {
     case 'object':
       return mapValues(schema.properties, (property, key) => buildValue(property, key, getId));
     case 'array':
-      return Array.from({ length: schema.minItems || 1 }, () => buildValue(schema.items, name.replace(/Ids$/, 'Id'), getId));
+      return Array.from({ length: schema.minItems || 1 }, () =>
+        buildValue(schema.items, name.replace(/Ids$/, 'Id'), getId),
+      );
     case 'string':
       return VALUES_BY_FORMAT[schema.format] ?? 'sample-text';
     case 'boolean':
@@ -51,6 +57,10 @@ export async function sendSampleRequest(client, { method, path }, { params, quer
   const pathname = path.replace(/{(\w+)}/g, (_match, name) => encodeURIComponent(params[name]));
   const queryString = new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined));
   const headers = { authorization: `Bearer ${await client.getToken()}`, 'content-type': 'application/json' };
-  const response = await app.request(`${pathname}?${queryString}`, { method, headers, body: JSON.stringify(body) }, {});
+  const response = await app.request(
+    `${pathname}?${queryString}`,
+    { method, headers, body: JSON.stringify(body) },
+    {},
+  );
   return { status: response.status, text: await response.text() };
 }

@@ -24,4 +24,3 @@ export async function findActiveAccount({ db }: Context, { orgCode, identifier }
 export function buildAccountKey({ orgCode, identifier }: AccountReference): string {
   return computeSha256(JSON.stringify([orgCode, identifier]));
 }
-

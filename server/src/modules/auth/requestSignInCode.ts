@@ -6,7 +6,11 @@ import type { AccountReference } from './schemas.js';
 import { computeSha256 } from '../../utils/digest.js';
 import { consumeAttempt } from '../../http/rateLimiters.js';
 
-export async function requestSignInCode(context: Context, reference: AccountReference, clientAddress: string): Promise<void> {
+export async function requestSignInCode(
+  context: Context,
+  reference: AccountReference,
+  clientAddress: string,
+): Promise<void> {
   await consumeAttempt(context.rateLimiters.codeRequests, buildAccountKey(reference));
   await consumeAttempt(context.rateLimiters.addressCodeRequests, computeSha256(clientAddress));
   const account = await findActiveAccount(context, reference);
