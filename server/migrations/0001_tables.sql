@@ -23,6 +23,8 @@ CREATE TYPE "public"."exception_decision" AS ENUM('count_event', 'exclude_event'
 CREATE TYPE "public"."exception_kind" AS ENUM('rejected_event', 'unscheduled', 'site_mismatch', 'missing_check_in', 'missing_check_out', 'excessive_break', 'absent', 'correction_conflict');--> statement-breakpoint
 CREATE TYPE "public"."exception_status" AS ENUM('open', 'decided', 'resolved');--> statement-breakpoint
 CREATE TYPE "public"."work_session_status" AS ENUM('open', 'completed', 'unfinished', 'closed_after_deadline');--> statement-breakpoint
+CREATE TYPE "public"."course_status" AS ENUM('draft', 'published', 'archived');--> statement-breakpoint
+CREATE TYPE "public"."course_module_kind" AS ENUM('video', 'doc', 'quiz');--> statement-breakpoint
 CREATE TABLE "permissions" (
 	"org_id" uuid NOT NULL,
 	"role" "role" NOT NULL,
@@ -438,6 +440,43 @@ CREATE TABLE "work_sessions" (
 	CONSTRAINT "work_sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "course_modules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"order" integer NOT NULL,
+	"kind" "course_module_kind" NOT NULL,
+	"title" text NOT NULL,
+	"media_key" uuid,
+	"pass_mark" integer,
+	"questions" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "course_progress" (
+	"org_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"assigned_date" date,
+	"completed_module_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"quiz_scores" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "course_progress_course_id_user_id_pk" PRIMARY KEY("course_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "courses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"status" "course_status" DEFAULT 'draft' NOT NULL,
+	"title" text NOT NULL,
+	"normalized_title" text GENERATED ALWAYS AS (normalize_text(title)) STORED NOT NULL,
+	"description" text,
+	"roles" "role"[] NOT NULL,
+	"job_title_ids" uuid[] NOT NULL,
+	"user_ids" uuid[] NOT NULL,
+	"days_to_complete" integer
+);
+--> statement-breakpoint
 ALTER TABLE "permissions" ADD CONSTRAINT "permissions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -517,6 +556,13 @@ ALTER TABLE "work_sessions" ADD CONSTRAINT "work_sessions_org_id_organizations_i
 ALTER TABLE "work_sessions" ADD CONSTRAINT "work_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_sessions" ADD CONSTRAINT "work_sessions_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_sessions" ADD CONSTRAINT "work_sessions_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_modules" ADD CONSTRAINT "course_modules_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_modules" ADD CONSTRAINT "course_modules_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_modules" ADD CONSTRAINT "course_modules_media_key_files_key_fk" FOREIGN KEY ("media_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_progress" ADD CONSTRAINT "course_progress_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_progress" ADD CONSTRAINT "course_progress_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_progress" ADD CONSTRAINT "course_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courses" ADD CONSTRAINT "courses_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "team_members_user_index" ON "team_members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "teams_name_unique" ON "teams" USING btree ("org_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "users_username_unique" ON "users" USING btree ("org_id","username");--> statement-breakpoint
@@ -559,4 +605,8 @@ CREATE INDEX "timesheets_org_index" ON "timesheets" USING btree ("org_id","date"
 CREATE INDEX "work_sessions_time_index" ON "work_sessions" USING btree ("user_id","check_in_at");--> statement-breakpoint
 CREATE INDEX "work_sessions_org_index" ON "work_sessions" USING btree ("org_id","date");--> statement-breakpoint
 CREATE INDEX "work_sessions_open_index" ON "work_sessions" USING btree ("org_id","deadline") WHERE status = 'open';--> statement-breakpoint
-CREATE INDEX "work_sessions_date_index" ON "work_sessions" USING btree ("user_id","date");
+CREATE INDEX "work_sessions_date_index" ON "work_sessions" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "course_modules_course_index" ON "course_modules" USING btree ("course_id","order");--> statement-breakpoint
+CREATE INDEX "course_modules_media_index" ON "course_modules" USING btree ("media_key");--> statement-breakpoint
+CREATE INDEX "course_progress_user_index" ON "course_progress" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "courses_status_index" ON "courses" USING btree ("org_id","status");

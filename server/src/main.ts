@@ -4,13 +4,23 @@ import { createApp } from './app.js';
 import { runCommand } from './cli/runCommand.js';
 import { startWorker } from './jobs/worker.js';
 import { migrateDatabase } from './db/migrate.js';
+import { HOUR_MS, MINUTE_MS } from './utils/time.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+/** Long enough for a 500 MB upload at 20 kB/s. IDLE_TIMEOUT_MS ends a request that stalls. */
+const REQUEST_TIMEOUT_MS = 8 * HOUR_MS;
+const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 await runCommand(async ({ config, pool, dependencies }) => {
   await migrateDatabase(pool);
   const worker = await startWorker(pool, dependencies);
-  const server = serve({ fetch: createApp(dependencies).fetch, port: config.PORT });
+  const server = serve({
+    fetch: createApp(dependencies).fetch,
+    port: config.PORT,
+    serverOptions: { requestTimeout: REQUEST_TIMEOUT_MS },
+  });
+  server.setTimeout(IDLE_TIMEOUT_MS);
   await once(server, 'listening');
   dependencies.logger.info({ port: config.PORT }, 'Server listening');
 
