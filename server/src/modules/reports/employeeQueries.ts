@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { omit, pick } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import type { UserContext } from '../../context.js';
 import { buildSearchCondition } from '../../db/queries.js';
 import { teamMembers, teams, users } from '../../db/schema/accounts.js';
@@ -10,7 +10,7 @@ import { buildUserCondition } from './reportScope.js';
 import type { EmployeeQuery, ReportFilter } from './schemas.js';
 
 const USER_KEY_COLUMNS = { orgId: users.orgId, userId: users.id };
-const IDENTITY_COLUMNS = { ...pick(users, ['id', 'displayName', 'active']), employeeNumber: hrRecords.employeeNumber };
+const IDENTITY_COLUMNS = { id: users.id, displayName: users.displayName, active: users.active, employeeNumber: hrRecords.employeeNumber };
 
 /** In name order, with the employment term that applies on the period's last day. */
 export function selectEmployees(context: UserContext, filter: ReportFilter) {
@@ -46,7 +46,7 @@ export async function listReportEmployees(context: UserContext, { search, cursor
 
 export async function listReportTeams(context: UserContext) {
   const rows = await context.db
-    .select(pick(teams, ['id', 'name']))
+    .select({ id: teams.id, name: teams.name })
     .from(teams)
     .innerJoin(teamMembers, eq(teamMembers.teamId, teams.id))
     .where(buildUserCondition(context, teamMembers))

@@ -1,5 +1,5 @@
 import { asc, desc, eq, sql } from 'drizzle-orm';
-import { omit, pick } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import type { UserContext } from '../../context.js';
 import { getSingleRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
@@ -25,7 +25,7 @@ async function listRows({ db }: UserContext, { from, sortBy, order, cursor, limi
     sql`coalesce(${sums.date}, ${from})`,
   ];
   const rows = await db
-    .select({ userId: users.id, ...pick(users, ['displayName', 'normalizedName', 'active']), date: sums.date, figures: sums.figures })
+    .select({ userId: users.id, displayName: users.displayName, normalizedName: users.normalizedName, active: users.active, date: sums.date, figures: sums.figures })
     .from(sums)
     .innerJoin(users, eq(users.id, sums.userId))
     .where(isReversed && cursor ? sql`${sortKey} < ${cursor}` : buildCursorCondition(sortKey, cursor))

@@ -1,0 +1,36 @@
+import { compact } from 'es-toolkit';
+import { useCurrentUser } from '../../../auth/AuthContext';
+import { useTimeFormat } from '../../../auth/useTimeFormat';
+import { useDevice } from '../../../device/DeviceContext';
+import type { ReportGrouping } from '../../../services/generated/api';
+import { useExportReport, useExportReportCsv } from '../../../services/reports';
+import { formatDate } from '../../../utils/dates';
+import { REPORT_DEFINITIONS } from '../reportDefinitions';
+import { buildReportParams, type ReportFilters } from '../reportFilters';
+import { formatPeriod } from '../reportPeriod';
+import { buildReportHtml } from './buildReportHtml';
+
+export function useReportSharing(filters: ReportFilters) {
+  const { files, printer } = useDevice();
+  const { displayName, organization } = useCurrentUser();
+  const { getDate, formatTime } = useTimeFormat();
+  const exportCsv = useExportReportCsv();
+  const exportRows = useExportReport();
+  const params = buildReportParams(filters);
+  const { type, period, team, employee } = filters;
+  const title = compact([`${REPORT_DEFINITIONS[type].label} report`, (employee ?? team)?.name, formatPeriod(period)]).join(', ');
+
+  const shareCsv = async (groupBy: ReportGrouping) => {
+    const { fileName, content } = await exportCsv.mutateAsync({ ...params, groupBy });
+    await files.shareText({ name: fileName, mime: 'text/csv', text: content });
+  };
+
+  const sharePdf = async () => {
+    const report = await exportRows.mutateAsync(params);
+    const exportTime = `${formatDate(getDate(report.exportedAt), 'd MMM yyyy')}, ${formatTime(report.exportedAt)}`;
+    const html = buildReportHtml(report, filters, { organizationName: organization.name, authorName: displayName, exportTime });
+    await printer.shareHtmlAsPdf(html, title);
+  };
+
+  return { title, shareCsv, sharePdf };
+}

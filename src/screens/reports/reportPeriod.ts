@@ -1,0 +1,46 @@
+import { isEqual, range } from 'es-toolkit';
+import { addDaysToDate, formatDate, formatDateRange, type LocalDate } from '../../utils/dates';
+import { DAY_MS } from '../../utils/duration';
+import { getPeriod, stepDate, type DateRange, type PeriodUnit } from '../roster/rosterPeriod';
+
+export function getMonthPeriod(date: LocalDate): DateRange {
+  return getPeriod(date, 'month', 0);
+}
+
+export function countPeriodDays({ from, to }: DateRange): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+}
+
+export function listPeriodDates(period: DateRange): LocalDate[] {
+  return range(countPeriodDays(period)).map((index) => addDaysToDate(period.from, index));
+}
+
+export function getPeriodUnit(period: DateRange): PeriodUnit | 'period' {
+  if (isEqual(period, getMonthPeriod(period.from))) return 'month';
+  return countPeriodDays(period) === 7 ? 'week' : 'period';
+}
+
+/** A month steps to the adjacent month. Any other period steps by its own length, which suits fortnightly pay. */
+export function stepPeriod(period: DateRange, direction: -1 | 1): DateRange {
+  if (getPeriodUnit(period) === 'month') return getMonthPeriod(stepDate(period.from, 'month', direction));
+  const dayCount = direction * countPeriodDays(period);
+  return { from: addDaysToDate(period.from, dayCount), to: addDaysToDate(period.to, dayCount) };
+}
+
+/** "June 2026", "1 – 7 June 2026" or "28 Dec 2026 – 3 Jan 2027". */
+export function formatPeriod({ from, to }: DateRange): string {
+  if (getPeriodUnit({ from, to }) === 'month') return formatDate(from, 'MMMM yyyy');
+  if (from === to) return formatDate(from, 'd MMMM yyyy');
+  return from.slice(0, 4) === to.slice(0, 4)
+    ? `${formatDateRange(from, to)} ${to.slice(0, 4)}`
+    : `${formatDate(from, 'd MMM yyyy')} – ${formatDate(to, 'd MMM yyyy')}`;
+}
+
+export function isPeriodLocked(period: DateRange, lockedDates: LocalDate[]): boolean {
+  return listPeriodDates(period).every((date) => lockedDates.includes(date));
+}
+
+export function describeLockState(period: DateRange, lockedDates: LocalDate[]): string {
+  if (lockedDates.length === 0) return 'Not locked';
+  return isPeriodLocked(period, lockedDates) ? 'Locked for payroll' : `${lockedDates.length} of ${countPeriodDays(period)} days locked`;
+}

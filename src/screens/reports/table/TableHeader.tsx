@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import type { ReportSort } from '../../../services/reports';
+import { SIZES } from '../../../theme/tokens';
+import type { ReportColumn } from '../reportDefinitions';
+import { TableLine } from './TableLine';
+
+interface SortProps {
+  sort: ReportSort;
+  onSort: (sort: ReportSort) => void;
+}
+
+function SortButton({ label, sortBy, sort, onSort }: SortProps & Pick<ReportSort, 'sortBy'> & { label: string }) {
+  const isSelected = sort.sortBy === sortBy;
+  const isDescending = sort.order === 'desc';
+  // Figures start with the largest, names and dates with the first.
+  const isNextDescending = isSelected ? !isDescending : sortBy !== undefined;
+  return (
+    <Touchable
+      aria-label={isSelected ? `${label}, sorted ${isDescending ? 'descending' : 'ascending'}` : `Sort by ${label}`}
+      onPress={() => onSort({ sortBy, order: isNextDescending ? 'desc' : 'asc' })}
+      style={[styles.button, sortBy && styles.figureButton]}
+    >
+      <Text variant={isSelected ? 'detailStrong' : 'detail'} color={isSelected ? 'accent' : 'secondary'} maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
+      {isSelected && <Icon name={isDescending ? 'arrow-down' : 'arrow-up'} size={12} color="accent" />}
+    </Touchable>
+  );
+}
+
+export function TableHeader({ label, columns, ...sortProps }: SortProps & { label: string; columns: ReportColumn[] }) {
+  return (
+    <TableLine columns={columns} renderCell={(column) => <SortButton label={column.label} sortBy={column.key} {...sortProps} />}>
+      <SortButton label={label} {...sortProps} />
+    </TableLine>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  figureButton: { justifyContent: 'flex-end' },
+});
