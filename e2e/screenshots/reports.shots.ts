@@ -23,6 +23,10 @@ test('reports', async ({ app }) => {
     await captureScreen(app, `reports-${type.toLowerCase()}`);
     await captureTable(app, `reports-${type.toLowerCase()}`);
   }
+  await app.pressButton('Next month');
+  await captureScreen(app, 'reports-unresolved');
+  await app.pressButton('Sort by Absent');
+  await captureTable(app, 'reports-unresolved');
 });
 
 test('report filters and export', async ({ app, page }) => {

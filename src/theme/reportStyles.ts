@@ -18,8 +18,8 @@ export const REPORT_CSS = `
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
   tr { break-inside: avoid; }
   th, td { padding: 0.6vw 0.7vw; border-bottom: 1px solid ${border}; text-align: right; white-space: nowrap; }
-  tr > :nth-child(-n + 2) { text-align: left; white-space: normal; overflow-wrap: anywhere; }
-  tr > :first-child { width: 8vw; }
+  tr > :nth-child(2) { text-align: left; white-space: normal; overflow-wrap: anywhere; }
+  tr > :first-child { width: 7vw; text-align: left; }
   thead th { background: ${input}; font-size: 1.35vw; }
   .unresolved td:last-child { background: ${tones.amber.background}; color: ${tones.amber.text}; font-weight: 700; }
   tfoot td { border-top: 2px solid ${text}; border-bottom: 0; font-weight: 700; }

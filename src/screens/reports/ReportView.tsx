@@ -22,7 +22,7 @@ const TYPE_OPTIONS = Object.values(ReportType).map((value) => ({ value, label: R
 
 interface ReportViewProps {
   title?: string;
-  subtitle: string;
+  scopeName?: string;
   filters: ReportFilters;
   onChange: (changes: Partial<ReportFilters>) => void;
   filterButton?: ReactNode;
@@ -33,7 +33,7 @@ function EmployeeDetails({ employeeNumber, jobTitle, department, contractHoursWe
   return text ? <Text variant="detail" color="secondary" isCentered>{text}</Text> : null;
 }
 
-export function ReportView({ filters, onChange, filterButton, ...frameProps }: ReportViewProps) {
+export function ReportView({ filters, onChange, filterButton, title, scopeName }: ReportViewProps) {
   const { type, period, employee } = filters;
   const { tableColumns, defaultSort } = REPORT_DEFINITIONS[type];
   const [sortsByType, setSortsByType] = useState<Partial<Record<ReportType, ReportSort>>>({});
@@ -63,7 +63,8 @@ export function ReportView({ filters, onChange, filterButton, ...frameProps }: R
 
   return (
     <ScreenFrame
-      {...frameProps}
+      title={title}
+      subtitle={joinDetails(scopeName, formatPeriod(period))}
       actions={
         <>
           {filterButton}

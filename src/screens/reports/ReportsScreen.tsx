@@ -11,7 +11,7 @@ export function ReportsScreen({ route, navigation }: ScreenProps<'Reports'>) {
   return (
     <ReportView
       title="Reports"
-      subtitle={filters.employee?.name ?? filters.team?.name ?? 'All teams'}
+      scopeName={filters.employee?.name ?? filters.team?.name ?? 'All teams'}
       filters={filters}
       onChange={changeFilters}
       filterButton={<ReportFilterButton filters={filters} onChange={changeFilters} />}
@@ -20,5 +20,5 @@ export function ReportsScreen({ route, navigation }: ScreenProps<'Reports'>) {
 }
 
 export function EmployeeReportScreen({ route, navigation }: ScreenProps<'EmployeeReport'>) {
-  return <ReportView title={route.params.employee?.name} subtitle="Report by day" filters={route.params} onChange={(changes) => navigation.setParams(changes)} />;
+  return <ReportView title={route.params.employee?.name} filters={route.params} onChange={(changes) => navigation.setParams(changes)} />;
 }

@@ -5,6 +5,8 @@ import { formatDuration } from '../../utils/duration';
 export interface ReportColumn {
   key: ReportFigureKey;
   label: string;
+  /** In points, on screen. */
+  width?: number;
 }
 
 interface ChartSeries {
@@ -64,19 +66,15 @@ export const REPORT_DEFINITIONS: Record<ReportType, ReportDefinition> = {
       { label: 'Worked', color: 'accent', getValue: (figures) => figures.workedMin },
       { label: 'Short of plan', color: 'strongBorder', getValue: (figures) => Math.max(0, figures.plannedMin - figures.workedMin) },
     ],
-    tableColumns: [PLANNED, WORKED, LATE, { key: 'absenceCount', label: 'Absent' }],
+    tableColumns: [{ ...PLANNED, width: 72 }, { ...WORKED, width: 76 }, { ...LATE, width: 44 }, { key: 'absenceCount', label: 'Absent', width: 55 }],
     pdfColumns: [PLANNED, WORKED, LATE, ...ABSENCE_COLUMNS],
     defaultSort: { order: 'asc' },
   },
 };
 
-export function isDurationKey(key: ReportFigureKey): boolean {
-  return key.endsWith('Min');
-}
-
 export function formatFigure(figures: ReportFigures, key: ReportFigureKey): string {
   if (figures[key] === 0) return '–';
-  return isDurationKey(key) ? formatDuration(figures[key]) : String(figures[key]);
+  return key.endsWith('Min') ? formatDuration(figures[key]) : String(figures[key]);
 }
 
 /** Such as ["2 sick", "1 unexcused"]. */

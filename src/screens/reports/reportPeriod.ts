@@ -27,11 +27,11 @@ export function stepPeriod(period: DateRange, direction: -1 | 1): DateRange {
   return { from: addDaysToDate(period.from, dayCount), to: addDaysToDate(period.to, dayCount) };
 }
 
-/** "June 2026", "1 – 7 June 2026" or "28 Dec 2026 – 3 Jan 2027". */
+/** "June 2026", "1 – 7 June 2026" or "1 Apr 2026 – 31 Mar 2027". */
 export function formatPeriod({ from, to }: DateRange): string {
   if (getPeriodUnit({ from, to }) === 'month') return formatDate(from, 'MMMM yyyy');
   if (from === to) return formatDate(from, 'd MMMM yyyy');
-  return from.slice(0, 4) === to.slice(0, 4)
+  return from.slice(0, 4) === to.slice(0, 4) || countPeriodDays({ from, to }) <= 31
     ? `${formatDateRange(from, to)} ${to.slice(0, 4)}`
     : `${formatDate(from, 'd MMM yyyy')} – ${formatDate(to, 'd MMM yyyy')}`;
 }

@@ -1,10 +1,10 @@
 import type { UserContext } from '../../context.js';
-import { formatCsv, type CsvCell } from '../../utils/csv.js';
+import { formatCsv, type CsvColumn } from '../../utils/csv.js';
 import { listDates, type LocalDate } from '../../utils/time.js';
 import { exportReport } from './exportReport.js';
 import type { ExportQuery, ExportRow, FigureKey } from './schemas.js';
 
-type Column = [header: string, getCell: (row: ExportRow) => CsvCell];
+type Column = CsvColumn<ExportRow>;
 
 const formatBoolean = (value: boolean) => (value ? 'Yes' : 'No');
 
@@ -79,9 +79,6 @@ export async function exportReportCsv(context: UserContext, query: ExportQuery) 
   ];
   return {
     fileName: `${type}-per-${groupBy}-${from}-to-${to}.csv`,
-    content: formatCsv(
-      columns.map(([header]) => header),
-      rows.map((row) => columns.map(([, getCell]) => getCell(row))),
-    ),
+    content: await formatCsv(columns, rows),
   };
 }

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { findKey, isEqual } from 'es-toolkit';
 import { useCurrentUser } from '../../../auth/AuthContext';
 import { useToday } from '../../../auth/useToday';
 import { Button } from '../../../components/Button';
@@ -11,7 +11,7 @@ import { CardSkeleton } from '../../../components/Skeleton';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useReportTeams } from '../../../services/reports';
 import { QueryView } from '../../common/QueryView';
-import { getPeriod } from '../../roster/rosterPeriod';
+import { getPeriod, type DateRange } from '../../roster/rosterPeriod';
 import type { ReportFilters } from '../reportFilters';
 import { formatPeriod, stepPeriod } from '../reportPeriod';
 import { CustomPeriodSheet } from './CustomPeriodSheet';
@@ -26,17 +26,22 @@ function PeriodFilter({ filters: { period }, onChange }: FilterProps) {
   const today = useToday();
   const { weekStartsOn } = useCurrentUser().organization;
   const sheet = useDisclosure();
-  const options = (['month', 'week'] as const).flatMap((unit) => {
-    const currentPeriod = getPeriod(today, unit, weekStartsOn);
-    return [
-      { label: `This ${unit}`, value: currentPeriod },
-      { label: `Last ${unit}`, value: stepPeriod(currentPeriod, -1) },
-    ];
-  });
+  const month = getPeriod(today, 'month', weekStartsOn);
+  const week = getPeriod(today, 'week', weekStartsOn);
+  const periodsByLabel: Record<string, DateRange> = {
+    'This month': month,
+    'Last month': stepPeriod(month, -1),
+    'This week': week,
+    'Last week': stepPeriod(week, -1),
+  };
   return (
     <>
       <PickerField label="Period" icon="calendar-outline" valueText={formatPeriod(period)} onPress={sheet.open} />
-      <FilterChips options={options} value={options.find(({ value }) => isEqual(value, period))?.value ?? period} onChange={(value) => onChange({ period: value })} />
+      <FilterChips
+        options={Object.keys(periodsByLabel).map((label) => ({ value: label, label }))}
+        value={findKey(periodsByLabel, (preset) => isEqual(preset, period)) ?? ''}
+        onChange={(label) => onChange({ period: periodsByLabel[label] })}
+      />
       {sheet.isOpen && <CustomPeriodSheet period={period} onSelect={(value) => onChange({ period: value })} onClose={sheet.close} />}
     </>
   );
@@ -48,9 +53,9 @@ function TeamFilter({ filters, onChange }: FilterProps) {
       {(teams) => (
         <FieldFrame label="Team">
           <FilterChips
-            options={[{ value: undefined, label: 'All teams' }, ...teams.map((team) => ({ value: team, label: team.name }))]}
-            value={teams.find(({ id }) => id === filters.team?.id)}
-            onChange={(team) => onChange({ team, employee: undefined })}
+            options={[{ value: undefined, label: 'All teams' }, ...teams.map(({ id, name }) => ({ value: id, label: name }))]}
+            value={filters.team?.id}
+            onChange={(teamId) => onChange({ team: teams.find(({ id }) => id === teamId), employee: undefined })}
           />
         </FieldFrame>
       )}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { isDurationKey, type ReportColumn } from '../reportDefinitions';
+import type { ReportColumn } from '../reportDefinitions';
 
-const WIDTHS = { label: 92, duration: 78, count: 50 };
+const LABEL_WIDTH = 80;
+const DEFAULT_COLUMN_WIDTH = 80;
 
 interface TableLineProps {
   columns: ReportColumn[];
@@ -16,10 +17,10 @@ export function TableLine({ columns, renderCell, children }: TableLineProps) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.line}>
-      <View style={[styles.label, { width: WIDTHS.label * fontScale }]}>{children}</View>
+      <View style={[styles.label, { width: LABEL_WIDTH * fontScale }]}>{children}</View>
       <View style={styles.cells}>
         {columns.map((column) => (
-          <View key={column.key} style={[styles.cell, { width: (isDurationKey(column.key) ? WIDTHS.duration : WIDTHS.count) * fontScale }]}>
+          <View key={column.key} style={[styles.cell, { width: (column.width ?? DEFAULT_COLUMN_WIDTH) * fontScale }]}>
             {renderCell(column)}
           </View>
         ))}
