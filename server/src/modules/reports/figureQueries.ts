@@ -1,4 +1,4 @@
-import { and, between, eq, gte, lt, lte, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, between, eq, gt, gte, lt, lte, ne, or, sql, sum, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { mapValues } from 'es-toolkit';
 import type { UserContext } from '../../context.js';
@@ -11,38 +11,47 @@ import { ZERO_FIGURES } from './figures.js';
 import { buildUserCondition } from './reportScope.js';
 import type { ExportQuery, FigureKey, ReportFilter } from './schemas.js';
 
-/** The columns of each union branch. A figure that `values` omits is 0, and a condition counts as 0 or 1. */
-function buildSelection(userId: SQLWrapper, date: SQLWrapper, values: Partial<Record<FigureKey, SQLWrapper>>) {
+/** `day` is one employee's date, and `date` covers all employees. */
+type Grouping = NonNullable<ExportQuery['groupBy']> | 'date';
+
+/** The positions of `userId` and `date` in a selection. */
+const KEY_POSITIONS = sql`1, 2`;
+
+const countRows = (...conditions: (SQL | undefined)[]) => sql`count(*) filter (where ${and(...conditions)})`;
+
+/** The columns of each union branch. A key outside `grouping` is null, and a figure that `values` omits is 0. */
+function buildSelection(grouping: Grouping, keys: { userId: SQLWrapper; date: SQLWrapper }, values: Partial<Record<FigureKey, SQL>>) {
   return {
-    userId: sql<string>`${userId}`.as('figure_user_id'),
-    date: sql<LocalDate>`${date}`.as('figure_date'),
+    userId: sql`(${grouping === 'date' ? null : keys.userId})::uuid`.as('figure_user_id'),
+    date: sql`(${grouping === 'employee' ? null : keys.date})::date`.as('figure_date'),
     ...mapValues(ZERO_FIGURES, (_, key) => sql<number>`(${values[key] ?? sql`0`})::int`.as(key)),
   };
 }
 
-function selectTimesheetFigures(context: UserContext, filter: ReportFilter) {
-  const { userId, date, workedMin, breakMin, dailyOvertimeMin, weeklyOvertimeMin, late, isApproved } = timesheets;
-  const selection = buildSelection(userId, date, {
-    workedMin,
-    breakMin,
-    dailyOvertimeMin,
-    weeklyOvertimeMin,
-    overtimeMin: sql`${dailyOvertimeMin} + ${weeklyOvertimeMin}`,
-    regularMin: sql`${workedMin} - ${dailyOvertimeMin} - ${weeklyOvertimeMin}`,
-    workedDayCount: sql`${workedMin} > 0`,
-    lateDayCount: late,
-    approvedDayCount: isApproved,
-    unresolvedDayCount: sql`not ${isApproved}`,
+function selectTimesheetFigures(context: UserContext, filter: ReportFilter, grouping: Grouping) {
+  const { date, workedMin, breakMin, dailyOvertimeMin, weeklyOvertimeMin, late, isApproved } = timesheets;
+  const overtimeMin = sql`(${sum(dailyOvertimeMin)} + ${sum(weeklyOvertimeMin)})`;
+  const selection = buildSelection(grouping, timesheets, {
+    workedMin: sum(workedMin),
+    breakMin: sum(breakMin),
+    dailyOvertimeMin: sum(dailyOvertimeMin),
+    weeklyOvertimeMin: sum(weeklyOvertimeMin),
+    overtimeMin,
+    regularMin: sql`${sum(workedMin)} - ${overtimeMin}`,
+    workedDayCount: countRows(gt(workedMin, 0)),
+    lateDayCount: countRows(eq(late, true)),
+    approvedDayCount: countRows(eq(isApproved, true)),
+    unresolvedDayCount: countRows(eq(isApproved, false)),
   });
   return context.db
     .select(selection)
     .from(timesheets)
-    .where(and(buildUserCondition(context, timesheets, filter), between(date, filter.from, filter.to)));
+    .where(and(buildUserCondition(context, timesheets, filter), between(date, filter.from, filter.to)))
+    .groupBy(KEY_POSITIONS);
 }
 
-function selectExceptionFigures(context: UserContext, filter: ReportFilter) {
+function selectExceptionFigures(context: UserContext, filter: ReportFilter, grouping: Grouping) {
   const { userId, date, kind, status, decision } = attendanceExceptions;
-  const countRows = (...conditions: (SQL | undefined)[]) => sql`count(*) filter (where ${and(...conditions)})`;
   const isOpen = eq(status, 'open');
   const isDecided = eq(status, 'decided');
   const isAbsence = and(eq(kind, 'absent'), ne(status, 'resolved'));
@@ -50,7 +59,7 @@ function selectExceptionFigures(context: UserContext, filter: ReportFilter) {
     .select({ isApproved: timesheets.isApproved })
     .from(timesheets)
     .where(and(eq(timesheets.userId, userId), eq(timesheets.date, date)));
-  const selection = buildSelection(userId, date, {
+  const selection = buildSelection(grouping, attendanceExceptions, {
     absenceCount: countRows(isAbsence),
     sickCount: countRows(isDecided, eq(decision, 'sick')),
     leaveCount: countRows(isDecided, eq(decision, 'leave')),
@@ -67,7 +76,7 @@ function selectExceptionFigures(context: UserContext, filter: ReportFilter) {
     .groupBy(userId, date);
 }
 
-function selectShiftFigures(context: UserContext, filter: ReportFilter, policies: PolicyHistory) {
+function selectShiftFigures(context: UserContext, filter: ReportFilter, grouping: Grouping, policies: PolicyHistory) {
   const { userId, start, end, unpaidBreakMin, status } = shifts;
   const getDayStart = (date: LocalDate) => getStartOfDate(date, findPolicyForDate(policies, date).timezone);
   const buildEpochMinute = (instant: SQLWrapper) => sql`floor(date_part('epoch', ${instant}) / 60)`;
@@ -76,10 +85,11 @@ function selectShiftFigures(context: UserContext, filter: ReportFilter, policies
   const date = sql`${filter.from}::date + width_bucket(${start}, ${dayStarts}::timestamptz[]) - 1`;
   const plannedMin = sql`${buildEpochMinute(end)} - ${buildEpochMinute(start)} - ${unpaidBreakMin}`;
   return context.db
-    .select(buildSelection(userId, date, { plannedMin }))
+    .select(buildSelection(grouping, { userId, date }, { plannedMin: sum(plannedMin) }))
     .from(shifts)
     .where(
       and(
+        // A false constant makes PostgreSQL skip the scan.
         sql`${filter.type === 'attendance'}`,
         buildUserCondition(context, shifts, filter),
         eq(status, 'published'),
@@ -87,28 +97,34 @@ function selectShiftFigures(context: UserContext, filter: ReportFilter, policies
         lt(start, getDayStart(addDaysToDate(filter.to, 1))),
         lte(start, context.now),
       ),
-    );
+    )
+    .groupBy(KEY_POSITIONS);
 }
 
 /** The screen, the exports and Home all read these two queries, so their figures agree. */
 export async function buildFigureQueries(context: UserContext, query: ExportQuery) {
   const { db, currentUser } = context;
-  const source = unionAll(
-    selectTimesheetFigures(context, query),
-    selectExceptionFigures(context, query),
-    selectShiftFigures(context, query, await loadPolicies(context, currentUser.orgId)),
-  ).as('source');
-  const figures = mapValues(ZERO_FIGURES, (_, key) => sql<number>`sum(${source[key]})::int`.as(key));
-  const userId = sql<string>`${source.userId}`;
-  const date = sql<LocalDate>`${source.date}`;
-  const rowDate: SQL<LocalDate | null> = query.groupBy === 'day' ? date : sql`null::date`;
+  const policies = await loadPolicies(context, currentUser.orgId);
+  const selectSums = <RowDate extends LocalDate | null>(grouping: Grouping) => {
+    const source = unionAll(
+      selectTimesheetFigures(context, query, grouping),
+      selectExceptionFigures(context, query, grouping),
+      selectShiftFigures(context, query, grouping, policies),
+    ).as('source');
+    return db
+      .select({
+        userId: sql<string>`${source.userId}`.as('row_user_id'),
+        date: sql<RowDate>`${source.date}`.as('row_date'),
+        figures: mapValues(ZERO_FIGURES, (_, key) => sql<number>`sum(${source[key]})::int`.as(key)),
+      })
+      .from(source)
+      .groupBy(KEY_POSITIONS);
+  };
+  const dateSums = selectSums<LocalDate>('date').as('date_sums');
   return {
     /** One row per date that has any record. */
-    dayQuery: db.select({ date, figures }).from(source).groupBy(date).orderBy(date),
+    dayQuery: db.select({ date: dateSums.date, figures: dateSums.figures }).from(dateSums).orderBy(dateSums.date),
     /** One row per employee, or per employee and date. */
-    rowQuery: db
-      .select({ userId: userId.as('row_user_id'), date: rowDate.as('row_date'), figures })
-      .from(source)
-      .groupBy(userId, rowDate),
+    rowQuery: selectSums(query.groupBy ?? 'employee'),
   };
 }
