@@ -57,7 +57,9 @@ test('the screen, the CSV and the PDF show the same figures', async ({ app, page
   await app.pressButton('Export');
   const download = page.waitForEvent('download');
   await app.pressButton(/^CSV per employee/);
-  expect(await readFile(await (await download).path(), 'utf8')).toMatch(/Eli Park,.*,555,9\.25,480,8\.00,75,1\.25,/);
+  expect(await readFile(await (await download).path(), 'utf8')).toMatch(
+    /Eli Park,.*,555,9\.25,480,8\.00,75,1\.25,/,
+  );
 
   await app.pressButton('Export');
   await app.pressButton(/^PDF/);

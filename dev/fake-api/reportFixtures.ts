@@ -34,5 +34,10 @@ export const FAKE_FIGURES: ReportFigures = {
 export const FAKE_REPORT_PAGE: ReportPage = {
   items: [{ userId: 'user-1', displayName: 'Amara Obi', active: true, date: null, figures: FAKE_FIGURES }],
   nextCursor: null,
-  overview: { totals: FAKE_FIGURES, days: [{ date: '2026-06-01', figures: FAKE_FIGURES }], lockedDates: [], employee: null },
+  overview: {
+    totals: FAKE_FIGURES,
+    days: [{ date: '2026-06-01', figures: FAKE_FIGURES }],
+    lockedDates: [],
+    employee: null,
+  },
 };

@@ -45,7 +45,10 @@ test('report filters and export', async ({ app, page }) => {
   await app.pressButton('Close');
   await app.pressButton('Show report');
   await captureScreen(app, 'reports-week');
-  await page.getByRole('button', { name: / · Worked / }).first().click();
+  await page
+    .getByRole('button', { name: / · Worked / })
+    .first()
+    .click();
   await captureScreen(app, 'reports-employee');
   await app.pressButton('Export');
   await captureScreen(app, 'reports-export');
@@ -55,7 +58,9 @@ test('lock and unlock', async ({ app }) => {
   const workplace = await createTestWorkplace();
   await recordTestDay(workplace, addMonthsToDate(getPastDate(workplace, 0), -1), { check_in: '08:00' });
   await app.signIn(await createTestUser(workplace.admin, 'Fay Lund', 'finance'));
-  await captureQueryStates(app, 'lock-checklist', '**/periods/checklist?*', () => app.pressButton('Close month'));
+  await captureQueryStates(app, 'lock-checklist', '**/periods/checklist?*', () =>
+    app.pressButton('Close month'),
+  );
   await app.pressButton(/^Lock /);
   await captureScreen(app, 'lock-confirmation');
   await app.pressButton('Lock anyway');

@@ -27,12 +27,16 @@ export function StackedBarChart({ label, bars, segmentColors, formatValue }: Sta
   const maxTotal = Math.max(...bars.map((bar) => sum(bar.values)));
   const isDense = bars.length > MAX_LABEL_COUNT;
   const labelInterval = isDense ? Math.ceil(bars.length / 5) : 1;
-  const description = bars.map((bar) => `${bar.label}: ${bar.values.map(formatValue).join(' and ')}`).join(', ');
+  const description = bars
+    .map((bar) => `${bar.label}: ${bar.values.map(formatValue).join(' and ')}`)
+    .join(', ');
   return (
     <View accessible role="img" aria-label={`${label}. ${description}`}>
       <View style={styles.scale}>
         <View style={styles.gridLine} />
-        <Text variant="caption" color="secondary">{formatValue(maxTotal)}</Text>
+        <Text variant="caption" color="secondary" style={styles.scaleLabel}>
+          {formatValue(maxTotal)}
+        </Text>
       </View>
       <View style={[styles.bars, isDense && styles.denseBars]}>
         {bars.map((bar, barIndex) => (
@@ -44,14 +48,23 @@ export function StackedBarChart({ label, bars, segmentColors, formatValue }: Sta
                   value > 0 && (
                     <View
                       key={segmentColors[index]}
-                      style={[styles.segment, isDense && styles.denseSegment, { height: (value / maxTotal) * PLOT_HEIGHT, backgroundColor: segmentColors[index] }]}
+                      style={[
+                        styles.segment,
+                        isDense && styles.denseSegment,
+                        { height: (value / maxTotal) * PLOT_HEIGHT, backgroundColor: segmentColors[index] },
+                      ]}
                     />
                   ),
               )}
             </View>
             {barIndex % labelInterval === 0 && (
               <View style={styles.label}>
-                <Text variant={isDense ? 'caption' : 'detail'} color="secondary" isCentered maxFontSizeMultiplier={1.15}>
+                <Text
+                  variant={isDense ? 'caption' : 'detail'}
+                  color="secondary"
+                  isCentered
+                  maxFontSizeMultiplier={1.15}
+                >
                   {bar.label}
                 </Text>
               </View>
@@ -65,6 +78,7 @@ export function StackedBarChart({ label, bars, segmentColors, formatValue }: Sta
 
 const useStyles = createStyles((colors) => ({
   scale: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  scaleLabel: { paddingBottom: 2 },
   gridLine: { flex: 1, height: 1, backgroundColor: colors.border },
   bars: { flexDirection: 'row', gap: SPACING.sm },
   denseBars: { gap: 2 },

@@ -1,7 +1,24 @@
 import { useInfiniteQuery, useMutation, useQuery, type QueryKey } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
 import { MINUTE_MS } from '../utils/duration';
-import { getLockChecklist, getReport, listReportEmployees, listReportTeams, lockPeriod, unlockPeriod, exportReport, exportReportCsv, type ExportReportParams, type GetLockChecklistParams, type GetReportParams, type LockInput, type ReportFigures, type ReportPage, type ReportRow, type UnlockInput } from './generated/api';
+import {
+  getLockChecklist,
+  getReport,
+  listReportEmployees,
+  listReportTeams,
+  lockPeriod,
+  unlockPeriod,
+  exportReport,
+  exportReportCsv,
+  type ExportReportParams,
+  type GetLockChecklistParams,
+  type GetReportParams,
+  type LockInput,
+  type ReportFigures,
+  type ReportPage,
+  type ReportRow,
+  type UnlockInput,
+} from './generated/api';
 import { usePagedQuery } from './usePagedQuery';
 
 /** A large organization's export is several megabytes. */
@@ -9,7 +26,8 @@ const EXPORT_OPTIONS = { timeout: 2 * MINUTE_MS };
 
 export type ReportSort = Pick<GetReportParams, 'sortBy' | 'order'>;
 
-export type ReportTableItem = { kind: 'header' } | { kind: 'row'; row: ReportRow } | { kind: 'total'; totals: ReportFigures };
+export type ReportTableItem =
+  { kind: 'header' } | { kind: 'row'; row: ReportRow } | { kind: 'total'; totals: ReportFigures };
 
 /** The total follows the rows once the last page has loaded. */
 function listTableItems(pages: ReportPage[]): ReportTableItem[] {
@@ -23,7 +41,8 @@ function listTableItems(pages: ReportPage[]): ReportTableItem[] {
 export function useReport(params: ExportReportParams, sort: ReportSort) {
   const options = {
     queryKey: ['report', params, sort],
-    queryFn: ({ pageParam }: { pageParam: string | undefined }) => getReport({ ...params, ...sort, cursor: pageParam }),
+    queryFn: ({ pageParam }: { pageParam: string | undefined }) =>
+      getReport({ ...params, ...sort, cursor: pageParam }),
     initialPageParam: undefined,
     getNextPageParam: (page: ReportPage) => page.nextCursor,
     // Rows stay while they are sorted again, but never appear under another period or filter.
@@ -52,14 +71,19 @@ export function useExportReportCsv() {
 }
 
 export function useLockChecklist(params: GetLockChecklistParams) {
-  return useQuery({ queryKey: ['lockChecklist', params], queryFn: () => getLockChecklist(params), staleTime: 0 });
+  return useQuery({
+    queryKey: ['lockChecklist', params],
+    queryFn: () => getLockChecklist(params),
+    staleTime: 0,
+  });
 }
 
 export function useLockPeriod() {
   return useMutation({
     mutationFn: (input: LockInput) => lockPeriod(input),
     // A refusal means that the checklist on screen is out of date.
-    onError: (_error, _input, _result, { client }) => void client.invalidateQueries({ queryKey: ['lockChecklist'] }),
+    onError: (_error, _input, _result, { client }) =>
+      void client.invalidateQueries({ queryKey: ['lockChecklist'] }),
   });
 }
 

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { unlockPeriodBody } from '../services/generated/bodySchemas';
 import { addDaysToDate } from '../utils/dates';
 
@@ -9,4 +8,7 @@ export const unlockReasonSchema = unlockPeriodBody.shape.reason;
 export const periodFormSchema = unlockPeriodBody
   .pick({ from: true, to: true })
   .refine(({ from, to }) => from <= to, { path: ['to'], message: 'Must not be before the first day' })
-  .refine(({ from, to }) => to < addDaysToDate(from, MAX_PERIOD_DAY_COUNT), { path: ['to'], message: 'Choose a year or less' });
+  .refine(({ from, to }) => to < addDaysToDate(from, MAX_PERIOD_DAY_COUNT), {
+    path: ['to'],
+    message: 'Choose a year or less',
+  });

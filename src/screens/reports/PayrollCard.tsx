@@ -21,7 +21,11 @@ export function PayrollCard({ summary: { totals, ...period } }: { summary: Repor
     <Section label="Payroll">
       <Card>
         <Row gap="md">
-          <IconBox icon={hasEnded ? 'lock-open-outline' : 'time-outline'} tone={hasEnded ? 'amber' : 'indigo'} size={48} />
+          <IconBox
+            icon={hasEnded ? 'lock-open-outline' : 'time-outline'}
+            tone={hasEnded ? 'amber' : 'indigo'}
+            size={48}
+          />
           <Column isFlexible accessible>
             <Text variant="subtitle">{formatPeriod(period)}</Text>
             <Text variant="detailStrong" color={hasEnded ? 'amber' : 'secondary'}>
@@ -29,16 +33,40 @@ export function PayrollCard({ summary: { totals, ...period } }: { summary: Repor
             </Text>
           </Column>
         </Row>
-        <DetailGrid isSingleRow details={[{ label: 'Worked', value: formatDuration(totals.workedMin) }, { label: 'Overtime', value: formatDuration(totals.overtimeMin) }]} />
+        <DetailGrid
+          isSingleRow
+          details={[
+            { label: 'Worked', value: formatDuration(totals.workedMin) },
+            { label: 'Overtime', value: formatDuration(totals.overtimeMin) },
+          ]}
+        />
         <Column gap="sm">
-          <ProgressBar label="Days approved" value={approvedDayCount} total={approvedDayCount + unresolvedDayCount} />
+          <ProgressBar
+            label="Days approved"
+            value={approvedDayCount}
+            total={approvedDayCount + unresolvedDayCount}
+          />
           <Text variant="detail" color="secondary">
-            {joinDetails(`${formatCount(approvedDayCount, 'day')} approved`, unresolvedDayCount > 0 && `${unresolvedDayCount} unresolved`)}
+            {joinDetails(
+              `${formatCount(approvedDayCount, 'day')} approved`,
+              unresolvedDayCount > 0 && `${unresolvedDayCount} unresolved`,
+            )}
           </Text>
         </Column>
         <Row>
-          <Button label="Open report" variant="secondary" isFlexible onPress={() => navigation.navigate('Reports', { period })} />
-          {hasEnded && <Button label="Close month" isFlexible onPress={() => navigation.navigate('PayrollPeriod', period)} />}
+          <Button
+            label="Open report"
+            variant="secondary"
+            isFlexible
+            onPress={() => navigation.navigate('Reports', { period })}
+          />
+          {hasEnded && (
+            <Button
+              label="Close month"
+              isFlexible
+              onPress={() => navigation.navigate('PayrollPeriod', period)}
+            />
+          )}
         </Row>
       </Card>
     </Section>

@@ -18,17 +18,27 @@ function AttendancePills({ totals }: { totals: ReportFigures }) {
     <>
       <Divider />
       <Row canWrap>
-        {totals.lateDayCount > 0 ? <Pill tone="amber" label={`${totals.lateDayCount} late`} /> : <Pill tone="green" label="No late days" />}
+        {totals.lateDayCount > 0 ? (
+          <Pill tone="amber" label={`${totals.lateDayCount} late`} />
+        ) : (
+          <Pill tone="green" label="No late days" />
+        )}
         {totals.absenceCount === 0 && <Pill tone="green" label="No absences" />}
         {listAbsenceTexts(totals).map((text) => (
-          <Pill key={text} tone="red" label={text} />
+          <Pill key={text} tone="red" label={`Absent: ${text}`} />
         ))}
       </Row>
     </>
   );
 }
 
-export function ReportChartCard({ filters, overview: { totals, days } }: { filters: ReportFilters; overview: ReportOverview }) {
+export function ReportChartCard({
+  filters,
+  overview: { totals, days },
+}: {
+  filters: ReportFilters;
+  overview: ReportOverview;
+}) {
   const { type } = filters;
   const { headline, series } = REPORT_DEFINITIONS[type];
   const { weekStartsOn } = useCurrentUser().organization;
@@ -37,13 +47,21 @@ export function ReportChartCard({ filters, overview: { totals, days } }: { filte
     <Card>
       <Row canWrap style={styles.header}>
         <Column accessible>
-          <Text variant="detail" color="secondary">{headline.label}</Text>
+          <Text variant="detail" color="secondary">
+            {headline.label}
+          </Text>
           <Text variant="title">{formatDuration(totals[headline.key])}</Text>
         </Column>
         <View>
-          {type === 'hours' && totals.overtimeMin > 0 && <Pill tone="amber" label={`${formatDuration(totals.overtimeMin)} overtime`} />}
-          {type === 'overtime' && <Pill tone="neutral" label={`of ${formatDuration(totals.workedMin)} worked`} />}
-          {type === 'attendance' && <Pill tone="neutral" label={`of ${formatDuration(totals.plannedMin)} planned`} />}
+          {type === 'hours' && totals.overtimeMin > 0 && (
+            <Pill tone="amber" label={`${formatDuration(totals.overtimeMin)} overtime`} />
+          )}
+          {type === 'overtime' && (
+            <Pill tone="neutral" label={`of ${formatDuration(totals.workedMin)} worked`} />
+          )}
+          {type === 'attendance' && (
+            <Pill tone="neutral" label={`of ${formatDuration(totals.plannedMin)} planned`} />
+          )}
         </View>
       </Row>
       <StackedBarChart

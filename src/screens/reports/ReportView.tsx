@@ -18,7 +18,10 @@ import { formatPeriod, getPeriodUnit, stepPeriod } from './reportPeriod';
 import { TableHeader } from './table/TableHeader';
 import { FigureLine, TableRow } from './table/TableRows';
 
-const TYPE_OPTIONS = Object.values(ReportType).map((value) => ({ value, label: REPORT_DEFINITIONS[value].label }));
+const TYPE_OPTIONS = Object.values(ReportType).map((value) => ({
+  value,
+  label: REPORT_DEFINITIONS[value].label,
+}));
 
 interface ReportViewProps {
   title?: string;
@@ -29,8 +32,17 @@ interface ReportViewProps {
 }
 
 function EmployeeDetails({ employeeNumber, jobTitle, department, contractHoursWeek }: ReportEmployee) {
-  const text = joinDetails(employeeNumber, jobTitle, department, contractHoursWeek !== null && `${contractHoursWeek}h a week`);
-  return text ? <Text variant="detail" color="secondary" isCentered>{text}</Text> : null;
+  const text = joinDetails(
+    employeeNumber,
+    jobTitle,
+    department,
+    contractHoursWeek !== null && `${contractHoursWeek}h a week`,
+  );
+  return text ? (
+    <Text variant="detail" color="secondary" isCentered>
+      {text}
+    </Text>
+  ) : null;
 }
 
 export function ReportView({ filters, onChange, filterButton, title, scopeName }: ReportViewProps) {
@@ -44,18 +56,33 @@ export function ReportView({ filters, onChange, filterButton, title, scopeName }
   const renderItem = (item: ReportTableItem) => {
     if (item.kind === 'row') return <TableRow row={item.row} filters={filters} />;
     if (item.kind === 'total') return <FigureLine type={type} label="Total" figures={item.totals} isTotal />;
-    return <TableHeader label={employee ? 'Day' : 'Employee'} columns={tableColumns} sort={sort} onSort={(newSort) => setSortsByType({ ...sortsByType, [type]: newSort })} />;
+    return (
+      <TableHeader
+        label={employee ? 'Day' : 'Employee'}
+        columns={tableColumns}
+        sort={sort}
+        onSort={(newSort) => setSortsByType({ ...sortsByType, [type]: newSort })}
+      />
+    );
   };
 
   const header = (
     <>
       <SegmentedControl options={TYPE_OPTIONS} value={type} onChange={(value) => onChange({ type: value })} />
-      <PeriodStepper label={formatPeriod(period)} unit={getPeriodUnit(period)} onStep={(direction) => onChange({ period: stepPeriod(period, direction) })} />
+      <PeriodStepper
+        label={formatPeriod(period)}
+        unit={getPeriodUnit(period) === 'month' ? 'month' : 'week'}
+        onStep={(direction) => onChange({ period: stepPeriod(period, direction) })}
+      />
       {tableQuery.isPending && <CardSkeleton bodyHeight={190} />}
       {overview && hasRows && (
         <>
           <ReportChartCard filters={filters} overview={overview} />
-          {overview.employee ? <EmployeeDetails {...overview.employee} /> : <PeriodStatusCard period={period} overview={overview} />}
+          {overview.employee ? (
+            <EmployeeDetails {...overview.employee} />
+          ) : (
+            <PeriodStatusCard period={period} overview={overview} />
+          )}
         </>
       )}
     </>
@@ -77,7 +104,13 @@ export function ReportView({ filters, onChange, filterButton, title, scopeName }
         header={header}
         getKey={(item) => (item.kind === 'row' ? (item.row.date ?? item.row.userId) : item.kind)}
         renderRow={renderItem}
-        emptyState={<EmptyState icon="bar-chart-outline" title="Nothing to report yet" message="No hours or absences were recorded. Try another period, team or employee." />}
+        emptyState={
+          <EmptyState
+            icon="bar-chart-outline"
+            title="Nothing to report yet"
+            message="No hours or absences were recorded. Try another period, team or employee."
+          />
+        }
       />
     </ScreenFrame>
   );

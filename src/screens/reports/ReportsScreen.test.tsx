@@ -7,7 +7,13 @@ import { expectText, pressButton, pressByRole, renderSignedInApp } from '../../.
 import { startTestPhone } from '../../../test/testPhone';
 
 const JUNE = { from: '2026-06-01', to: '2026-06-30' };
-const CHECKLIST = { lockableTo: JUNE.to, lockedDates: [], unapprovedDayCount: 0, openExceptionCount: 0, unresolvedDays: [] };
+const CHECKLIST = {
+  lockableTo: JUNE.to,
+  lockedDates: [],
+  unapprovedDayCount: 0,
+  openExceptionCount: 0,
+  unresolvedDays: [],
+};
 let phone;
 
 beforeEach(async () => {
@@ -20,7 +26,11 @@ beforeEach(async () => {
 });
 
 function expectLastQuery(route, expectedQuery) {
-  return waitFor(() => expect(phone.api.requests.findLast((request) => request.route === route).query).toMatchObject(expectedQuery));
+  return waitFor(() =>
+    expect(phone.api.requests.findLast((request) => request.route === route).query).toMatchObject(
+      expectedQuery,
+    ),
+  );
 }
 
 describe('report', () => {
@@ -30,7 +40,9 @@ describe('report', () => {
   });
 
   it('marks a row with unresolved days', () => {
-    expect(screen.getByRole('button', { name: 'Amara Obi · Worked 9h 15m · Overtime 1h 15m · 1 unresolved' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Amara Obi · Worked 9h 15m · Overtime 1h 15m · 1 unresolved' }),
+    ).toBeOnTheScreen();
   });
 
   it('reverses the order on a second press of a column', async () => {
@@ -55,8 +67,15 @@ describe('report', () => {
     await pressButton('Show report');
     await pressButton('Export');
     await pressButton(/CSV per day/);
-    await expectLastQuery('GET /reports/csv', { ...JUNE, type: 'overtime', teamId: 'team-1', groupBy: 'day' });
-    await waitFor(() => expect(fakeDeviceStore.getState().sharedFile).toMatchObject({ name: 'overtime.csv' }));
+    await expectLastQuery('GET /reports/csv', {
+      ...JUNE,
+      type: 'overtime',
+      teamId: 'team-1',
+      groupBy: 'day',
+    });
+    await waitFor(() =>
+      expect(fakeDeviceStore.getState().sharedFile).toMatchObject({ name: 'overtime.csv' }),
+    );
   });
 
   it('shows why an export was refused', async () => {
@@ -78,7 +97,9 @@ describe('lock', () => {
     await pressButton('Lock 1 – 29 June 2026');
     await pressButton('Lock');
     await expectText('Period locked');
-    expect(phone.api.listRequestBodies('POST /periods/lock')).toEqual([{ from: JUNE.from, to: '2026-06-29', isConfirmed: false }]);
+    expect(phone.api.listRequestBodies('POST /periods/lock')).toEqual([
+      { from: JUNE.from, to: '2026-06-29', isConfirmed: false },
+    ]);
   });
 
   it('names the unresolved items in the confirmation', async () => {

@@ -20,5 +20,11 @@ export function ReportsScreen({ route, navigation }: ScreenProps<'Reports'>) {
 }
 
 export function EmployeeReportScreen({ route, navigation }: ScreenProps<'EmployeeReport'>) {
-  return <ReportView title={route.params.employee?.name} filters={route.params} onChange={(changes) => navigation.setParams(changes)} />;
+  return (
+    <ReportView
+      title={route.params.employee?.name}
+      filters={route.params}
+      onChange={(changes) => navigation.setParams(changes)}
+    />
+  );
 }

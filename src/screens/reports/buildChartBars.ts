@@ -8,13 +8,20 @@ import type { ReportFilters } from './reportFilters';
 import { listPeriodDates } from './reportPeriod';
 
 /** A bar covers a day in up to a month, a week in up to a quarter, and otherwise a month. */
-function selectInterval(dayCount: number, weekStartsOn: number): { pattern: string; getStart: (date: LocalDate) => LocalDate } {
+function selectInterval(
+  dayCount: number,
+  weekStartsOn: number,
+): { pattern: string; getStart: (date: LocalDate) => LocalDate } {
   if (dayCount <= 31) return { pattern: dayCount <= 7 ? 'EEE' : 'd', getStart: (date) => date };
   if (dayCount <= 92) return { pattern: 'd\nMMM', getStart: (date) => getWeekStart(date, weekStartsOn) };
   return { pattern: 'MMM', getStart: (date) => addMonthsToDate(date, 0) };
 }
 
-export function buildChartBars({ type, period }: ReportFilters, days: ReportDay[], weekStartsOn: number): ChartBar[] {
+export function buildChartBars(
+  { type, period }: ReportFilters,
+  days: ReportDay[],
+  weekStartsOn: number,
+): ChartBar[] {
   const dates = listPeriodDates(period);
   const { pattern, getStart } = selectInterval(dates.length, weekStartsOn);
   return uniq(dates.map(getStart)).map((start) => {
@@ -22,7 +29,9 @@ export function buildChartBars({ type, period }: ReportFilters, days: ReportDay[
     return {
       key: start,
       label: formatDate(start < period.from ? period.from : start, pattern),
-      values: REPORT_DEFINITIONS[type].series.map(({ getValue }) => sumBy(barDays, (day) => getValue(day.figures))),
+      values: REPORT_DEFINITIONS[type].series.map(({ getValue }) =>
+        sumBy(barDays, (day) => getValue(day.figures)),
+      ),
     };
   });
 }

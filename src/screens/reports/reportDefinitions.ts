@@ -45,7 +45,13 @@ export const REPORT_DEFINITIONS: Record<ReportType, ReportDefinition> = {
       { label: 'Overtime', color: 'highlight', getValue: (figures) => figures.overtimeMin },
     ],
     tableColumns: [WORKED, OVERTIME],
-    pdfColumns: [{ key: 'workedDayCount', label: 'Days' }, { key: 'breakMin', label: 'Breaks' }, { key: 'regularMin', label: 'Regular' }, OVERTIME, WORKED],
+    pdfColumns: [
+      { key: 'workedDayCount', label: 'Days' },
+      { key: 'breakMin', label: 'Breaks' },
+      { key: 'regularMin', label: 'Regular' },
+      OVERTIME,
+      WORKED,
+    ],
     defaultSort: { order: 'asc' },
   },
   overtime: {
@@ -55,8 +61,17 @@ export const REPORT_DEFINITIONS: Record<ReportType, ReportDefinition> = {
       { label: 'Daily', color: 'highlight', getValue: (figures) => figures.dailyOvertimeMin },
       { label: 'Weekly', color: 'accent', getValue: (figures) => figures.weeklyOvertimeMin },
     ],
-    tableColumns: [{ key: 'dailyOvertimeMin', label: 'Daily' }, { key: 'weeklyOvertimeMin', label: 'Weekly' }, { key: 'overtimeMin', label: 'Total' }],
-    pdfColumns: [WORKED, { key: 'dailyOvertimeMin', label: 'Daily overtime' }, { key: 'weeklyOvertimeMin', label: 'Weekly overtime' }, { key: 'overtimeMin', label: 'Total overtime' }],
+    tableColumns: [
+      { key: 'dailyOvertimeMin', label: 'Daily' },
+      { key: 'weeklyOvertimeMin', label: 'Weekly' },
+      { key: 'overtimeMin', label: 'Total' },
+    ],
+    pdfColumns: [
+      WORKED,
+      { key: 'dailyOvertimeMin', label: 'Daily overtime' },
+      { key: 'weeklyOvertimeMin', label: 'Weekly overtime' },
+      { key: 'overtimeMin', label: 'Total overtime' },
+    ],
     defaultSort: { sortBy: 'overtimeMin', order: 'desc' },
   },
   attendance: {
@@ -64,9 +79,18 @@ export const REPORT_DEFINITIONS: Record<ReportType, ReportDefinition> = {
     headline: WORKED,
     series: [
       { label: 'Worked', color: 'accent', getValue: (figures) => figures.workedMin },
-      { label: 'Short of plan', color: 'strongBorder', getValue: (figures) => Math.max(0, figures.plannedMin - figures.workedMin) },
+      {
+        label: 'Short of plan',
+        color: 'strongBorder',
+        getValue: (figures) => Math.max(0, figures.plannedMin - figures.workedMin),
+      },
     ],
-    tableColumns: [{ ...PLANNED, width: 72 }, { ...WORKED, width: 76 }, { ...LATE, width: 44 }, { key: 'absenceCount', label: 'Absent', width: 55 }],
+    tableColumns: [
+      { ...PLANNED, width: 72 },
+      { ...WORKED, width: 76 },
+      { ...LATE, width: 44 },
+      { key: 'absenceCount', label: 'Absent', width: 55 },
+    ],
     pdfColumns: [PLANNED, WORKED, LATE, ...ABSENCE_COLUMNS],
     defaultSort: { order: 'asc' },
   },
@@ -79,5 +103,7 @@ export function formatFigure(figures: ReportFigures, key: ReportFigureKey): stri
 
 /** Such as ["2 sick", "1 unexcused"]. */
 export function listAbsenceTexts(figures: ReportFigures): string[] {
-  return ABSENCE_COLUMNS.filter(({ key }) => figures[key] > 0).map(({ key, label }) => `${figures[key]} ${label.toLowerCase()}`);
+  return ABSENCE_COLUMNS.filter(({ key }) => figures[key] > 0).map(
+    ({ key, label }) => `${figures[key]} ${label.toLowerCase()}`,
+  );
 }

@@ -12,14 +12,20 @@ it.each([
   expect(stepPeriod({ from, to }, 1)).toEqual(expectedPeriod);
 });
 
-it.each([['2025-12-31', false], ['2026-01-01', true], ['2027-01-01', true], ['2027-01-02', false]])(
-  'validates a period from 2026-01-01 to %s as %s',
-  (to, isValid) => {
-    expect(periodFormSchema.safeParse({ from: '2026-01-01', to }).success).toBe(isValid);
-  },
-);
+it.each([
+  ['2025-12-31', false],
+  ['2026-01-01', true],
+  ['2027-01-01', true],
+  ['2027-01-02', false],
+])('validates a period from 2026-01-01 to %s as %s', (to, isValid) => {
+  expect(periodFormSchema.safeParse({ from: '2026-01-01', to }).success).toBe(isValid);
+});
 
-it.each([['2026-01-31', 31], ['2026-03-31', 14], ['2026-12-31', 12]])('charts every day up to %s in %i bars', (to, expectedBarCount) => {
+it.each([
+  ['2026-01-31', 31],
+  ['2026-03-31', 14],
+  ['2026-12-31', 12],
+])('charts every day up to %s in %i bars', (to, expectedBarCount) => {
   const period = { from: '2026-01-01', to };
   const days = listPeriodDates(period).map((date) => ({ date, figures: FAKE_FIGURES }));
   const bars = buildChartBars({ type: 'hours', period }, days, 1);

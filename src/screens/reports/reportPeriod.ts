@@ -42,5 +42,7 @@ export function isPeriodLocked(period: DateRange, lockedDates: LocalDate[]): boo
 
 export function describeLockState(period: DateRange, lockedDates: LocalDate[]): string {
   if (lockedDates.length === 0) return 'Not locked';
-  return isPeriodLocked(period, lockedDates) ? 'Locked for payroll' : `${lockedDates.length} of ${countPeriodDays(period)} days locked`;
+  return isPeriodLocked(period, lockedDates)
+    ? 'Locked for payroll'
+    : `${lockedDates.length} of ${countPeriodDays(period)} days locked`;
 }

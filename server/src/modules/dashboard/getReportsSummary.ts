@@ -13,14 +13,19 @@ const LOOKBACK_DAY_COUNT = 365;
 
 export const ReportsSummarySchema = z
   .object({ from: z.iso.date(), to: z.iso.date(), totals: FiguresSchema })
-  .openapi('ReportsSummary', { description: 'The earliest month with unlocked hours, or else the current month.' });
+  .openapi('ReportsSummary', {
+    description: 'The earliest month with unlocked hours, or else the current month.',
+  });
 
 const getMonthStart = (date: LocalDate) => `${date.slice(0, 7)}-01`;
 
 async function findFirstUnlockedWorkDate(context: UserContext, today: LocalDate) {
   const { db, currentUser } = context;
   const from = addDaysToDate(today, -LOOKBACK_DAY_COUNT);
-  const unlockedDates = difference(listDates(from, today), await listLockedDates(context, { from, to: today }));
+  const unlockedDates = difference(
+    listDates(from, today),
+    await listLockedDates(context, { from, to: today }),
+  );
   // A scalar subquery is one index lookup per date, whereas EXISTS may be planned as a scan of the year.
   const timesheetQuery = db
     .select({ userId: timesheets.userId })

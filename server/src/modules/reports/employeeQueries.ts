@@ -10,13 +10,23 @@ import { buildUserCondition } from './reportScope.js';
 import type { EmployeeQuery, ReportFilter } from './schemas.js';
 
 const USER_KEY_COLUMNS = { orgId: users.orgId, userId: users.id };
-const IDENTITY_COLUMNS = { id: users.id, displayName: users.displayName, active: users.active, employeeNumber: hrRecords.employeeNumber };
+const IDENTITY_COLUMNS = {
+  id: users.id,
+  displayName: users.displayName,
+  active: users.active,
+  employeeNumber: hrRecords.employeeNumber,
+};
 
 /** In name order, with the employment term that applies on the period's last day. */
 export function selectEmployees(context: UserContext, filter: ReportFilter) {
   const term = buildEffectiveTermQuery(users.id, filter.to);
   return context.db
-    .select({ ...IDENTITY_COLUMNS, jobTitle: term.jobTitle, department: term.department, contractHoursWeek: term.contractHoursWeek })
+    .select({
+      ...IDENTITY_COLUMNS,
+      jobTitle: term.jobTitle,
+      department: term.department,
+      contractHoursWeek: term.contractHoursWeek,
+    })
     .from(users)
     .leftJoin(hrRecords, eq(hrRecords.userId, users.id))
     .leftJoinLateral(term, sql`true`)

@@ -21,11 +21,18 @@ export async function exportReport(context: UserContext, query: ExportQuery) {
     listLockedDates(context, query),
   ]);
   if (sums.length > MAX_ROW_COUNT)
-    throw new ApiError('export_too_large', `Export from=${query.from} to=${query.to} exceeds ${MAX_ROW_COUNT} rows`);
+    throw new ApiError(
+      'export_too_large',
+      `Export from=${query.from} to=${query.to} exceeds ${MAX_ROW_COUNT} rows`,
+    );
 
   const sumsByUserId = groupBy(sums, (row) => row.userId);
   const rows = employees.flatMap((employee) =>
-    sortBy(sumsByUserId[employee.id] ?? [], ['date']).map(({ date, figures }) => ({ employee, date, figures })),
+    sortBy(sumsByUserId[employee.id] ?? [], ['date']).map(({ date, figures }) => ({
+      employee,
+      date,
+      figures,
+    })),
   );
   await recordAuditEntry(context, {
     action: 'report.exported',

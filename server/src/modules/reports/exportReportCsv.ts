@@ -13,7 +13,10 @@ function buildFigureColumn(header: string, key: FigureKey): Column {
 }
 
 function buildDurationColumns(label: string, key: FigureKey): Column[] {
-  return [buildFigureColumn(`${label} minutes`, key), [`${label} hours`, ({ figures }) => (figures[key] / 60).toFixed(2)]];
+  return [
+    buildFigureColumn(`${label} minutes`, key),
+    [`${label} hours`, ({ figures }) => (figures[key] / 60).toFixed(2)],
+  ];
 }
 
 const EMPLOYEE_COLUMNS: Column[] = [

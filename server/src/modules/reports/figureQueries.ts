@@ -20,7 +20,11 @@ const KEY_POSITIONS = sql`1, 2`;
 const countRows = (...conditions: (SQL | undefined)[]) => sql`count(*) filter (where ${and(...conditions)})`;
 
 /** The columns of each union branch. A key outside `grouping` is null, and a figure that `values` omits is 0. */
-function buildSelection(grouping: Grouping, keys: { userId: SQLWrapper; date: SQLWrapper }, values: Partial<Record<FigureKey, SQL>>) {
+function buildSelection(
+  grouping: Grouping,
+  keys: { userId: SQLWrapper; date: SQLWrapper },
+  values: Partial<Record<FigureKey, SQL>>,
+) {
   return {
     userId: sql`(${grouping === 'date' ? null : keys.userId})::uuid`.as('figure_user_id'),
     date: sql`(${grouping === 'employee' ? null : keys.date})::date`.as('figure_date'),
@@ -72,11 +76,22 @@ function selectExceptionFigures(context: UserContext, filter: ReportFilter, grou
   return context.db
     .select(selection)
     .from(attendanceExceptions)
-    .where(and(buildUserCondition(context, attendanceExceptions, filter), between(date, filter.from, filter.to), or(isOpen, isAbsence)))
+    .where(
+      and(
+        buildUserCondition(context, attendanceExceptions, filter),
+        between(date, filter.from, filter.to),
+        or(isOpen, isAbsence),
+      ),
+    )
     .groupBy(userId, date);
 }
 
-function selectShiftFigures(context: UserContext, filter: ReportFilter, grouping: Grouping, policies: PolicyHistory) {
+function selectShiftFigures(
+  context: UserContext,
+  filter: ReportFilter,
+  grouping: Grouping,
+  policies: PolicyHistory,
+) {
   const { userId, start, end, unpaidBreakMin, status } = shifts;
   const getDayStart = (date: LocalDate) => getStartOfDate(date, findPolicyForDate(policies, date).timezone);
   const buildEpochMinute = (instant: SQLWrapper) => sql`floor(date_part('epoch', ${instant}) / 60)`;
@@ -123,7 +138,10 @@ export async function buildFigureQueries(context: UserContext, query: ExportQuer
   const dateSums = selectSums<LocalDate>('date').as('date_sums');
   return {
     /** One row per date that has any record. */
-    dayQuery: db.select({ date: dateSums.date, figures: dateSums.figures }).from(dateSums).orderBy(dateSums.date),
+    dayQuery: db
+      .select({ date: dateSums.date, figures: dateSums.figures })
+      .from(dateSums)
+      .orderBy(dateSums.date),
     /** One row per employee, or per employee and date. */
     rowQuery: selectSums(query.groupBy ?? 'employee'),
   };

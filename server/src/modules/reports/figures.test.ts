@@ -1,5 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildShiftInput, publishTestShift, recordEvents, recordSession } from '../../../test/attendanceFactories.js';
+import {
+  buildShiftInput,
+  publishTestShift,
+  recordEvents,
+  recordSession,
+} from '../../../test/attendanceFactories.js';
 import { approveAllDays, decideException, lockTestPeriod } from '../../../test/correctionFactories.js';
 import { expectSuccess } from '../../../test/factories.js';
 import { createReportWorkplace, getTestReport, recordShift } from '../../../test/reportFactories.js';
@@ -16,16 +21,26 @@ const getTotals = async (query = {}) => (await getOverview({ type: 'attendance',
 
 describe('overtime', () => {
   it('separates daily from weekly overtime', async () => {
-    for (const date of ['06-01', '06-02', '06-03', '06-04', '06-05']) await recordShift(workplace, date, '18:00');
+    for (const date of ['06-01', '06-02', '06-03', '06-04', '06-05'])
+      await recordShift(workplace, date, '18:00');
     await recordShift(workplace, '06-06', '12:00');
-    expect(await getTotals({ type: 'overtime' })).toMatchObject({ workedMin: 3240, regularMin: 2400, dailyOvertimeMin: 600, weeklyOvertimeMin: 240, overtimeMin: 840 });
+    expect(await getTotals({ type: 'overtime' })).toMatchObject({
+      workedMin: 3240,
+      regularMin: 2400,
+      dailyOvertimeMin: 600,
+      weeklyOvertimeMin: 240,
+      overtimeMin: 840,
+    });
   });
 
   it('reports the overtime of 29 June to 4 July on 4 July only', async () => {
-    for (const date of ['06-29', '06-30', '07-01', '07-02', '07-03', '07-04']) await recordShift(workplace, date);
+    for (const date of ['06-29', '06-30', '07-01', '07-02', '07-03', '07-04'])
+      await recordShift(workplace, date);
     expect((await getOverview()).totals).toMatchObject({ workedMin: 960, overtimeMin: 0 });
     const { days } = await getOverview(JULY);
-    expect(days.filter((day) => day.figures.overtimeMin > 0)).toMatchObject([{ date: '2026-07-04', figures: { overtimeMin: 480 } }]);
+    expect(days.filter((day) => day.figures.overtimeMin > 0)).toMatchObject([
+      { date: '2026-07-04', figures: { overtimeMin: 480 } },
+    ]);
   });
 });
 
@@ -33,11 +48,18 @@ describe('attendance', () => {
   it('compares planned and worked time on a late day', async () => {
     await publishTestShift(workplace, '08:00', '16:00', { unpaidBreakMin: 30 });
     await recordSession(workplace, '08:20', '16:00');
-    expect(await getTotals()).toMatchObject({ plannedMin: 450, workedMin: 430, breakMin: 30, lateDayCount: 1 });
+    expect(await getTotals()).toMatchObject({
+      plannedMin: 450,
+      workedMin: 430,
+      breakMin: 30,
+      lateDayCount: 1,
+    });
   });
 
   it('excludes drafts and future shifts from planned time', async () => {
-    await expectSuccess(workplace.admin.post('/shifts', buildShiftInput(workplace, '07-02 08:00', '07-02 16:00')));
+    await expectSuccess(
+      workplace.admin.post('/shifts', buildShiftInput(workplace, '07-02 08:00', '07-02 16:00')),
+    );
     await publishTestShift(workplace, '07-20 08:00', '07-20 16:00');
     expect(await getTotals(JULY)).toMatchObject({ plannedMin: 0 });
   });
@@ -45,13 +67,20 @@ describe('attendance', () => {
   it('dates a shift in the time zone of the organization', async () => {
     await publishTestShift(workplace, '07-01 00:00', '07-01 04:00');
     expect(await getTotals()).toMatchObject({ plannedMin: 0 });
-    expect((await getOverview({ type: 'attendance', ...JULY })).days).toMatchObject([{ date: '2026-07-01', figures: { plannedMin: 240 } }]);
+    expect((await getOverview({ type: 'attendance', ...JULY })).days).toMatchObject([
+      { date: '2026-07-01', figures: { plannedMin: 240 } },
+    ]);
   });
 
   it.each(['sick', 'leave', 'unexcused'])('counts an absence decided as %s', async (decision) => {
     await publishTestShift(workplace, '08:00', '16:00');
     await decideException(workplace, 'absent', decision);
-    expect(await getTotals()).toMatchObject({ absenceCount: 1, [`${decision}Count`]: 1, undecidedCount: 0, unresolvedDayCount: 0 });
+    expect(await getTotals()).toMatchObject({
+      absenceCount: 1,
+      [`${decision}Count`]: 1,
+      undecidedCount: 0,
+      unresolvedDayCount: 0,
+    });
   });
 
   it('drops an absence after a late upload', async () => {
@@ -88,7 +117,11 @@ describe('dashboard', () => {
   });
 
   it('returns the earliest month with unlocked hours', async () => {
-    expect(await getSummary(workplace.finance)).toMatchObject({ from: '2026-05-01', to: '2026-05-31', totals: { workedMin: 480 } });
+    expect(await getSummary(workplace.finance)).toMatchObject({
+      from: '2026-05-01',
+      to: '2026-05-31',
+      totals: { workedMin: 480 },
+    });
   });
 
   it('returns the current month once earlier months are locked', async () => {

@@ -13,7 +13,11 @@ import type { ReportQuery } from './schemas.js';
 
 type FigureQueries = Awaited<ReturnType<typeof buildFigureQueries>>;
 
-async function listRows({ db }: UserContext, { from, sortBy, order, cursor, limit }: ReportQuery, { rowQuery }: FigureQueries) {
+async function listRows(
+  { db }: UserContext,
+  { from, sortBy, order, cursor, limit }: ReportQuery,
+  { rowQuery }: FigureQueries,
+) {
   const sums = rowQuery.as('sums');
   // A figure descends by its sign, which keeps equal figures in name order.
   const sign = order === 'desc' ? -1 : 1;
@@ -25,7 +29,14 @@ async function listRows({ db }: UserContext, { from, sortBy, order, cursor, limi
     sql`coalesce(${sums.date}, ${from})`,
   ];
   const rows = await db
-    .select({ userId: users.id, displayName: users.displayName, normalizedName: users.normalizedName, active: users.active, date: sums.date, figures: sums.figures })
+    .select({
+      userId: users.id,
+      displayName: users.displayName,
+      normalizedName: users.normalizedName,
+      active: users.active,
+      date: sums.date,
+      figures: sums.figures,
+    })
     .from(sums)
     .innerJoin(users, eq(users.id, sums.userId))
     .where(isReversed && cursor ? sql`${sortKey} < ${cursor}` : buildCursorCondition(sortKey, cursor))

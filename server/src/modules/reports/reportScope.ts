@@ -8,7 +8,10 @@ import type { ReportFilter } from './schemas.js';
 
 type UserFilter = Pick<ReportFilter, 'teamId' | 'userId'>;
 
-export async function requireFilterInScope(context: UserContext, { teamId, userId }: UserFilter): Promise<void> {
+export async function requireFilterInScope(
+  context: UserContext,
+  { teamId, userId }: UserFilter,
+): Promise<void> {
   if (userId) await requireUserInScope(context, 'report.view', userId);
   if (!teamId) return;
   const [team] = await context.db
@@ -29,7 +32,10 @@ export function buildUserCondition(
     buildScopeCondition(currentUser, 'report.view', table.userId),
     userId ? eq(table.userId, userId) : undefined,
     teamId
-      ? inArray(table.userId, db.select({ id: teamMembers.userId }).from(teamMembers).where(eq(teamMembers.teamId, teamId)))
+      ? inArray(
+          table.userId,
+          db.select({ id: teamMembers.userId }).from(teamMembers).where(eq(teamMembers.teamId, teamId)),
+        )
       : undefined,
   );
 }

@@ -5,7 +5,16 @@ import { listReportEmployees, listReportTeams } from './employeeQueries.js';
 import { exportReport } from './exportReport.js';
 import { exportReportCsv } from './exportReportCsv.js';
 import { getReport } from './getReport.js';
-import { EmployeeOptionPageSchema, EmployeeQuerySchema, ExportQuerySchema, ReportCsvSchema, ReportExportSchema, ReportPageSchema, ReportQuerySchema, TeamOptionPageSchema } from './schemas.js';
+import {
+  EmployeeOptionPageSchema,
+  EmployeeQuerySchema,
+  ExportQuerySchema,
+  ReportCsvSchema,
+  ReportExportSchema,
+  ReportPageSchema,
+  ReportQuerySchema,
+  TeamOptionPageSchema,
+} from './schemas.js';
 
 export const reportRoutes = createRouter();
 

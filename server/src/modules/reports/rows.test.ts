@@ -3,7 +3,14 @@ import { parseTime } from '../../../test/attendanceFactories.js';
 import { lockTestPeriod } from '../../../test/correctionFactories.js';
 import { createTestWorkplace, expectSuccess } from '../../../test/factories.js';
 import { updateTestRecord } from '../../../test/hrFactories.js';
-import { addEmployee, createReportWorkplace, getCsvRows, getTestReport, JUNE_HOURS, recordShift } from '../../../test/reportFactories.js';
+import {
+  addEmployee,
+  createReportWorkplace,
+  getCsvRows,
+  getTestReport,
+  JUNE_HOURS,
+  recordShift,
+} from '../../../test/reportFactories.js';
 import { setTime } from '../../../test/testServer.js';
 
 const PATHS = ['/reports', '/reports/export', '/reports/csv'];
@@ -21,7 +28,8 @@ beforeEach(async () => {
   await recordShift(otherWorkplace, '06-01', '17:20');
 });
 
-const listEmployees = async (client, query = {}) => (await expectSuccess(client.get('/reports/employees', query))).items;
+const listEmployees = async (client, query = {}) =>
+  (await expectSuccess(client.get('/reports/employees', query))).items;
 
 describe('paging', () => {
   it.each([
@@ -47,11 +55,16 @@ describe('paging', () => {
 
 describe('scope', () => {
   it('filters by team', async () => {
-    expect((await getTestReport(finance, { teamId: workplace.team.id })).items).toMatchObject([{ userId: workplace.employee.id }]);
+    expect((await getTestReport(finance, { teamId: workplace.team.id })).items).toMatchObject([
+      { userId: workplace.employee.id },
+    ]);
   });
 
   it('filters by employee', async () => {
-    expect((await getTestReport(finance, { userId: otherEmployee.id })).overview).toMatchObject({ employee: { displayName: 'Zoë Adler' }, totals: { workedMin: 560 } });
+    expect((await getTestReport(finance, { userId: otherEmployee.id })).overview).toMatchObject({
+      employee: { displayName: 'Zoë Adler' },
+      totals: { workedMin: 560 },
+    });
   });
 
   it('limits the totals, export and search of a manager to their teams', async () => {
@@ -65,7 +78,9 @@ describe('scope', () => {
   });
 
   it('returns 403 for an employee outside the teams of a manager', async () => {
-    expect((await workplace.manager.get('/reports', { ...JUNE_HOURS, userId: otherEmployee.id })).status).toBe(403);
+    expect(
+      (await workplace.manager.get('/reports', { ...JUNE_HOURS, userId: otherEmployee.id })).status,
+    ).toBe(403);
   });
 
   it.each(PATHS)('returns 404 from %s for ids of another organization', async (path) => {
@@ -74,8 +89,15 @@ describe('scope', () => {
     expect((await finance.get(path, { ...JUNE_HOURS, userId: employee.id })).status).toBe(404);
   });
 
-  it.each([['from', '2026-07-01'], ['to', '2028-01-01'], ['sortBy', 'salary'], ['cursor', 'invalid']])('rejects %s=%s', async (field, value) => {
-    expect((await finance.get('/reports', { ...JUNE_HOURS, [field]: value })).body.fields).toHaveProperty(field);
+  it.each([
+    ['from', '2026-07-01'],
+    ['to', '2028-01-01'],
+    ['sortBy', 'salary'],
+    ['cursor', 'invalid'],
+  ])('rejects %s=%s', async (field, value) => {
+    expect((await finance.get('/reports', { ...JUNE_HOURS, [field]: value })).body.fields).toHaveProperty(
+      field,
+    );
   });
 
   it('keeps an employee deactivated on 8 June in the report, filter and export', async () => {
@@ -93,7 +115,13 @@ describe('scope', () => {
 describe('export', () => {
   it('writes employee numbers, minutes and decimal hours', async () => {
     await updateTestRecord(workplace.hr, otherEmployee.id, { employeeNumber: 'E-17' });
-    expect((await getCsvRows(finance))[1]).toMatchObject({ 'Employee number': 'E-17', Name: 'Zoë Adler', 'Worked minutes': '560', 'Worked hours': '9.33', 'Daily overtime minutes': '80' });
+    expect((await getCsvRows(finance))[1]).toMatchObject({
+      'Employee number': 'E-17',
+      Name: 'Zoë Adler',
+      'Worked minutes': '560',
+      'Worked hours': '9.33',
+      'Daily overtime minutes': '80',
+    });
   });
 
   it('marks locked and unresolved days', async () => {
@@ -119,6 +147,8 @@ describe('export', () => {
     const { rows, totals } = await expectSuccess(finance.get('/reports/export', { ...JUNE_HOURS, type }));
     expect(totals).toEqual(overview.totals);
     expect(rows.map((row) => row.figures)).toEqual(items.map((row) => row.figures));
-    expect((await getCsvRows(finance, { type })).map((row) => Number(row['Worked minutes']))).toEqual(items.map((row) => row.figures.workedMin));
+    expect((await getCsvRows(finance, { type })).map((row) => Number(row['Worked minutes']))).toEqual(
+      items.map((row) => row.figures.workedMin),
+    );
   });
 });

@@ -32,16 +32,38 @@ export function ExportButton({ filters, label, isDisabled }: ExportButtonProps) 
   );
   return (
     <>
-      {label ? <Button label={label} icon="share-outline" isLoading={isLoading} onPress={menu.open} /> : iconButton}
+      {label ? (
+        <Button label={label} icon="share-outline" isLoading={isLoading} onPress={menu.open} />
+      ) : (
+        iconButton
+      )}
       {menu.isOpen && (
         <MenuSheet
           title="Export"
           subtitle={title}
           onClose={menu.close}
           items={[
-            { label: 'CSV per employee', detail: 'One row each, for your payroll system', icon: 'people-outline', tone: 'green', onPress: employeeCsvAction.onPress },
-            { label: 'CSV per day', detail: 'One row for each person and day', icon: 'calendar-outline', tone: 'sky', onPress: dayCsvAction.onPress },
-            { label: 'PDF', detail: 'With totals, to print or file', icon: 'document-text-outline', tone: 'pink', onPress: pdfAction.onPress },
+            {
+              label: 'CSV per employee',
+              detail: 'One row each, for your payroll system',
+              icon: 'people-outline',
+              tone: 'green',
+              onPress: employeeCsvAction.onPress,
+            },
+            {
+              label: 'CSV per day',
+              detail: 'One row for each person and day',
+              icon: 'calendar-outline',
+              tone: 'sky',
+              onPress: dayCsvAction.onPress,
+            },
+            {
+              label: 'PDF',
+              detail: 'With totals, to print or file',
+              icon: 'document-text-outline',
+              tone: 'pink',
+              onPress: pdfAction.onPress,
+            },
           ]}
         />
       )}

@@ -39,7 +39,11 @@ export function buildReportHtml(
   const { label, pdfColumns } = REPORT_DEFINITIONS[type];
   const columns: ReportColumn[] = [...pdfColumns, { key: 'unresolvedDayCount', label: 'Unresolved' }];
   const title = `${label} report, ${formatPeriod(period)}`;
-  const subtitle = joinDetails(organizationName, team?.name, employee?.name ?? formatCount(rows.length, 'employee'));
+  const subtitle = joinDetails(
+    organizationName,
+    team?.name,
+    employee?.name ?? formatCount(rows.length, 'employee'),
+  );
   const headers = ['No.', employee ? 'Day' : 'Employee', ...columns.map((column) => column.label)];
   const pages = chunk(rows, ROWS_PER_PAGE);
   if (pages.length === 0) pages.push([]);

@@ -18,7 +18,11 @@ export function useReportSharing(filters: ReportFilters) {
   const exportRows = useExportReport();
   const params = buildReportParams(filters);
   const { type, period, team, employee } = filters;
-  const title = compact([`${REPORT_DEFINITIONS[type].label} report`, (employee ?? team)?.name, formatPeriod(period)]).join(', ');
+  const title = compact([
+    `${REPORT_DEFINITIONS[type].label} report`,
+    (employee ?? team)?.name,
+    formatPeriod(period),
+  ]).join(', ');
 
   const shareCsv = async (groupBy: ReportGrouping) => {
     const { fileName, content } = await exportCsv.mutateAsync({ ...params, groupBy });
@@ -28,7 +32,11 @@ export function useReportSharing(filters: ReportFilters) {
   const sharePdf = async () => {
     const report = await exportRows.mutateAsync(params);
     const exportTime = `${formatDate(getDate(report.exportedAt), 'd MMM yyyy')}, ${formatTime(report.exportedAt)}`;
-    const html = buildReportHtml(report, filters, { organizationName: organization.name, authorName: displayName, exportTime });
+    const html = buildReportHtml(report, filters, {
+      organizationName: organization.name,
+      authorName: displayName,
+      exportTime,
+    });
     await printer.shareHtmlAsPdf(html, title);
   };
 

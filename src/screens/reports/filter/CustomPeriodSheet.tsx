@@ -20,7 +20,13 @@ export function CustomPeriodSheet({ period, onSelect, onClose }: CustomPeriodShe
     },
   });
   return (
-    <FormSheet title="Choose dates" subtitle="Up to a year" form={form} submitLabel="Use these dates" onClose={onClose}>
+    <FormSheet
+      title="Choose dates"
+      subtitle="Up to a year"
+      form={form}
+      submitLabel="Use these dates"
+      onClose={onClose}
+    >
       <DateField control={form.control} name="from" label="First day" />
       <DateField control={form.control} name="to" label="Last day" />
     </FormSheet>

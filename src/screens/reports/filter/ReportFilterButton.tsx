@@ -36,13 +36,24 @@ function PeriodFilter({ filters: { period }, onChange }: FilterProps) {
   };
   return (
     <>
-      <PickerField label="Period" icon="calendar-outline" valueText={formatPeriod(period)} onPress={sheet.open} />
+      <PickerField
+        label="Period"
+        icon="calendar-outline"
+        valueText={formatPeriod(period)}
+        onPress={sheet.open}
+      />
       <FilterChips
         options={Object.keys(periodsByLabel).map((label) => ({ value: label, label }))}
         value={findKey(periodsByLabel, (preset) => isEqual(preset, period)) ?? ''}
         onChange={(label) => onChange({ period: periodsByLabel[label] })}
       />
-      {sheet.isOpen && <CustomPeriodSheet period={period} onSelect={(value) => onChange({ period: value })} onClose={sheet.close} />}
+      {sheet.isOpen && (
+        <CustomPeriodSheet
+          period={period}
+          onSelect={(value) => onChange({ period: value })}
+          onClose={sheet.close}
+        />
+      )}
     </>
   );
 }
@@ -53,9 +64,14 @@ function TeamFilter({ filters, onChange }: FilterProps) {
       {(teams) => (
         <FieldFrame label="Team">
           <FilterChips
-            options={[{ value: undefined, label: 'All teams' }, ...teams.map(({ id, name }) => ({ value: id, label: name }))]}
+            options={[
+              { value: undefined, label: 'All teams' },
+              ...teams.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
             value={filters.team?.id}
-            onChange={(teamId) => onChange({ team: teams.find(({ id }) => id === teamId), employee: undefined })}
+            onChange={(teamId) =>
+              onChange({ team: teams.find(({ id }) => id === teamId), employee: undefined })
+            }
           />
         </FieldFrame>
       )}
@@ -67,7 +83,14 @@ function EmployeeFilter({ filters: { employee }, onChange }: FilterProps) {
   const sheet = useDisclosure();
   return (
     <>
-      <PickerField label="Employee" icon="person-outline" placeholder="Everyone" valueText={employee?.name ?? ''} onPress={sheet.open} onClear={employee && (() => onChange({ employee: undefined }))} />
+      <PickerField
+        label="Employee"
+        icon="person-outline"
+        placeholder="Everyone"
+        valueText={employee?.name ?? ''}
+        onPress={sheet.open}
+        onClear={employee && (() => onChange({ employee: undefined }))}
+      />
       {sheet.isOpen && (
         <EmployeePickerSheet
           selectedId={employee?.id}
@@ -88,7 +111,11 @@ export function ReportFilterButton(props: FilterProps) {
     <>
       <IconButton icon="options-outline" label="Filter" onPress={sheet.open} />
       {sheet.isOpen && (
-        <Sheet title="Filter" footer={<Button label="Show report" onPress={sheet.close} />} onClose={sheet.close}>
+        <Sheet
+          title="Filter"
+          footer={<Button label="Show report" onPress={sheet.close} />}
+          onClose={sheet.close}
+        >
           <PeriodFilter {...props} />
           <TeamFilter {...props} />
           <EmployeeFilter {...props} />

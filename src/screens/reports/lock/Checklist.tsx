@@ -19,20 +19,45 @@ function CheckRow({ isPassed, passedTitle, failedTitle, failedDetail }: CheckRow
   return isPassed ? (
     <ListRow title={passedTitle} leading={<IconBox icon="checkmark" tone="green" />} />
   ) : (
-    <ListRow title={failedTitle} detail={failedDetail} leading={<IconBox icon="alert-circle-outline" tone="amber" />} />
+    <ListRow
+      title={failedTitle}
+      detail={failedDetail}
+      leading={<IconBox icon="alert-circle-outline" tone="amber" />}
+    />
   );
 }
 
 export function Checklist({ period, checklist }: { period: DateRange; checklist: LockChecklist }) {
   const { lockableTo, openExceptionCount, unapprovedDayCount } = checklist;
   if (!lockableTo)
-    return <EmptyState icon="time-outline" title="Nothing to lock yet" message="A day can be locked once it has passed and nobody is still working on it." />;
+    return (
+      <EmptyState
+        icon="time-outline"
+        title="Nothing to lock yet"
+        message="A day can be locked once it has passed and nobody is still working on it."
+      />
+    );
   return (
     <Section label="Before you lock">
       <ListCard>
-        <CheckRow isPassed={lockableTo === period.to} passedTitle="The period has ended" failedTitle="The period is still running" failedDetail={`The days up to ${formatDate(lockableTo)} can be locked now, and the rest later.`} />
-        <CheckRow isPassed={openExceptionCount === 0} passedTitle="No open exceptions" failedTitle={formatCount(openExceptionCount, 'open exception')} failedDetail="Hours may be missing or wrong until a manager decides." />
-        <CheckRow isPassed={unapprovedDayCount === 0} passedTitle="All hours are approved" failedTitle={`${formatCount(unapprovedDayCount, 'day')} not approved`} failedDetail="Managers approve them under Review hours." />
+        <CheckRow
+          isPassed={lockableTo === period.to}
+          passedTitle="The period has ended"
+          failedTitle="The period is still running"
+          failedDetail={`The days up to ${formatDate(lockableTo)} can be locked now, and the rest later.`}
+        />
+        <CheckRow
+          isPassed={openExceptionCount === 0}
+          passedTitle="No open exceptions"
+          failedTitle={formatCount(openExceptionCount, 'open exception')}
+          failedDetail="Hours may be missing or wrong until a manager decides."
+        />
+        <CheckRow
+          isPassed={unapprovedDayCount === 0}
+          passedTitle="All hours are approved"
+          failedTitle={`${formatCount(unapprovedDayCount, 'day')} not approved`}
+          failedDetail="Managers approve them under Review hours."
+        />
       </ListCard>
     </Section>
   );

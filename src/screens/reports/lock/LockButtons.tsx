@@ -13,7 +13,8 @@ import { useAction } from '../../common/useAction';
 import type { DateRange } from '../../roster/rosterPeriod';
 import { formatPeriod } from '../reportPeriod';
 
-const LOCK_CONSEQUENCE = 'Nobody can change these days’ hours or shifts afterwards, unless an admin unlocks them.';
+const LOCK_CONSEQUENCE =
+  'Nobody can change these days’ hours or shifts afterwards, unless an admin unlocks them.';
 
 export function LockButton({ period, checklist }: { period: DateRange; checklist: LockChecklist }) {
   const lockPeriod = useLockPeriod();
@@ -25,7 +26,9 @@ export function LockButton({ period, checklist }: { period: DateRange; checklist
   const action = useAction(async () => {
     const isAccepted = await confirmAction({
       title: `Lock ${formatPeriod(period)}?`,
-      message: hasProblems ? `This leaves ${problems.join(' and ')}, marked as unresolved in exports. ${LOCK_CONSEQUENCE}` : LOCK_CONSEQUENCE,
+      message: hasProblems
+        ? `This leaves ${problems.join(' and ')}, marked as unresolved in exports. ${LOCK_CONSEQUENCE}`
+        : LOCK_CONSEQUENCE,
       confirmLabel: hasProblems ? 'Lock anyway' : 'Lock',
       isDestructive: hasProblems,
     });
@@ -48,8 +51,20 @@ export function UnlockButton({ period }: { period: DateRange }) {
     <>
       <Button label="Unlock period" icon="lock-open-outline" variant="secondary" onPress={sheet.open} />
       {sheet.isOpen && (
-        <TextPromptSheet title={`Unlock ${formatPeriod(period)}?`} label="Reason" hint="Saved in the audit log with your name." submitLabel="Unlock" schema={unlockReasonSchema} isMultiline onSubmit={submitReason} onClose={sheet.close}>
-          <Banner tone="amber" message="Hours can change again, so Finance will need to lock and export this period once more." />
+        <TextPromptSheet
+          title={`Unlock ${formatPeriod(period)}?`}
+          label="Reason"
+          hint="Saved in the audit log with your name."
+          submitLabel="Unlock"
+          schema={unlockReasonSchema}
+          isMultiline
+          onSubmit={submitReason}
+          onClose={sheet.close}
+        >
+          <Banner
+            tone="amber"
+            message="Hours can change again, so Finance will need to lock and export this period once more."
+          />
         </TextPromptSheet>
       )}
     </>

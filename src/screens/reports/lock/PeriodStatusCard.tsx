@@ -15,9 +15,23 @@ import { useAppNavigation } from '../../routes';
 import { describeLockState, isPeriodLocked } from '../reportPeriod';
 
 function getPeriodStatus(period: DateRange, { totals, lockedDates }: ReportOverview, today: LocalDate) {
-  if (isPeriodLocked(period, lockedDates)) return { icon: 'lock-closed-outline', tone: 'indigo', title: describeLockState(period, lockedDates) } as const;
-  if (totals.unresolvedDayCount > 0) return { icon: 'alert-circle-outline', tone: 'amber', title: `${formatCount(totals.unresolvedDayCount, 'day')} unresolved` } as const;
-  return { icon: 'checkmark-done-outline', tone: 'green', title: period.to < today ? 'Ready for payroll' : 'Up to date' } as const;
+  if (isPeriodLocked(period, lockedDates))
+    return {
+      icon: 'lock-closed-outline',
+      tone: 'indigo',
+      title: describeLockState(period, lockedDates),
+    } as const;
+  if (totals.unresolvedDayCount > 0)
+    return {
+      icon: 'alert-circle-outline',
+      tone: 'amber',
+      title: `${formatCount(totals.unresolvedDayCount, 'day')} unresolved`,
+    } as const;
+  return {
+    icon: 'checkmark-done-outline',
+    tone: 'green',
+    title: period.to < today ? 'Ready for payroll' : 'Up to date',
+  } as const;
 }
 
 export function PeriodStatusCard({ period, overview }: { period: DateRange; overview: ReportOverview }) {
@@ -46,9 +60,23 @@ export function PeriodStatusCard({ period, overview }: { period: DateRange; over
         {(canLock || canUnlock || canReview) && (
           <Column style={styles.action}>
             {canLock || canUnlock ? (
-              <Button isCompact label={canLock ? 'Lock period' : 'Unlock'} variant={canLock ? 'primary' : 'secondary'} onPress={() => navigation.navigate('PayrollPeriod', period)} />
+              <Button
+                isCompact
+                label={canLock ? 'Lock period' : 'Unlock'}
+                variant={canLock ? 'primary' : 'secondary'}
+                onPress={() => navigation.navigate('PayrollPeriod', period)}
+              />
             ) : (
-              <Button isCompact label="Review" variant="secondary" onPress={() => navigation.navigate('Review', { section: totals.openExceptionCount > 0 ? 'exceptions' : 'timesheets' })} />
+              <Button
+                isCompact
+                label="Review"
+                variant="secondary"
+                onPress={() =>
+                  navigation.navigate('Review', {
+                    section: totals.openExceptionCount > 0 ? 'exceptions' : 'timesheets',
+                  })
+                }
+              />
             )}
           </Column>
         )}

@@ -23,13 +23,18 @@ export function UnresolvedDayList({ days }: { days: UnresolvedDay[] }) {
           <ListRow
             key={`${userId} ${date}`}
             title={displayName}
-            detail={joinDetails(formatDate(date), openExceptionCount > 0 ? formatCount(openExceptionCount, 'exception') : 'Not approved')}
+            detail={joinDetails(
+              formatDate(date),
+              openExceptionCount > 0 ? formatCount(openExceptionCount, 'exception') : 'Not approved',
+            )}
             leading={<Avatar name={displayName} />}
             onPress={canViewDay ? () => navigation.navigate('AttendanceDay', { userId, date }) : undefined}
           />
         ))}
       </ListCard>
-      {visibleCount < days.length && <Button label="Show more" variant="plain" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />}
+      {visibleCount < days.length && (
+        <Button label="Show more" variant="plain" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+      )}
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -12,34 +12,60 @@ interface SortProps {
   onSort: (sort: ReportSort) => void;
 }
 
-function SortButton({ label, sortBy, sort, onSort }: SortProps & Pick<ReportSort, 'sortBy'> & { label: string }) {
+function SortButton({
+  label,
+  sortBy,
+  sort,
+  onSort,
+}: SortProps & Pick<ReportSort, 'sortBy'> & { label: string }) {
   const isSelected = sort.sortBy === sortBy;
   const isDescending = sort.order === 'desc';
   // Figures start with the largest, names and dates with the first.
   const isNextDescending = isSelected ? !isDescending : sortBy !== undefined;
   return (
     <Touchable
-      aria-label={isSelected ? `${label}, sorted ${isDescending ? 'descending' : 'ascending'}` : `Sort by ${label}`}
+      aria-label={
+        isSelected ? `${label}, sorted ${isDescending ? 'descending' : 'ascending'}` : `Sort by ${label}`
+      }
       onPress={() => onSort({ sortBy, order: isNextDescending ? 'desc' : 'asc' })}
       style={[styles.button, sortBy && styles.figureButton]}
     >
-      <Text variant={isSelected ? 'detailStrong' : 'detail'} color={isSelected ? 'accent' : 'secondary'} maxFontSizeMultiplier={1.15}>
+      <Text
+        variant={isSelected ? 'detailStrong' : 'detail'}
+        color={isSelected ? 'accent' : 'secondary'}
+        maxFontSizeMultiplier={1.15}
+      >
         {label}
       </Text>
-      {isSelected && <Icon name={isDescending ? 'arrow-down' : 'arrow-up'} size={12} color="accent" />}
+      {isSelected && (
+        <View style={[styles.arrow, sortBy ? styles.right : styles.left]}>
+          <Icon name={isDescending ? 'caret-down' : 'caret-up'} size={11} color="accent" />
+        </View>
+      )}
     </Touchable>
   );
 }
 
-export function TableHeader({ label, columns, ...sortProps }: SortProps & { label: string; columns: ReportColumn[] }) {
+export function TableHeader({
+  label,
+  columns,
+  ...sortProps
+}: SortProps & { label: string; columns: ReportColumn[] }) {
   return (
-    <TableLine columns={columns} renderCell={(column) => <SortButton label={column.label} sortBy={column.key} {...sortProps} />}>
+    <TableLine
+      columns={columns}
+      renderCell={(column) => <SortButton label={column.label} sortBy={column.key} {...sortProps} />}
+    >
       <SortButton label={label} {...sortProps} />
     </TableLine>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 2 },
-  figureButton: { justifyContent: 'flex-end' },
+  button: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  figureButton: { alignItems: 'flex-end' },
+  // Under the label, because a narrow column has no room beside it.
+  arrow: { position: 'absolute', bottom: 2 },
+  left: { left: 0 },
+  right: { right: 0 },
 });

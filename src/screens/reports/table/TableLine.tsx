@@ -20,7 +20,10 @@ export function TableLine({ columns, renderCell, children }: TableLineProps) {
       <View style={[styles.label, { width: LABEL_WIDTH * fontScale }]}>{children}</View>
       <View style={styles.cells}>
         {columns.map((column) => (
-          <View key={column.key} style={[styles.cell, { width: (column.width ?? DEFAULT_COLUMN_WIDTH) * fontScale }]}>
+          <View
+            key={column.key}
+            style={[styles.cell, { width: (column.width ?? DEFAULT_COLUMN_WIDTH) * fontScale }]}
+          >
             {renderCell(column)}
           </View>
         ))}

@@ -27,12 +27,19 @@ export function FigureLine({ type, label, figures, isTotal, children }: FigureLi
       <TableLine
         columns={REPORT_DEFINITIONS[type].tableColumns}
         renderCell={({ key }) => (
-          <Text variant={isTotal ? 'detailStrong' : 'detail'} color={figures[key] > 0 ? 'text' : 'secondary'} isTabular style={styles.figure}>
+          <Text
+            variant={isTotal ? 'detailStrong' : 'detail'}
+            color={figures[key] > 0 ? 'text' : 'secondary'}
+            isTabular
+            style={styles.figure}
+          >
             {formatFigure(figures, key)}
           </Text>
         )}
       >
-        <Text variant={isTotal ? 'bodyStrong' : 'body'} numberOfLines={3}>{label}</Text>
+        <Text variant={isTotal ? 'bodyStrong' : 'body'} numberOfLines={3}>
+          {label}
+        </Text>
         {children}
       </TableLine>
     </View>
@@ -52,7 +59,10 @@ export function TableRow({ row, filters: { type, period } }: { row: ReportRow; f
   const label = date ? formatDate(date) : displayName;
   const warning = describeUnresolvedDays(row);
   const hasAbsenceNote = type === 'attendance' || figures.workedMin === 0;
-  const note = joinDetails(!date && !row.active && 'Has left', ...(hasAbsenceNote ? listAbsenceTexts(figures) : []));
+  const note = joinDetails(
+    !date && !row.active && 'Has left',
+    ...(hasAbsenceNote ? listAbsenceTexts(figures) : []),
+  );
   const figureTexts = REPORT_DEFINITIONS[type].tableColumns
     .filter(({ key }) => figures[key] > 0)
     .map((column) => `${column.label} ${formatFigure(figures, column.key)}`);
@@ -63,13 +73,19 @@ export function TableRow({ row, filters: { type, period } }: { row: ReportRow; f
   };
 
   return (
-    <Touchable aria-label={joinDetails(label, ...figureTexts, note, warning)} disabled={date !== null && !canViewDay} onPress={openRow}>
+    <Touchable
+      aria-label={joinDetails(label, ...figureTexts, note, warning)}
+      disabled={date !== null && !canViewDay}
+      onPress={openRow}
+    >
       <FigureLine type={type} label={label} figures={figures}>
         {note || warning ? (
           <Text variant="pill" color="secondary">
             {note}
             {note && warning ? ' · ' : null}
-            <Text variant="pill" color="amber">{warning}</Text>
+            <Text variant="pill" color="amber">
+              {warning}
+            </Text>
           </Text>
         ) : null}
       </FigureLine>
