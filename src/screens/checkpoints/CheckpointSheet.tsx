@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { SvgXml } from 'react-native-svg';
+import { useQuery } from '@tanstack/react-query';
 import { useCurrentUser } from '../../auth/AuthContext';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,18 +10,18 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useDevice } from '../../device/DeviceContext';
-import { buildQrPayload } from '../../offline/qrPayload';
 import { useRevokeCheckpoint } from '../../services/checkpoints';
 import type { Checkpoint } from '../../services/generated/api';
 import { COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { useAction } from '../common/useAction';
-import { buildPosterHtml } from './buildPosterHtml';
+import { buildQrCodeSvg, buildPosterHtml } from './buildPosterHtml';
 import { CHECKPOINT_KINDS } from './checkpointKinds';
 
 function QrCodeDetails({ checkpoint }: { checkpoint: Checkpoint }) {
   const { printer } = useDevice();
   const { organization } = useCurrentUser();
+  const { data: qrCodeSvg } = useQuery({ queryKey: ['qrCodeSvg', checkpoint], queryFn: () => buildQrCodeSvg(checkpoint) });
   const buildPoster = () => buildPosterHtml(checkpoint, organization.name);
   const printAction = useAction(async () => printer.printHtml(await buildPoster()));
   const shareAction = useAction(async () =>
@@ -29,7 +30,7 @@ function QrCodeDetails({ checkpoint }: { checkpoint: Checkpoint }) {
   return (
     <>
       <View accessible role="img" aria-label={`QR code for ${checkpoint.label}`} style={styles.qrFrame}>
-        <QRCode value={buildQrPayload(checkpoint)} size={200} />
+        <SvgXml xml={qrCodeSvg ?? null} width="100%" height="100%" />
       </View>
       <Text variant="detail" color="secondary" isCentered>
         A photo of this code works like the original. If one gets around, revoke the code and post a new one.
@@ -83,7 +84,9 @@ const styles = StyleSheet.create({
   // White in both themes, because a scanner needs a light margin.
   qrFrame: {
     alignSelf: 'center',
-    padding: SPACING.xl,
+    width: 244,
+    height: 244,
+    padding: SPACING.sm,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: COLORS.light.border,

@@ -5,12 +5,13 @@ import type { Checkpoint } from '../../services/generated/api';
 import { LOGO_SVG } from '../../theme/logo';
 import { POSTER_CSS } from '../../theme/posterStyles';
 
-export async function buildPosterHtml(checkpoint: Checkpoint, organizationName: string): Promise<string> {
+export function buildQrCodeSvg(checkpoint: Checkpoint): Promise<string> {
   // Level Q survives a scuffed or partly covered print.
-  const qrCodeSvg = await renderQrCode(buildQrPayload(checkpoint), {
-    type: 'svg',
-    errorCorrectionLevel: 'Q',
-  });
+  return renderQrCode(buildQrPayload(checkpoint), { type: 'svg', errorCorrectionLevel: 'Q' });
+}
+
+export async function buildPosterHtml(checkpoint: Checkpoint, organizationName: string): Promise<string> {
+  const qrCodeSvg = await buildQrCodeSvg(checkpoint);
   return `<!doctype html>
 <html lang="en">
   <head>
