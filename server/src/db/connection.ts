@@ -8,7 +8,15 @@ import { StartupError } from '../config.js';
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 export async function connectPool(databaseUrl: string, logger: Logger): Promise<pg.Pool> {
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: 16, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    // Lets one transaction send independent queries without waiting for each answer.
+    pipeline: true,
+    // Compiling a report's plan takes longer than running it.
+    options: '-c jit=off',
+  });
   // Without listeners, a dropped connection would terminate the process.
   const logConnectionError = (error: Error) => logger.error({ error }, 'Database connection failed');
   pool.on('error', logConnectionError);

@@ -21,7 +21,10 @@ import { CHECKPOINT_KINDS } from './checkpointKinds';
 function QrCodeDetails({ checkpoint }: { checkpoint: Checkpoint }) {
   const { printer } = useDevice();
   const { organization } = useCurrentUser();
-  const { data: qrCodeSvg } = useQuery({ queryKey: ['qrCodeSvg', checkpoint], queryFn: () => buildQrCodeSvg(checkpoint) });
+  const { data: qrCodeSvg } = useQuery({
+    queryKey: ['qrCodeSvg', checkpoint],
+    queryFn: () => buildQrCodeSvg(checkpoint),
+  });
   const buildPoster = () => buildPosterHtml(checkpoint, organization.name);
   const printAction = useAction(async () => printer.printHtml(await buildPoster()));
   const shareAction = useAction(async () =>

@@ -51,7 +51,10 @@ function buildWorkSession(
   // Without a check-out, the session must not claim the shift of the check-in that superseded it.
   const supersedingShift = checkOutAt ? null : nextSequence?.matchedShift;
   const overlappedShifts = shifts.filter(
-    (shift) => shift.start < extentEnd && shift.end > checkInAt && shift !== supersedingShift,
+    (shift) =>
+      shift.start.getTime() < extentEnd.getTime() &&
+      shift.end.getTime() > checkInAt.getTime() &&
+      shift !== supersedingShift,
   );
   const shift = matchedShift ?? overlappedShifts[0] ?? null;
   return {

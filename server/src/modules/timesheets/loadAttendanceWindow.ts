@@ -66,19 +66,12 @@ export async function loadAttendanceWindow(
   // Pairing is stateful, so it restarts at a stored check-in that precedes the window.
   const [firstSession] = await selectLastSession(db, { userId, end: addMs(new Date(fromDate), -MARGIN_MS) });
   const { checkInAt: start = EARLIEST_TIME, eventIds = [] } = firstSession ?? {};
-  const corrections = await selectCorrections(db, { userId, start });
-  return {
-    user,
-    fromDate,
-    policies,
-    now,
-    events: await selectEvents(db, { userId, start, eventIds }),
-    corrections: corrections.map((correction) => clipCorrection(correction, start, eventIds)),
-    shifts: await selectPublishedShifts(db, {
-      userId,
-      start: addMs(start, -MARGIN_MS),
-      end: addMs(now, MARGIN_MS),
-    }),
-    lockedDates: await loadLockedDates(context, user.orgId, fromDate),
-  };
+  const [events, storedCorrections, shifts, lockedDates] = await Promise.all([
+    selectEvents(db, { userId, start, eventIds }),
+    selectCorrections(db, { userId, start }),
+    selectPublishedShifts(db, { userId, start: addMs(start, -MARGIN_MS), end: addMs(now, MARGIN_MS) }),
+    loadLockedDates(context, user.orgId, fromDate),
+  ]);
+  const corrections = storedCorrections.map((correction) => clipCorrection(correction, start, eventIds));
+  return { user, fromDate, policies, now, events, corrections, shifts, lockedDates };
 }
