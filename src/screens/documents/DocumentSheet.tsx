@@ -27,19 +27,35 @@ function StatusBanner({ document: { status, expiryDate } }: { document: Employee
 interface DocumentSheetProps {
   userId: string;
   documentTypeId: string;
+  /** Asks for a new version, whatever is on file. */
+  isUploadOnly?: boolean;
+  /** Called with `onClose` after an upload or a review. */
+  onSaved?: () => void;
   onClose: () => void;
 }
 
 /** Loads one document and offers what its status allows: upload, review or replacement. */
-export function DocumentSheet({ userId, documentTypeId, onClose }: DocumentSheetProps) {
+export function DocumentSheet({
+  userId,
+  documentTypeId,
+  isUploadOnly,
+  onSaved,
+  onClose,
+}: DocumentSheetProps) {
   const query = useEmployeeDocuments(userId);
   const uploadSheet = useDisclosure();
   const list = query.data;
   const document = list?.items.find((item) => item.type.id === documentTypeId);
   const [version, ...earlierVersions] = document?.versions ?? [];
+  const handleSaved = () => {
+    onClose();
+    onSaved?.();
+  };
 
-  if (list?.canUpload && document && !version)
-    return <UploadDocumentSheet userId={userId} type={document.type} onClose={onClose} />;
+  if (list?.canUpload && document && (isUploadOnly || !version))
+    return (
+      <UploadDocumentSheet userId={userId} type={document.type} onClose={onClose} onUploaded={handleSaved} />
+    );
   if (!list || !document || !version) {
     return (
       <Sheet title={document?.type.name ?? 'Document'} subtitle={list?.displayName} onClose={onClose}>
@@ -53,7 +69,7 @@ export function DocumentSheet({ userId, documentTypeId, onClose }: DocumentSheet
   const { type, status } = document;
   if (uploadSheet.isOpen)
     return (
-      <UploadDocumentSheet userId={userId} type={type} onClose={uploadSheet.close} onUploaded={onClose} />
+      <UploadDocumentSheet userId={userId} type={type} onClose={uploadSheet.close} onUploaded={handleSaved} />
     );
 
   const isReviewing = status === 'pending_review' && list.canReview;
@@ -78,7 +94,7 @@ export function DocumentSheet({ userId, documentTypeId, onClose }: DocumentSheet
             key={version.id}
             versionId={version.id}
             ownerName={list.displayName}
-            onReviewed={onClose}
+            onReviewed={handleSaved}
           />
         ) : (
           uploadButton
