@@ -3,6 +3,7 @@ export const DEMO_PASSWORD = 'harbor-demo-password';
 
 export const TEST_LOGINS = {
   employee: 'maya.chen',
+  'new hire': 'ben.novak',
   manager: 'elin.berg',
   hr: 'hana.sato',
   finance: 'felix.brandt',

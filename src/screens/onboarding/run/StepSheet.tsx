@@ -4,6 +4,7 @@ import { Sheet } from '../../../components/sheet/Sheet';
 import { formatDate } from '../../../utils/dates';
 import { StepContent } from '../StepContent';
 import { StepAction } from './actions/StepAction';
+import { useStepForm } from './actions/useStepForm';
 import { ReopenStepButton, WaiveStepButton } from './StepManagementButtons';
 import type { StepProps, StepSheetProps } from './stepProps';
 import { useTimestampFormat } from './useTimestampFormat';
@@ -28,9 +29,12 @@ function useStepDetails({ run, step }: StepProps): Detail[] {
   return details;
 }
 
-/** A step's details, with whatever the current user may do to it. */
+/** A step's details, with whatever the current user may do to it. A form that waits for them opens directly. */
 export function StepSheet({ run, step, onClose }: StepSheetProps) {
   const details = useStepDetails({ run, step });
+  const form = useStepForm({ run, step, onClose });
+  if (form) return <form.Sheet {...form.sheetProps} />;
+
   const ManagementButton = step.done ? ReopenStepButton : WaiveStepButton;
   const footer = (
     <>

@@ -31,7 +31,13 @@ export function TemplateFormScreen({ route, navigation }: ScreenProps<'Onboardin
       ...initialValues,
     },
     async onSubmit(values) {
-      await saveTemplate.mutateAsync({ ...values, isArchived, version: hasConflict ? undefined : version });
+      const steps = values.steps.map((step, index) => ({ ...step, order: index + 1 }));
+      await saveTemplate.mutateAsync({
+        ...values,
+        steps,
+        isArchived,
+        version: hasConflict ? undefined : version,
+      });
       showToast('Template saved');
       navigation.goBack();
     },

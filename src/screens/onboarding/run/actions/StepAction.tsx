@@ -1,16 +1,15 @@
 import type { ComponentType } from 'react';
 import type { OnboardingStepKind } from '../../../../services/generated/api';
-import { AcknowledgementAction } from './AcknowledgementAction';
 import { DocumentAction } from './DocumentAction';
-import { ProfileFormAction } from './ProfileFormAction';
+import { FormAction } from './FormAction';
 import type { StepActionProps } from './stepActionProps';
 import { TaskAction } from './TaskAction';
 
 const ACTIONS: Record<OnboardingStepKind, ComponentType<StepActionProps>> = {
   task: TaskAction,
-  profile_form: ProfileFormAction,
+  profile_form: FormAction,
   document: DocumentAction,
-  acknowledgement: AcknowledgementAction,
+  acknowledgement: FormAction,
 };
 
 /** The button that does a step's work. Renders nothing when the current user has nothing to do. */

@@ -3,10 +3,9 @@ import { TextField } from '../../../../components/form/TextField';
 import { acknowledgementFormSchema } from '../../../../validators/onboarding';
 import { useApiForm } from '../../../common/useApiForm';
 import { StepContent } from '../../StepContent';
-import { FormAction } from './FormAction';
-import type { StepActionProps, StepFormProps } from './stepActionProps';
+import type { StepFormProps } from './stepActionProps';
 
-function AcknowledgementSheet({ run, step, onSubmit, onClose }: StepFormProps) {
+export function AcknowledgementSheet({ run, step, onSubmit, onClose }: StepFormProps) {
   const form = useApiForm({ schema: acknowledgementFormSchema, defaultValues: { signedName: '' }, onSubmit });
   return (
     <FormSheet
@@ -29,8 +28,4 @@ function AcknowledgementSheet({ run, step, onSubmit, onClose }: StepFormProps) {
       />
     </FormSheet>
   );
-}
-
-export function AcknowledgementAction(props: StepActionProps) {
-  return <FormAction {...props} label="Read and accept" icon="reader-outline" Form={AcknowledgementSheet} />;
 }

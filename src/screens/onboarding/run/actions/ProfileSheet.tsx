@@ -16,8 +16,7 @@ import {
 import { LegalIdentityFields } from '../../../hr/fields/LegalIdentityFields';
 import { pickChangedValues } from '../../../hr/record/useRecordForm';
 import { StepContent } from '../../StepContent';
-import { FormAction } from './FormAction';
-import type { StepActionProps, StepFormProps } from './stepActionProps';
+import type { StepFormProps } from './stepActionProps';
 
 type ProfileFormProps = StepFormProps & { record: HrRecord };
 
@@ -73,7 +72,7 @@ function EmergencyContactSheet({ record, step, onSubmit, onClose }: ProfileFormP
 }
 
 /** Starts from the HR record, so that nothing is typed twice. */
-function ProfileSheet(props: StepFormProps) {
+export function ProfileSheet(props: StepFormProps) {
   const query = useHrRecord(props.run.userId);
   const Form =
     props.step.profileSection === 'emergency_contacts' ? EmergencyContactSheet : PersonalDetailsSheet;
@@ -83,8 +82,4 @@ function ProfileSheet(props: StepFormProps) {
       {query.isError ? <LoadError error={query.error} onRetry={query.refetch} /> : <ListSkeleton />}
     </Sheet>
   );
-}
-
-export function ProfileFormAction(props: StepActionProps) {
-  return <FormAction {...props} label="Fill in" icon="create-outline" Form={ProfileSheet} />;
 }
