@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useToday } from '../../auth/useToday';
 import { ListCard } from '../../components/Card';
 import { CheckboxListField } from '../../components/form/CheckboxListField';
@@ -13,6 +14,8 @@ import { hireFormSchema } from '../../validators/hr';
 import { useRoleOptions } from '../accounts/useRoleOptions';
 import { DateField } from '../common/DateTimeFields';
 import { useApiForm } from '../common/useApiForm';
+import { TemplateField } from '../onboarding/start/TemplateField';
+import { useTemplateSelection } from '../onboarding/start/useTemplateSelection';
 import type { ScreenProps } from '../routes';
 import { buildEntityOptions } from './fields/buildEntityOptions';
 import { TeamsField } from './fields/TeamsField';
@@ -22,6 +25,7 @@ export function HireScreen({ navigation }: ScreenProps<'Hire'>) {
   const hireEmployee = useHireEmployee();
   const roleOptions = useRoleOptions();
   const siteOptions = buildEntityOptions('Not set', useSites().data);
+  const templateSelection = useTemplateSelection();
   const form = useApiForm({
     schema: hireFormSchema,
     defaultValues: {
@@ -40,12 +44,14 @@ export function HireScreen({ navigation }: ScreenProps<'Hire'>) {
       shouldInvite: true,
     },
     async onSubmit(values) {
-      const { user, signInCode } = await hireEmployee.mutateAsync(values);
+      const onboardingTemplateId = templateSelection.getTemplate(values.term)?.id;
+      const { user, signInCode } = await hireEmployee.mutateAsync({ ...values, onboardingTemplateId });
       showToast(`${user.displayName} added`);
       navigation.replace('HrRecord', { userId: user.id, signInCode });
     },
   });
   const { control } = form;
+  const term = useWatch({ control, name: 'term' });
 
   return (
     <FormScreen title="New person" subtitle="Only the name is required" form={form} submitLabel="Add person">
@@ -87,6 +93,7 @@ export function HireScreen({ navigation }: ScreenProps<'Hire'>) {
           icon="location-outline"
           options={siteOptions}
         />
+        <TemplateField selection={templateSelection} job={term} />
       </Section>
       <Section label="Contract">
         <TextField

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useToday } from '../../auth/useToday';
 import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -6,12 +7,15 @@ import { useRehireEmployee } from '../../services/people';
 import { rehireFormSchema } from '../../validators/hr';
 import { DateField } from '../common/DateTimeFields';
 import { useApiForm } from '../common/useApiForm';
+import { TemplateField } from '../onboarding/start/TemplateField';
+import { useTemplateSelection } from '../onboarding/start/useTemplateSelection';
 import type { ScreenProps } from '../routes';
 import { buildTermFormValues, TermFields } from './fields/TermFields';
 
 export function RehireScreen({ route, navigation }: ScreenProps<'Rehire'>) {
   const { record } = route.params;
   const rehireEmployee = useRehireEmployee(record.userId);
+  const templateSelection = useTemplateSelection();
   const form = useApiForm({
     schema: rehireFormSchema,
     defaultValues: {
@@ -21,11 +25,13 @@ export function RehireScreen({ route, navigation }: ScreenProps<'Rehire'>) {
       term: buildTermFormValues(record),
     },
     async onSubmit(values) {
-      await rehireEmployee.mutateAsync(values);
+      const onboardingTemplateId = templateSelection.getTemplate(values.term)?.id;
+      await rehireEmployee.mutateAsync({ ...values, onboardingTemplateId });
       showToast(`${record.displayName} rehired`);
       navigation.goBack();
     },
   });
+  const term = useWatch({ control: form.control, name: 'term' });
   return (
     <FormScreen title="Rehire" subtitle={record.displayName} form={form} submitLabel="Confirm rehire">
       <Banner
@@ -37,6 +43,7 @@ export function RehireScreen({ route, navigation }: ScreenProps<'Rehire'>) {
       <TermFields control={form.control} />
       <DateField control={form.control} name="probationEndDate" label="Probation end" isOptional />
       <DateField control={form.control} name="contractEndDate" label="Contract end" isOptional />
+      <TemplateField selection={templateSelection} job={term} />
     </FormScreen>
   );
 }

@@ -63,6 +63,7 @@ export const CHANGE_FIELD_LABELS: Partial<Record<string, string>> = {
   roles: 'Roles',
   effectiveFrom: 'Applies from',
   termDates: 'Job changes',
+  templateName: 'Template',
   documentType: 'Document',
   expiryDate: 'Expiry date',
 };

@@ -6,11 +6,22 @@ import { loadPerson } from '../hr/loadPeople.js';
 import { assertCanManageAccounts } from '../hr/recordAccess.js';
 import { assertReferencesExist } from '../hr/references.js';
 import { saveRecordUpdates } from '../hr/saveRecordUpdates.js';
+import { startRun } from '../onboarding/runs/startRun.js';
 import type { HireInput } from './schemas.js';
 
-/** Creates the account, team memberships, record and invitation, or none of them. */
+/** Creates the account, team memberships, record, onboarding run and invitation, or none of them. */
 export function hireEmployee(context: UserContext, input: HireInput) {
-  const { displayName, username, email, roles, teamIds, term, shouldInvite, ...values } = input;
+  const {
+    displayName,
+    username,
+    email,
+    roles,
+    teamIds,
+    term,
+    shouldInvite,
+    onboardingTemplateId,
+    ...values
+  } = input;
   return runInTransaction(context, async (context) => {
     assertCanManageAccounts(context.currentUser);
     await assertReferencesExist(context, { ...values, ...term });
@@ -25,6 +36,7 @@ export function hireEmployee(context: UserContext, input: HireInput) {
     await saveRecordUpdates(context, [
       { person, values, term: { ...term, effectiveFrom: values.startDate } },
     ]);
+    if (onboardingTemplateId) await startRun(context, { userId: user.id, templateId: onboardingTemplateId });
     return { user, signInCode: shouldInvite ? await issueSignInCode(context, user.id) : null };
   });
 }

@@ -10,6 +10,7 @@ import { listOrganizationDates } from '../../jobs/listOrganizationDates.js';
 import { addMs, getStartOfDate, MINUTE_MS, type LocalDate } from '../../utils/time.js';
 import { deactivateAccount } from '../accounts/accountStatus.js';
 import { recordSystemAuditEntry } from '../audit/recordAuditEntry.js';
+import { cancelRunOnTermination } from '../onboarding/runs/runStatus.js';
 import { cancelShiftsAfter } from '../shifts/cancelShiftsAfter.js';
 import { ATTENDANCE_LIMITS } from '../timesheets/limits.js';
 import { lockUsers } from '../timesheets/recalculateTimesheets.js';
@@ -47,6 +48,7 @@ function deactivateDueUser(
     if (!user || (await hasUnfinishedShift(context, userId, getStartOfDate(today, timezone)))) return;
     await deactivateAccount(context, user);
     await cancelShiftsAfter(context, user, context.now);
+    await cancelRunOnTermination(context, userId);
     await recordSystemAuditEntry(context, user.orgId, { action: 'account.deactivated', subjectId: userId });
   });
 }

@@ -7,6 +7,7 @@ import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { loadPersonForUpdate } from '../hr/loadPeople.js';
 import { assertReferencesExist } from '../hr/references.js';
 import { saveRecordUpdates, type RecordUpdate } from '../hr/saveRecordUpdates.js';
+import { startRun } from '../onboarding/runs/startRun.js';
 import type { RehireInput } from './schemas.js';
 
 /** Withdraws a scheduled or completed departure. Cancelled shifts are not restored. */
@@ -29,15 +30,21 @@ export function reinstateEmployment(
 }
 
 /** Starts a new period of employment on the existing record. The end dates of the earlier period are cleared. */
-export function rehireEmployee(context: UserContext, userId: string, { term, ...dates }: RehireInput) {
+export function rehireEmployee(
+  context: UserContext,
+  userId: string,
+  { term, onboardingTemplateId, ...dates }: RehireInput,
+) {
   return runInTransaction(context, async (context) => {
     const { active } = await getUserForUpdate(context, userId);
     if (active) throw new ApiError('user_already_active', `userId=${userId} is active`);
     await assertReferencesExist(context, term ?? {});
-    return reinstateEmployment(context, userId, {
+    const user = await reinstateEmployment(context, userId, {
       action: 'hr_record.rehired',
       values: { probationEndDate: null, contractEndDate: null, ...dates },
       term: { ...term, effectiveFrom: dates.startDate },
     });
+    if (onboardingTemplateId) await startRun(context, { userId, templateId: onboardingTemplateId });
+    return user;
   });
 }

@@ -55,6 +55,7 @@ export const PeopleExportSchema = z
 const { employeeNumber, phone, mainSiteId, probationEndDate, contractEndDate } =
   RecordValuesSchema.partial().shape;
 const employmentShape = {
+  onboardingTemplateId: IdSchema.optional().openapi({ description: 'Starts a run from this template.' }),
   startDate: DateSchema,
   probationEndDate,
   contractEndDate,

@@ -11,6 +11,7 @@ import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { loadPerson } from '../hr/loadPeople.js';
 import { getToday } from '../hr/recordRules.js';
 import { saveRecordUpdates } from '../hr/saveRecordUpdates.js';
+import { cancelRunOnTermination } from '../onboarding/runs/runStatus.js';
 import { cancelShiftsAfter, countShiftsAfter } from '../shifts/cancelShiftsAfter.js';
 import type { TerminationInput } from './schemas.js';
 
@@ -93,7 +94,11 @@ export function terminateEmployment(
     await saveRecordUpdates(context, [{ person, values, action: 'hr_record.terminated' }]);
     const deactivationTime = calculateDeactivationTime(context, lastWorkingDate);
     await cancelShiftsAfter(context, user, deactivationTime);
-    if (deactivationTime > context.now) return user;
+    const isScheduled = deactivationTime > context.now;
+    const { startDate } = person.values;
+    const isBeforeStart = startDate !== null && values.lastWorkingDate < startDate;
+    if (!isScheduled || isBeforeStart) await cancelRunOnTermination(context, userId);
+    if (isScheduled) return user;
 
     await deactivateAccount(context, user);
     await recordAuditEntry(context, { action: 'account.deactivated', subjectId: userId });

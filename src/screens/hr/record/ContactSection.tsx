@@ -1,7 +1,7 @@
 import { useCurrentUser } from '../../../auth/AuthContext';
-import { TextField, VERBATIM_INPUT } from '../../../components/form/TextField';
 import type { HrRecord } from '../../../services/generated/api';
 import { contactFormSchema } from '../../../validators/hr';
+import { ContactFields } from '../fields/ContactFields';
 import { RecordFormSheet } from './RecordFormSheet';
 import { RecordSection } from './RecordSection';
 import { pickChangedValues, useRecordForm, type RecordSheetProps } from './useRecordForm';
@@ -19,35 +19,9 @@ function ContactSheet({ record, onClose }: RecordSheetProps) {
     },
     buildInput: pickChangedValues,
   });
-  const { control } = form;
   return (
     <RecordFormSheet title="Contact" form={form} onClose={onClose}>
-      <TextField
-        control={control}
-        name="phone"
-        label="Phone"
-        icon="call-outline"
-        hint="Team managers see this too."
-        keyboardType="phone-pad"
-        autoComplete={isOwnRecord ? 'tel' : 'off'}
-      />
-      <TextField
-        control={control}
-        name="personalEmail"
-        label="Personal e-mail"
-        icon="mail-outline"
-        keyboardType="email-address"
-        autoComplete={isOwnRecord ? 'email' : 'off'}
-        {...VERBATIM_INPUT}
-      />
-      <TextField
-        control={control}
-        name="address"
-        label="Address"
-        autoCapitalize="words"
-        autoComplete={isOwnRecord ? 'street-address' : 'off'}
-        multiline
-      />
+      <ContactFields control={form.control} isOwnRecord={isOwnRecord} />
     </RecordFormSheet>
   );
 }

@@ -2,7 +2,6 @@ import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
-import { TextField } from '../../../components/form/TextField';
 import { IconBox } from '../../../components/IconBox';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
@@ -14,6 +13,7 @@ import { updateHrRecordBodyEmergencyContactsMax } from '../../../services/genera
 import { useReloadHrRecord, useUpdateHrRecord } from '../../../services/hrRecords';
 import { emergencyContactFormSchema } from '../../../validators/hr';
 import { useAction } from '../../common/useAction';
+import { buildEmergencyContactValues, EmergencyContactFields } from '../fields/EmergencyContactFields';
 import { PhoneRow } from '../PhoneRow';
 import { RecordFormSheet } from './RecordFormSheet';
 import { useRecordForm, type RecordSheetProps } from './useRecordForm';
@@ -52,11 +52,7 @@ function EmergencyContactSheet({
     record,
     onClose,
     schema: emergencyContactFormSchema,
-    defaultValues: {
-      name: contact?.name ?? '',
-      relationship: contact?.relationship ?? '',
-      phone: contact?.phone ?? '',
-    },
+    defaultValues: buildEmergencyContactValues(contact),
     buildInput(values, _initialRecord, { emergencyContacts: contacts }) {
       const editedIndex = contacts.findIndex((other) => isEqual(other, contact));
       return {
@@ -67,7 +63,6 @@ function EmergencyContactSheet({
       };
     },
   });
-  const { control } = form;
   return (
     <RecordFormSheet
       title="Emergency contact"
@@ -76,29 +71,7 @@ function EmergencyContactSheet({
       footer={contact && <RemoveContactButton record={record} contact={contact} onClose={onClose} />}
       onClose={onClose}
     >
-      <TextField
-        control={control}
-        name="name"
-        label="Name"
-        icon="person-outline"
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      <TextField
-        control={control}
-        name="relationship"
-        label="Relationship"
-        icon="heart-outline"
-        placeholder="Partner, parent, friend…"
-      />
-      <TextField
-        control={control}
-        name="phone"
-        label="Phone"
-        icon="call-outline"
-        keyboardType="phone-pad"
-        onSubmitEditing={form.submit}
-      />
+      <EmergencyContactFields control={form.control} onSubmit={form.submit} />
     </RecordFormSheet>
   );
 }

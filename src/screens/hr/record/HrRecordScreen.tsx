@@ -12,6 +12,7 @@ import { SignInCodeSheet } from '../../accounts/SignInCodeSheet';
 import { QueryView } from '../../common/QueryView';
 import { useDisplayedData } from '../../common/useDisplayedData';
 import { EmployeeDocuments } from '../../documents/EmployeeDocuments';
+import { RecordOnboardingSection } from '../../onboarding/RecordOnboardingSection';
 import type { ScreenProps } from '../../routes';
 import { ContactSection } from './ContactSection';
 import { EmergencyContactsSection } from './EmergencyContactsSection';
@@ -44,6 +45,7 @@ function WorkTab({ record }: { record: HrRecord }) {
     <>
       <JobSection record={record} />
       <EmploymentSection record={record} />
+      <RecordOnboardingSection record={record} />
       {record.canViewAll && <NotesSection record={record} />}
     </>
   );

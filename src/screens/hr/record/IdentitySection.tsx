@@ -1,19 +1,13 @@
-import { useToday } from '../../../auth/useToday';
 import { TextField } from '../../../components/form/TextField';
 import type { HrRecord } from '../../../services/generated/api';
-import { addDaysToDate } from '../../../utils/dates';
 import { identityFormSchema } from '../../../validators/hr';
-import { DateField } from '../../common/DateTimeFields';
+import { LegalIdentityFields } from '../fields/LegalIdentityFields';
 import { formatFullDate } from '../recordFields';
 import { RecordFormSheet } from './RecordFormSheet';
 import { RecordSection } from './RecordSection';
 import { pickChangedValues, useRecordForm, type RecordSheetProps } from './useRecordForm';
 
-const NAME_INPUT = { autoCapitalize: 'words', autoCorrect: false } as const;
-const TYPICAL_AGE_DAYS = 30 * 365;
-
 function IdentitySheet({ record, onClose }: RecordSheetProps) {
-  const suggestedBirthDate = addDaysToDate(useToday(), -TYPICAL_AGE_DAYS);
   const form = useRecordForm({
     record,
     onClose,
@@ -34,23 +28,10 @@ function IdentitySheet({ record, onClose }: RecordSheetProps) {
         label="Preferred name"
         icon="person-outline"
         hint="The full name that colleagues see."
-        {...NAME_INPUT}
+        autoCapitalize="words"
+        autoCorrect={false}
       />
-      <TextField
-        control={control}
-        name="legalName"
-        label="Legal name"
-        icon="id-card-outline"
-        returnKeyType="done"
-        {...NAME_INPUT}
-      />
-      <DateField
-        control={control}
-        name="dateOfBirth"
-        label="Date of birth"
-        suggestedValue={suggestedBirthDate}
-        isOptional
-      />
+      <LegalIdentityFields control={control} />
     </RecordFormSheet>
   );
 }

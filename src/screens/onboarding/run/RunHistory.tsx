@@ -4,8 +4,8 @@ import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import type { OnboardingEvent } from '../../../services/generated/api';
 import { joinDetails } from '../../../utils/text';
+import { useTimestampFormat } from '../../hr/useTimestampFormat';
 import { describeRunEvent, RUN_EVENT_DISPLAYS } from './eventDisplay';
-import { useTimestampFormat } from './useTimestampFormat';
 
 export function RunHistory({ events }: { events: OnboardingEvent[] }) {
   const formatTimestamp = useTimestampFormat();

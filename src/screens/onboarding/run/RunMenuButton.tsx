@@ -14,10 +14,10 @@ import {
 import { getFirstName } from '../../../utils/text';
 import { TextPromptSheet } from '../../common/TextPromptSheet';
 import { useAction } from '../../common/useAction';
+import { useTimestampFormat } from '../../hr/useTimestampFormat';
 import { useAppNavigation } from '../../routes';
 import { AddStepSheet } from '../stepEditor/AddStepSheet';
 import { buildRunRecordHtml } from './buildRunRecordHtml';
-import { useTimestampFormat } from './useTimestampFormat';
 
 export function RunMenuButton({ run }: { run: OnboardingRun }) {
   const navigation = useAppNavigation();

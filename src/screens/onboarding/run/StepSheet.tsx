@@ -2,12 +2,12 @@ import { Banner } from '../../../components/Banner';
 import { DetailGrid, type Detail } from '../../../components/DetailGrid';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { formatDate } from '../../../utils/dates';
+import { useTimestampFormat } from '../../hr/useTimestampFormat';
 import { StepContent } from '../StepContent';
 import { StepAction } from './actions/StepAction';
 import { useStepForm } from './actions/useStepForm';
 import { ReopenStepButton, WaiveStepButton } from './StepManagementButtons';
 import type { StepProps, StepSheetProps } from './stepProps';
-import { useTimestampFormat } from './useTimestampFormat';
 
 function useStepDetails({ run, step }: StepProps): Detail[] {
   const formatTimestamp = useTimestampFormat();
