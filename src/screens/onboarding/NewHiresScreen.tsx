@@ -17,7 +17,7 @@ export function NewHiresScreen() {
         renderRow={({ displayName, isReady }) => (
           <ListRow
             title={displayName}
-            detail={isReady ? 'Can be scheduled' : 'Ask HR before scheduling'}
+            detail={isReady ? 'Required steps are done' : 'Ask HR before scheduling'}
             leading={<Avatar name={displayName} />}
             trailing={<Pill {...buildReadinessPill(isReady)} />}
           />

@@ -8,7 +8,7 @@ import { formatCount } from '../../utils/text';
 
 export function describeOwnSteps(ownStepCount: number): string {
   return ownStepCount > 0
-    ? `${formatCount(ownStepCount, 'step is', 'steps are')} waiting for you.`
+    ? `You have ${formatCount(ownStepCount, 'step')} to do.`
     : 'Your part is done. The rest is with HR.';
 }
 

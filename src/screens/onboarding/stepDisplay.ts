@@ -30,7 +30,7 @@ export const STEP_KIND_DISPLAYS: Record<
   },
 };
 
-export const OWNER_LABELS: Record<OnboardingStepOwner, string> = { self: 'New starter', hr: 'HR' };
+export const OWNER_LABELS: Record<OnboardingStepOwner, string> = { self: 'Starter', hr: 'HR' };
 
 export function describeDueDate(dueDate: LocalDate, today: LocalDate): string {
   if (dueDate === today) return 'Due today';

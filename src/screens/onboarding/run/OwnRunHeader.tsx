@@ -12,7 +12,7 @@ import { describeOwnSteps, WelcomeCard } from '../WelcomeCard';
 
 function describeStart(startDate: LocalDate, today: LocalDate): string {
   if (startDate < today) return '';
-  return startDate === today ? 'You start today. ' : `You start on ${formatDate(startDate)}. `;
+  return startDate === today ? 'Today is your first day. ' : `Your first day is ${formatDate(startDate)}. `;
 }
 
 export function OwnRunHeader({ run }: { run: OnboardingRun }) {

@@ -1,3 +1,4 @@
+import { useToday } from '../../../auth/useToday';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/sheet/Sheet';
@@ -14,6 +15,7 @@ import { useTemplateSelection } from './useTemplateSelection';
 
 export function StartRunSheet({ userId, onClose }: { userId: string; onClose: () => void }) {
   const navigation = useAppNavigation();
+  const today = useToday();
   const query = useHrRecord(userId);
   const selection = useTemplateSelection();
   const startRun = useStartOnboardingRun(userId);
@@ -38,7 +40,7 @@ export function StartRunSheet({ userId, onClose }: { userId: string; onClose: ()
           <>
             <TemplateOptions selection={selection} job={record} onSelect={selection.selectTemplate} />
             <Banner
-              tone="sky"
+              tone={record.startDate && record.startDate < today ? 'amber' : 'sky'}
               icon="calendar"
               message={
                 record.startDate

@@ -50,7 +50,7 @@ export function TemplateFormScreen({ route, navigation }: ScreenProps<'Onboardin
   return (
     <FormScreen
       title={id ? 'Edit template' : 'New template'}
-      subtitle={id && 'Applies to future starters only'}
+      subtitle={id && 'For future starters only'}
       actions={
         <IconButton
           icon="eye-outline"

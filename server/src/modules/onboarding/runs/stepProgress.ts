@@ -47,7 +47,9 @@ export async function refreshDerivedSteps(context: UserContext, run: Run, steps:
   for (const step of steps) {
     if (step.status === 'waived') continue;
     const progress = await STEP_KINDS[step.kind].deriveProgress?.(context, step, run.userId);
-    if (progress && progress.status !== step.status) await saveStepProgress(context, run, step, progress);
+    if (!progress) continue;
+    const hasChanged = progress.status !== step.status || (progress.reason ?? null) !== step.reason;
+    if (hasChanged) await saveStepProgress(context, run, step, progress);
   }
 }
 
