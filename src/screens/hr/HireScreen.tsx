@@ -44,8 +44,8 @@ export function HireScreen({ navigation }: ScreenProps<'Hire'>) {
       shouldInvite: true,
     },
     async onSubmit(values) {
-      const onboardingTemplateId = templateSelection.getTemplate(values.term)?.id;
-      const { user, signInCode } = await hireEmployee.mutateAsync({ ...values, onboardingTemplateId });
+      const onboarding = templateSelection.buildInput(values.term);
+      const { user, signInCode } = await hireEmployee.mutateAsync({ ...values, onboarding });
       showToast(`${user.displayName} added`);
       navigation.replace('HrRecord', { userId: user.id, signInCode });
     },

@@ -25,8 +25,8 @@ export function RehireScreen({ route, navigation }: ScreenProps<'Rehire'>) {
       term: buildTermFormValues(record),
     },
     async onSubmit(values) {
-      const onboardingTemplateId = templateSelection.getTemplate(values.term)?.id;
-      await rehireEmployee.mutateAsync({ ...values, onboardingTemplateId });
+      const onboarding = templateSelection.buildInput(values.term);
+      await rehireEmployee.mutateAsync({ ...values, onboarding });
       showToast(`${record.displayName} rehired`);
       navigation.goBack();
     },

@@ -11,17 +11,7 @@ import type { HireInput } from './schemas.js';
 
 /** Creates the account, team memberships, record, onboarding run and invitation, or none of them. */
 export function hireEmployee(context: UserContext, input: HireInput) {
-  const {
-    displayName,
-    username,
-    email,
-    roles,
-    teamIds,
-    term,
-    shouldInvite,
-    onboardingTemplateId,
-    ...values
-  } = input;
+  const { displayName, username, email, roles, teamIds, term, shouldInvite, onboarding, ...values } = input;
   return runInTransaction(context, async (context) => {
     assertCanManageAccounts(context.currentUser);
     await assertReferencesExist(context, { ...values, ...term });
@@ -36,7 +26,7 @@ export function hireEmployee(context: UserContext, input: HireInput) {
     await saveRecordUpdates(context, [
       { person, values, term: { ...term, effectiveFrom: values.startDate } },
     ]);
-    if (onboardingTemplateId) await startRun(context, { userId: user.id, templateId: onboardingTemplateId });
+    if (onboarding) await startRun(context, { userId: user.id, ...onboarding });
     return { user, signInCode: shouldInvite ? await issueSignInCode(context, user.id) : null };
   });
 }

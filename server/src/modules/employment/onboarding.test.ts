@@ -36,7 +36,7 @@ it('lets a new hire without e-mail complete their run before the start date', as
   const input = buildHireInput({
     startDate: '2026-06-20',
     shouldInvite: true,
-    onboardingTemplateId: template.id,
+    onboarding: { templateId: template.id },
   });
   const { user, signInCode } = await expectSuccess(hr.post('/people', input));
   const credentials = { orgCode: workplace.orgCode, identifier: user.username, code: signInCode.code };
@@ -51,9 +51,9 @@ it('lets a new hire without e-mail complete their run before the start date', as
 
 it('hires nobody when the run cannot start', async () => {
   await expectSuccess(putTemplate(hr, template, { isArchived: true }));
-  expect((await hr.post('/people', buildHireInput({ onboardingTemplateId: template.id }))).body.code).toBe(
-    'template_archived',
-  );
+  expect(
+    (await hr.post('/people', buildHireInput({ onboarding: { templateId: template.id } }))).body.code,
+  ).toBe('template_archived');
   expect(await listPeopleNames(hr, { search: 'Novak' })).toEqual([]);
 });
 
@@ -92,7 +92,10 @@ it('starts a new run for a rehire and keeps the dates of the earlier one', async
   await terminateEmployee();
   advanceTime(60_000);
   await expectSuccess(
-    hr.post(`/hr/${employee.id}/rehire`, { startDate: '2026-09-01', onboardingTemplateId: template.id }),
+    hr.post(`/hr/${employee.id}/rehire`, {
+      startDate: '2026-09-01',
+      onboarding: { templateId: template.id },
+    }),
   );
   expect(await listTestRuns(hr, { userId: employee.id })).toMatchObject([
     { status: 'open', startDate: '2026-09-01', doneCount: 0 },

@@ -33,7 +33,7 @@ export function reinstateEmployment(
 export function rehireEmployee(
   context: UserContext,
   userId: string,
-  { term, onboardingTemplateId, ...dates }: RehireInput,
+  { term, onboarding, ...dates }: RehireInput,
 ) {
   return runInTransaction(context, async (context) => {
     const { active } = await getUserForUpdate(context, userId);
@@ -44,7 +44,7 @@ export function rehireEmployee(
       values: { probationEndDate: null, contractEndDate: null, ...dates },
       term: { ...term, effectiveFrom: dates.startDate },
     });
-    if (onboardingTemplateId) await startRun(context, { userId, templateId: onboardingTemplateId });
+    if (onboarding) await startRun(context, { userId, ...onboarding });
     return user;
   });
 }

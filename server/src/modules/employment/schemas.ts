@@ -11,6 +11,7 @@ import {
 import { SignInCodeSchema, UserInputSchema, UserSchema } from '../accounts/schemas.js';
 import { DocumentProblemCountsSchema } from '../documents/schemas.js';
 import { personShape, RecordValuesSchema, TermValuesSchema } from '../hr/schemas.js';
+import { RunInputSchema } from '../onboarding/runs/schemas.js';
 
 export const PeopleCountsSchema = z
   .object({
@@ -55,7 +56,7 @@ export const PeopleExportSchema = z
 const { employeeNumber, phone, mainSiteId, probationEndDate, contractEndDate } =
   RecordValuesSchema.partial().shape;
 const employmentShape = {
-  onboardingTemplateId: IdSchema.optional().openapi({ description: 'Starts a run from this template.' }),
+  onboarding: RunInputSchema.omit({ userId: true }).openapi('InitialOnboardingInput').optional(),
   startDate: DateSchema,
   probationEndDate,
   contractEndDate,

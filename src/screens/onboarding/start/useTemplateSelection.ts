@@ -13,7 +13,11 @@ export function useTemplateSelection() {
     chosenId === undefined
       ? findDefaultTemplate(templates, job)
       : templates.find(({ id }) => id === chosenId);
-  return { isPermitted, query, templates, getTemplate, selectTemplate };
+  const buildInput = (job: Job): InitialOnboardingInput | undefined => {
+    const template = getTemplate(job);
+    return template && { templateId: template.id };
+  };
+  return { isPermitted, query, templates, getTemplate, selectTemplate, buildInput };
 }
 
 export interface TemplateSelectionProps {
