@@ -17,9 +17,13 @@ interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   /** Scrolls with the rows. */
   header?: ReactNode;
+  /** Shown after the last page. */
+  footer?: ReactNode;
+  /** For rows that are cards of their own. */
+  hasSeparateRows?: boolean;
   emptyState: ReactNode;
   getKey: (item: Item) => string;
-  renderRow: (item: Item) => ReactNode;
+  renderRow: (item: Item, previousItem: Item | undefined) => ReactNode;
 }
 
 function ListFooter({ query }: { query: UseInfiniteQueryResult }) {
@@ -32,7 +36,15 @@ function ListFooter({ query }: { query: UseInfiniteQueryResult }) {
 }
 
 /** QueryView for a paged list: virtualized, with pull to refresh. Place it in a ScreenFrame or a list Sheet. */
-export function PagedList<Item>({ query, header, emptyState, getKey, renderRow }: PagedListProps<Item>) {
+export function PagedList<Item>({
+  query,
+  header,
+  footer,
+  hasSeparateRows,
+  emptyState,
+  getKey,
+  renderRow,
+}: PagedListProps<Item>) {
   const items = useDisplayedData<Item[]>(query);
   const itemCount = items?.length ?? 0;
   const refreshControl = useRefreshControl(query.refetch);
@@ -53,11 +65,15 @@ export function PagedList<Item>({ query, header, emptyState, getKey, renderRow }
     <FlashList
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <ListCardSegment isFirst={index === 0} isLast={index === itemCount - 1}>
-          {renderRow(item)}
-        </ListCardSegment>
-      )}
+      renderItem={({ item, index }) => {
+        const row = renderRow(item, items?.[index - 1]);
+        if (hasSeparateRows) return <Column style={styles.separateRow}>{row}</Column>;
+        return (
+          <ListCardSegment isFirst={index === 0} isLast={index === itemCount - 1}>
+            {row}
+          </ListCardSegment>
+        );
+      }}
       ListHeaderComponent={
         <Column gap="md" style={(header !== undefined || query.isError) && styles.header}>
           {header}
@@ -65,7 +81,7 @@ export function PagedList<Item>({ query, header, emptyState, getKey, renderRow }
         </Column>
       }
       ListEmptyComponent={placeholder}
-      ListFooterComponent={<ListFooter query={query} />}
+      ListFooterComponent={items && !query.hasNextPage ? <>{footer}</> : <ListFooter query={query} />}
       onEndReached={loadNextPage}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -78,6 +94,7 @@ export function PagedList<Item>({ query, header, emptyState, getKey, renderRow }
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.md },
+  separateRow: { paddingBottom: SPACING.md },
   placeholder: { paddingTop: SPACING.xxl },
   spinner: { padding: SPACING.lg },
 });

@@ -14,6 +14,7 @@ export function ClosedRunsScreen() {
     <ScreenFrame title="Past onboarding" subtitle="Completed and cancelled">
       <PagedList
         query={query}
+        hasSeparateRows
         header={<SearchField placeholder="Search by name" onSearch={setSearch} />}
         getKey={(run) => run.id}
         renderRow={(run) => <RunCard run={run} />}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../../auth/useToday';
 import { Avatar } from '../../../components/Avatar';
+import { ListCard } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
@@ -20,15 +21,17 @@ export function RunCard({ run }: { run: OnboardingRunSummary }) {
   const startText = startDate > today ? formatDate(startDate) : `since ${formatInlineDate(startDate, today)}`;
   return (
     <Touchable onPress={() => navigation.navigate('OnboardingRun', { runId: run.id })}>
-      <Column style={styles.content}>
-        <ListRow
-          title={displayName}
-          detail={joinDetails(run.jobTitle, run.status !== 'cancelled' && startText)}
-          leading={<Avatar name={displayName} />}
-          trailing={<Pill {...listRunPills(run)[0]} />}
-        />
-        <RunProgress run={run} />
-      </Column>
+      <ListCard>
+        <Column style={styles.content}>
+          <ListRow
+            title={displayName}
+            detail={joinDetails(run.jobTitle, run.status !== 'cancelled' && startText)}
+            leading={<Avatar name={displayName} />}
+            trailing={<Pill {...listRunPills(run)[0]} />}
+          />
+          <RunProgress run={run} />
+        </Column>
+      </ListCard>
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useHasPermission } from '../../../auth/AuthContext';
+import type { InitialOnboardingInput } from '../../../services/generated/api';
 import { useOnboardingTemplates } from '../../../services/onboardingTemplates';
 import { findDefaultTemplate, type Job } from './findDefaultTemplate';
 
