@@ -4,6 +4,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { fakeDeviceStore } from '../dev/device/fakeDeviceStore';
 import { httpClient } from '../src/services/httpClient';
+import { fakeMediaPlayers } from './fakeMediaPlayer';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -25,6 +26,15 @@ jest.mock('expo-crypto', () => {
     digestStringAsync: async (algorithm, value) => createHash(algorithm).update(value).digest('hex'),
   };
 });
+jest.mock('expo-video', () => ({
+  useVideoPlayer: jest.requireActual('./fakeMediaPlayer').useFakeMediaPlayer,
+  VideoView: 'VideoView',
+}));
+jest.mock('expo-audio', () => ({
+  useAudioPlayer: jest.requireActual('./fakeMediaPlayer').useFakeMediaPlayer,
+  useAudioPlayerStatus: (player) => player,
+  setAudioModeAsync: async () => undefined,
+}));
 // FlashList renders no row until it has measured its container.
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
 
@@ -42,5 +52,6 @@ beforeEach(async () => {
   // Responses arrive over real HTTP at any time, so they cannot be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   fakeDeviceStore.setState(fakeDeviceStore.getInitialState());
+  fakeMediaPlayers.length = 0;
   await AsyncStorage.clear();
 });
