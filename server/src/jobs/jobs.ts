@@ -5,11 +5,13 @@ import { FILE_JOBS } from '../modules/files/jobs.js';
 import { DOCUMENT_JOBS } from '../modules/documents/jobs.js';
 import { raiseOverdueExceptionsJob } from '../modules/timesheets/raiseOverdueExceptions.js';
 import { ONBOARDING_JOBS } from '../modules/onboarding/jobs.js';
+import { syncCourseAssignmentsJob } from '../modules/training/jobs.js';
 
 export const JOBS = [
   mailSignInCodeJob,
   mailNotificationJob,
   raiseOverdueExceptionsJob,
+  syncCourseAssignmentsJob,
   ...EMPLOYMENT_JOBS,
   ...FILE_JOBS,
   ...DOCUMENT_JOBS,

@@ -7,6 +7,7 @@ import { createDocumentWorkplace, uploadTestDocument } from '../documentFactorie
 import { createTestUser, expectSuccess } from '../factories.js';
 import { uploadTestFile } from '../fileFactories.js';
 import { db } from '../testServer.js';
+import { publishTestCourse } from '../trainingFactories.js';
 
 export const EMPLOYEE_NAME = 'Private Person';
 
@@ -70,6 +71,12 @@ async function createOnboardingRecords({ hr, employee }) {
   };
 }
 
+async function createTrainingRecords({ hr, employee }) {
+  const { id: courseId, modules } = await publishTestCourse(hr, { userIds: [employee.id] });
+  const { id: moduleId, mediaKey } = modules[0];
+  return { '/courses': courseId, '/courses/{id}/modules': moduleId, '/media': mediaKey, courseId, mediaKey };
+}
+
 /** An organization in which one employee has a record of every kind. `ids` is keyed by field name, or by the path before an id. */
 export async function createAccessFixture() {
   const baseWorkplace = await createDocumentWorkplace();
@@ -92,6 +99,7 @@ export async function createAccessFixture() {
     ...(await createAttendanceRecords(workplace)),
     ...(await createHrRecords(workplace)),
     ...(await createOnboardingRecords(workplace)),
+    ...(await createTrainingRecords(workplace)),
   };
   return { workplace, ids, orgId: checkpoint.orgId };
 }

@@ -13,6 +13,7 @@ import { buildSampleRequest, sendSampleRequest } from './sampleRequests.js';
 
 const PUBLIC_OPERATION_IDS = [
   'checkReachability',
+  'downloadMedia',
   'getHealth',
   'refreshTokens',
   'requestSignInCode',

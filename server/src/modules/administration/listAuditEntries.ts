@@ -5,6 +5,7 @@ import { buildSearchCondition } from '../../db/queries.js';
 import { teams, users } from '../../db/schema/accounts.js';
 import { auditEntries } from '../../db/schema/audit.js';
 import { checkpoints, sites } from '../../db/schema/organization.js';
+import { courses } from '../../db/schema/training.js';
 import { buildPage } from '../../http/pagination.js';
 import { buildScopeCondition } from '../../http/scope.js';
 import { addDaysToDate, getStartOfDate } from '../../utils/time.js';
@@ -22,7 +23,7 @@ const subjects = alias(users, 'subjects');
 const entity = sql`split_part(${auditEntries.action}, '.', 1)`;
 const subjectName = sql<
   string | null
->`coalesce(${subjects.displayName}, ${teams.name}, ${sites.name}, ${checkpoints.label})`;
+>`coalesce(${subjects.displayName}, ${teams.name}, ${sites.name}, ${checkpoints.label}, ${courses.title})`;
 
 /** An entity that is not listed counts as HR data, so a new kind of entry is redacted by default. */
 const isHrEntry = notInArray(entity, Object.values(ENTITIES_BY_CATEGORY).flat());
@@ -49,6 +50,7 @@ export async function listAuditEntries(
     .leftJoin(teams, eq(teams.id, subjectId))
     .leftJoin(sites, eq(sites.id, subjectId))
     .leftJoin(checkpoints, eq(checkpoints.id, subjectId))
+    .leftJoin(courses, eq(courses.id, subjectId))
     .where(
       and(
         eq(auditEntries.orgId, currentUser.orgId),

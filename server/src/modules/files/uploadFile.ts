@@ -4,6 +4,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 import type { UserContext } from '../../context.js';
 import { createFieldError } from '../../http/errors.js';
+import { consumeAttempt } from '../../http/rateLimiters.js';
 import { storeFile } from './files.js';
 import { readUpload } from './readUpload.js';
 import type { FileRef } from './schemas.js';
@@ -25,6 +26,7 @@ function removeImageMetadata(content: Buffer): Promise<Buffer> {
 }
 
 export async function uploadFile(context: UserContext, request: Request): Promise<FileRef> {
+  await consumeAttempt(context.rateLimiters.uploads, context.currentUser.id);
   const content = await buffer(readUpload(request, MAX_FILE_BYTES));
   const mime = (await fileTypeFromBuffer(content))?.mime ?? 'unknown';
   const isImage = IMAGE_MIME_TYPES.includes(mime);

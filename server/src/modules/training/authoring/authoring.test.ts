@@ -23,6 +23,12 @@ it('returns 403 without training.manage', async () => {
   expect((await employee.post('/courses', buildCourseInput())).status).toBe(403);
 });
 
+it('returns 403 when training.manage is limited to teams', async () => {
+  const { admin, manager } = await createHrWorkplace();
+  await expectSuccess(admin.patch('/permissions', { role: 'manager', key: 'training.manage', allowed: true }));
+  expect((await manager.post('/courses', buildCourseInput())).status).toBe(403);
+});
+
 it.each([
   ['modules.0.mediaKey', { kind: 'video', title: 'No file' }],
   ['modules.0.questions', { ...QUIZ_MODULE, questions: [] }],

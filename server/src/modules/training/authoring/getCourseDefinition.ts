@@ -1,8 +1,9 @@
-import { inArray } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { UserContext } from '../../../context.js';
 import { users } from '../../../db/schema/accounts.js';
 import { jobTitles } from '../../../db/schema/hr.js';
+import { buildScopeCondition } from '../../../http/scope.js';
 import { listModules, loadCourse } from '../courseQueries.js';
 
 export async function getCourseDefinition(context: UserContext, id: string) {
@@ -14,7 +15,7 @@ export async function getCourseDefinition(context: UserContext, id: string) {
   const assignees = await context.db
     .select({ id: users.id, displayName: users.displayName })
     .from(users)
-    .where(inArray(users.id, course.userIds))
+    .where(and(inArray(users.id, course.userIds), buildScopeCondition(context.currentUser, 'training.manage', users.id)))
     .orderBy(users.normalizedName);
   return {
     ...pick(course, ['id', 'version', 'status', 'title', 'description', 'roles', 'daysToComplete']),

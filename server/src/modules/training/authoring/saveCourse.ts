@@ -20,6 +20,13 @@ const AUDIENCE_REFERENCES = [
   { field: 'userIds', table: users },
 ] as const;
 
+/** A course reaches the whole organization, so a permission that is limited to teams cannot change one. */
+function runAsAuthor<Result>(context: UserContext, callback: (context: UserContext) => Promise<Result>): Promise<Result> {
+  if (context.currentUser.permissions.get('training.manage') !== 'organization')
+    throw new ApiError('forbidden', 'Missing permission: organization-wide training.manage');
+  return runInTransaction(context, callback);
+}
+
 async function assertAudienceExists(
   { db, currentUser }: UserContext,
   audience: Pick<Course, 'jobTitleIds' | 'userIds'>,
@@ -57,7 +64,7 @@ async function applyCourseChange(
 }
 
 export function createCourse(context: UserContext, { modules, ...values }: CourseInput) {
-  return runInTransaction(context, async (context) => {
+  return runAsAuthor(context, async (context) => {
     await assertAudienceExists(context, values);
     const course = getSingleRow(
       await context.db
@@ -76,7 +83,7 @@ export function updateCourse(
   id: string,
   { modules, version, ...values }: CourseUpdate,
 ) {
-  return runInTransaction(context, async (context) => {
+  return runAsAuthor(context, async (context) => {
     const course = await loadCourse(context, id, 'no key update');
     if (course.version !== version)
       throw new ApiError('course_changed', `Expected version=${course.version}, received ${version}`);
@@ -88,7 +95,7 @@ export function updateCourse(
 
 /** A course never returns to draft, because learners may have progress in it. */
 export function setCourseStatus(context: UserContext, id: string, status: 'published' | 'archived') {
-  return runInTransaction(context, async (context) => {
+  return runAsAuthor(context, async (context) => {
     const course = await loadCourse(context, id, 'no key update');
     if (course.status === status) return getCourseDefinition(context, id);
     if (course.status === 'draft' && status === 'archived')
@@ -98,7 +105,7 @@ export function setCourseStatus(context: UserContext, id: string, status: 'publi
 }
 
 export function deleteCourse(context: UserContext, id: string): Promise<void> {
-  return runInTransaction(context, async (context) => {
+  return runAsAuthor(context, async (context) => {
     const course = await loadCourse(context, id, 'update');
     if (course.status !== 'draft')
       throw new ApiError('course_not_draft', `Course id=${id} has status=${course.status}`);

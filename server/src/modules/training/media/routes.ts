@@ -8,7 +8,8 @@ import { createMediaLink, resolveMediaLink } from './mediaLinks.js';
 import { uploadMedia } from './uploadMedia.js';
 
 const KeyParamsSchema = z.object({ key: IdSchema });
-const LinkQuerySchema = z.object({ expires: z.string().max(100), signature: z.string().max(100) }).partial();
+const LinkParameterSchema = z.string().regex(/^[\w-]{0,100}$/).optional();
+const LinkQuerySchema = z.object({ expires: LinkParameterSchema, signature: LinkParameterSchema });
 const MediaLinkSchema = z
   .object({ url: z.string(), expiresAt: InstantSchema })
   .openapi('MediaLink', {

@@ -3,6 +3,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import type { UserContext } from '../../../context.js';
 import type { CourseModule } from '../../../db/schema/training.js';
 import { createFieldError } from '../../../http/errors.js';
+import { consumeAttempt } from '../../../http/rateLimiters.js';
 import { storeFile } from '../../files/files.js';
 import { readUpload } from '../../files/readUpload.js';
 import type { FileRef } from '../../files/schemas.js';
@@ -38,6 +39,7 @@ async function* prependSample(sample: Buffer, remainder: AsyncIterable<Buffer>) 
 }
 
 export async function uploadMedia(context: UserContext, request: Request): Promise<FileRef> {
+  await consumeAttempt(context.rateLimiters.uploads, context.currentUser.id);
   const content = readUpload(request, MAX_MEDIA_BYTES);
   const sample = await readSample(content);
   const mime = (await fileTypeFromBuffer(sample))?.mime ?? 'unknown';
