@@ -2,7 +2,6 @@ import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenFrame } from '../../../components/screen/ScreenFrame';
 import { useCourseDefinition } from '../../../services/courses';
-import { formatCount, joinDetails } from '../../../utils/text';
 import { QueryView } from '../../common/QueryView';
 import { useDisplayedData } from '../../common/useDisplayedData';
 import type { ScreenProps } from '../../routes';
@@ -10,15 +9,17 @@ import { COURSE_STATUSES } from '../courseDisplay';
 import { CourseMenuButton, PublishButton } from './CourseActions';
 import { LearnerList } from './LearnerList';
 import { UnpublishedCourse } from './UnpublishedCourse';
+import { useCanWriteCourses } from './useCanWriteCourses';
 
 export function CourseOverviewScreen({ route, navigation }: ScreenProps<'CourseOverview'>) {
   const { courseId, status } = route.params;
   const query = useCourseDefinition(courseId);
   const course = useDisplayedData(query);
+  const canWrite = useCanWriteCourses();
   const frameProps = course && {
     title: course.title,
-    subtitle: joinDetails(COURSE_STATUSES[course.status].label, formatCount(course.modules.length, 'module')),
-    actions: (
+    subtitle: COURSE_STATUSES[course.status].label,
+    actions: canWrite && (
       <>
         <IconButton
           icon="create-outline"
@@ -44,7 +45,7 @@ export function CourseOverviewScreen({ route, navigation }: ScreenProps<'CourseO
     <Screen
       title="Course"
       {...frameProps}
-      footer={course && <PublishButton course={course} />}
+      footer={canWrite && course && <PublishButton course={course} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>{(definition) => <UnpublishedCourse course={definition} />}</QueryView>

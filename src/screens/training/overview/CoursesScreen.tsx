@@ -20,6 +20,7 @@ import { NoSearchResults } from '../../common/NoSearchResults';
 import { PagedList } from '../../common/PagedList';
 import type { ScreenProps } from '../../routes';
 import { COURSE_STATUSES } from '../courseDisplay';
+import { useCanWriteCourses } from './useCanWriteCourses';
 
 const STATUS_OPTIONS: Option<CourseStatus>[] = [
   { value: 'published', label: 'Published' },
@@ -64,16 +65,17 @@ function CourseRow({ course, onPress }: { course: CourseSummary; onPress: () => 
 export function CoursesScreen({ navigation }: ScreenProps<'Courses'>) {
   const [status, setStatus] = useState<CourseStatus>('published');
   const [search, setSearch] = useState('');
+  const canWrite = useCanWriteCourses();
   const openForm = () => navigation.navigate('CourseForm', {});
   const emptyState = (
     <EmptyState icon={COURSE_STATUSES[status].icon} {...EMPTY_TEXTS[status]}>
-      {status !== 'archived' && <Button label="Write a course" icon="add" onPress={openForm} />}
+      {canWrite && status !== 'archived' && <Button label="Write a course" icon="add" onPress={openForm} />}
     </EmptyState>
   );
   return (
     <ScreenFrame
       title="Courses"
-      actions={<IconButton icon="add" label="New course" variant="primary" onPress={openForm} />}
+      actions={canWrite && <IconButton icon="add" label="New course" variant="primary" onPress={openForm} />}
     >
       <PagedList
         query={useCourses({ status, search })}

@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { ThemeContext } from '../../../theme/ThemeContext';
 import type { PlayerProps } from './playerProps';
 import { ViewerFrame } from './ViewerPanel';
 
@@ -51,7 +52,9 @@ export function AudioPlayer({ title, url, getStartPosition, onPosition, onEnd, o
       <Row gap="md">
         <Timestamp seconds={currentTime} />
         <Column isFlexible>
-          <ProgressBar label="Playback position" value={currentTime} total={duration} />
+          <ThemeContext value="dark">
+            <ProgressBar label="Playback position" value={currentTime} total={duration} />
+          </ThemeContext>
         </Column>
         <Timestamp seconds={duration || 0} />
       </Row>

@@ -1,10 +1,10 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayer as ExpoVideoPlayer } from 'expo-video';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { BRAND_COLORS } from '../../../theme/colors';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { BRAND_COLORS, COLORS } from '../../../theme/colors';
+import { RADIUS } from '../../../theme/tokens';
 import type { PlayerProps } from './playerProps';
-import { ViewerFrame } from './ViewerPanel';
 
 function startPlayback(player: ExpoVideoPlayer, positionSeconds: number): void {
   player.currentTime = positionSeconds;
@@ -28,7 +28,7 @@ export function VideoPlayer({ title, url, getStartPosition, onPosition, onEnd, o
   });
 
   return (
-    <ViewerFrame>
+    <View style={styles.frame}>
       {/* Android's default SurfaceView ignores the rounded corners. */}
       <VideoView
         aria-label={title}
@@ -40,10 +40,17 @@ export function VideoPlayer({ title, url, getStartPosition, onPosition, onEnd, o
       {loadedUrl !== url && (
         <ActivityIndicator aria-label="Loading" size="large" color={BRAND_COLORS.onPrimary} />
       )}
-    </ViewerFrame>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: 16 / 9,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    backgroundColor: COLORS.dark.card,
+  },
   video: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },
 });

@@ -25,7 +25,9 @@ it('returns 403 without training.manage', async () => {
 
 it('returns 403 when training.manage is limited to teams', async () => {
   const { admin, manager } = await createHrWorkplace();
-  await expectSuccess(admin.patch('/permissions', { role: 'manager', key: 'training.manage', allowed: true }));
+  await expectSuccess(
+    admin.patch('/permissions', { role: 'manager', key: 'training.manage', allowed: true }),
+  );
   expect((await manager.post('/courses', buildCourseInput())).status).toBe(403);
 });
 

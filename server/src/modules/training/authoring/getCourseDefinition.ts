@@ -15,7 +15,12 @@ export async function getCourseDefinition(context: UserContext, id: string) {
   const assignees = await context.db
     .select({ id: users.id, displayName: users.displayName })
     .from(users)
-    .where(and(inArray(users.id, course.userIds), buildScopeCondition(context.currentUser, 'training.manage', users.id)))
+    .where(
+      and(
+        inArray(users.id, course.userIds),
+        buildScopeCondition(context.currentUser, 'training.manage', users.id),
+      ),
+    )
     .orderBy(users.normalizedName);
   return {
     ...pick(course, ['id', 'version', 'status', 'title', 'description', 'roles', 'daysToComplete']),

@@ -21,7 +21,10 @@ const AUDIENCE_REFERENCES = [
 ] as const;
 
 /** A course reaches the whole organization, so a permission that is limited to teams cannot change one. */
-function runAsAuthor<Result>(context: UserContext, callback: (context: UserContext) => Promise<Result>): Promise<Result> {
+function runAsAuthor<Result>(
+  context: UserContext,
+  callback: (context: UserContext) => Promise<Result>,
+): Promise<Result> {
   if (context.currentUser.permissions.get('training.manage') !== 'organization')
     throw new ApiError('forbidden', 'Missing permission: organization-wide training.manage');
   return runInTransaction(context, callback);

@@ -8,13 +8,14 @@ import { createMediaLink, resolveMediaLink } from './mediaLinks.js';
 import { uploadMedia } from './uploadMedia.js';
 
 const KeyParamsSchema = z.object({ key: IdSchema });
-const LinkParameterSchema = z.string().regex(/^[\w-]{0,100}$/).optional();
+const LinkParameterSchema = z
+  .string()
+  .regex(/^[\w-]{0,100}$/)
+  .optional();
 const LinkQuerySchema = z.object({ expires: LinkParameterSchema, signature: LinkParameterSchema });
-const MediaLinkSchema = z
-  .object({ url: z.string(), expiresAt: InstantSchema })
-  .openapi('MediaLink', {
-    description: "url is relative to the API's base URL, which a proxy hides from the server.",
-  });
+const MediaLinkSchema = z.object({ url: z.string(), expiresAt: InstantSchema }).openapi('MediaLink', {
+  description: "url is relative to the API's base URL, which a proxy hides from the server.",
+});
 
 export const mediaRoutes = createRouter();
 
