@@ -13,7 +13,6 @@ import { seedDocuments } from './seedDocuments';
 import { seedSchedule } from './seedSchedule';
 import { seedReviews } from './seedReviews';
 import { seedOnboarding } from './seedOnboarding';
-import { seedReports } from './seedReports';
 import { seedTickets } from './seedTickets';
 import { seedTraining } from './seedTraining';
 
@@ -61,7 +60,6 @@ export async function seedDemo(dependencies: Dependencies): Promise<DemoCode[]> 
   await seedSchedule(demo);
   await seedReviews(demo);
   await seedOnboarding(demo);
-  await seedReports(demo);
   await seedTickets(demo);
   await seedTraining(demo);
 

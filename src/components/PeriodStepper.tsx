@@ -4,7 +4,7 @@ import { Text } from './Text';
 
 interface PeriodStepperProps {
   label: string;
-  unit: 'day' | 'week' | 'month';
+  unit: 'day' | 'week' | 'month' | 'period';
   onStep: (direction: -1 | 1) => void;
   hasNext?: boolean;
 }

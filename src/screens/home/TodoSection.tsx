@@ -14,7 +14,6 @@ import { listDocumentsTodos } from '../documents/listDocumentsTodos';
 import { listScheduleTodos } from '../schedule/listScheduleTodos';
 import { listReviewTodos } from '../review/listReviewTodos';
 import { listOnboardingTodos } from '../onboarding/listOnboardingTodos';
-import { listReportsTodos } from '../reports/listReportsTodos';
 import { listTicketsTodos } from '../tickets/listTicketsTodos';
 import { listTrainingTodos } from '../training/listTrainingTodos';
 
@@ -23,7 +22,6 @@ const COLLAPSED_ITEM_COUNT = 5;
 const TODO_SOURCES = [
   listTrainingTodos,
   listTicketsTodos,
-  listReportsTodos,
   listOnboardingTodos,
   listReviewTodos,
   listScheduleTodos,

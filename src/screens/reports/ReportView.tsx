@@ -71,7 +71,7 @@ export function ReportView({ filters, onChange, filterButton, title, scopeName }
       <SegmentedControl options={TYPE_OPTIONS} value={type} onChange={(value) => onChange({ type: value })} />
       <PeriodStepper
         label={formatPeriod(period)}
-        unit={getPeriodUnit(period) === 'month' ? 'month' : 'week'}
+        unit={getPeriodUnit(period)}
         onStep={(direction) => onChange({ period: stepPeriod(period, direction) })}
       />
       {tableQuery.isPending && <CardSkeleton bodyHeight={190} />}

@@ -1,4 +1,3 @@
-import { stringify } from 'csv-stringify/sync';
 import { without } from 'es-toolkit';
 import type { UserContext } from '../../../context.js';
 import { listFieldChanges, recordAuditEntry } from '../../audit/recordAuditEntry.js';
@@ -9,6 +8,7 @@ import { listPersonIds } from '../peopleQueries.js';
 import type { PeopleFilter } from '../schemas.js';
 import { FIELD_HEADERS, IMPORT_FIELDS } from './fields.js';
 import { formatPersonCells } from './formatPersonCells.js';
+import { formatCsv } from '../../../utils/csv.js';
 
 /** HR-only notes are left out, because exports are passed on to others. */
 const EXPORT_FIELDS = without(IMPORT_FIELDS, 'firstName', 'lastName', 'preferredName', 'notes');
@@ -25,13 +25,6 @@ export async function exportPeople(context: UserContext, filter: PeopleFilter) {
     subjectId: context.currentUser.orgId,
     changes: listFieldChanges({}, { rowCount: rows.length }),
   });
-  const content = stringify(rows, {
-    columns: EXPORT_FIELDS.map((key) => ({ key, header: FIELD_HEADERS[key][0] })),
-    header: true,
-    bom: true,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n;]/,
-  });
+  const content = await formatCsv<(typeof rows)[number]>(EXPORT_FIELDS.map((key) => [FIELD_HEADERS[key][0], (row) => row[key]]), rows);
   return { fileName: `people-${today}.csv`, content };
 }

@@ -5,9 +5,11 @@ import Papa from 'papaparse';
 import readXlsxFile, { type CellValue } from 'read-excel-file/node';
 import { ApiError } from '../../../http/errors.js';
 import { matchHeaders } from './matchHeaders.js';
+import { unzipSync } from 'fflate';
 
 const MAX_ROW_COUNT = 10_000;
 export const MAX_COLUMN_COUNT = 200;
+const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
 const HEADER_SEARCH_ROW_COUNT = 30;
 const DELIMITERS = [',', ';', '\t', '|'];
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
@@ -41,11 +43,25 @@ function formatXlsxCell(value: CellValue | null): string {
   return value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '');
 }
 
+/** Reads the archive's directory only; the filter declines to unpack every entry. */
+function assertUnpackedSize(bytes: Buffer): void {
+  let byteCount = 0;
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      byteCount += originalSize;
+      return false;
+    },
+  });
+  if (byteCount > MAX_UNPACKED_BYTES) throw new ApiError('import_limit_exceeded', `Unpacked byteCount=${byteCount} exceeds ${MAX_UNPACKED_BYTES}`);
+}
+
 async function readXlsxGrid(bytes: Buffer): Promise<string[][]> {
   try {
+    assertUnpackedSize(bytes);
     const grids = (await readXlsxFile(bytes)).map(({ data }) => data.map((row) => row.map(formatXlsxCell)));
     return maxBy(grids, scoreGrid) ?? [];
   } catch (error) {
+    if (error instanceof ApiError) throw error;
     throw new ApiError('import_file_unreadable', `Invalid XLSX file: ${String(error)}`);
   }
 }
