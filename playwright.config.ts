@@ -28,6 +28,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testDir: 'e2e/benchmark', testMatch: '*.bench.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.shots.ts', timeout: 600_000 },
   ],
 });

@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type {
+  ClockResponse,
   CachedCheckpointPage,
   ClockSnapshot,
   EventBatch,
@@ -98,7 +99,10 @@ export function buildDefaultRoutes(state: FakeState): Record<string, (body: unkn
     'GET /dashboard': () => buildDashboard(),
     'GET /shifts': () => ({ items: state.snapshot.shifts, nextCursor: null }),
     'GET /checkpoints/cache': () => listCachedCheckpoints(state),
-    'GET /attendance/clock': () => getClockSnapshot(state),
+    'GET /attendance/clock': (): ClockResponse => ({
+      ...getClockSnapshot(state),
+      checkpoints: listCachedCheckpoints(state).items,
+    }),
     'POST /attendance/events': (body) => storeEvents(state, body as EventBatch),
   };
 }

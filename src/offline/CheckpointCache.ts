@@ -28,14 +28,15 @@ export class CheckpointCache {
     this.checkpoints = (await readCache<CachedCheckpoint[]>(CACHE_NAME)) ?? [];
   }
 
-  async refresh(): Promise<void> {
-    this.checkpoints = (await listCachedCheckpoints({ signal: this.signal })).items;
-    await writeCache(CACHE_NAME, this.checkpoints);
+  save(checkpoints: CachedCheckpoint[]): Promise<void> {
+    this.checkpoints = checkpoints;
+    return writeCache(CACHE_NAME, checkpoints);
   }
 
   /** Starts a refresh that scans wait for until `MAX_REFRESH_WAIT_MS` from now. A failure leaves the cache in use. */
   refreshBeforeScan(): void {
-    this.refreshWait = Promise.race([this.refresh().catch(noop), delay(MAX_REFRESH_WAIT_MS)]);
+    const refresh = listCachedCheckpoints({ signal: this.signal }).then(({ items }) => this.save(items));
+    this.refreshWait = Promise.race([refresh.catch(noop), delay(MAX_REFRESH_WAIT_MS)]);
   }
 
   async approveScan({ method, value }: Scan): Promise<ApprovedScan | null> {

@@ -49,10 +49,6 @@ export class TimeClock {
     await this.checkpointCache.load();
   }
 
-  async refresh(): Promise<void> {
-    await Promise.all([this.refreshSnapshot(), this.checkpointCache.refresh()]);
-  }
-
   /** Succeeds only after the event is in persistent storage. */
   async recordEvent(type: EventType, scan: Scan | null): Promise<RecordResult> {
     const time = new Date();
@@ -89,15 +85,15 @@ export class TimeClock {
     return { error: null, event, previousSession };
   }
 
-  private async refreshSnapshot(): Promise<void> {
+  async refresh(): Promise<void> {
     // Only events acknowledged before the request are certain to be reflected in its response.
     const acknowledgedEvents = this.queue.listAcknowledgedEvents(this.userId);
     const sentAtMs = Date.now();
-    const snapshot = await getClockSnapshot({ signal: this.signal });
+    const { checkpoints, ...snapshot } = await getClockSnapshot({ signal: this.signal });
     const serverMs = Date.parse(snapshot.serverTime);
     // The smallest offset that the round trip allows, so latency is never reported as skew.
     const data = { snapshot, clockOffsetMs: clamp(0, sentAtMs - serverMs, Date.now() - serverMs) };
-    await writeCache(CACHE_NAME, data);
+    await Promise.all([writeCache(CACHE_NAME, data), this.checkpointCache.save(checkpoints)]);
     this.store.setState(data);
     await this.queue.removeEvents(acknowledgedEvents);
   }

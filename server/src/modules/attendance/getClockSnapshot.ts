@@ -12,6 +12,7 @@ import { sortEvents } from '../timesheets/sortEvents.js';
 import { buildEventResult } from './buildEventResult.js';
 import { applyCorrections } from '../timesheets/applyCorrections.js';
 import { selectCorrectionRequests } from './correctionRequests.js';
+import { listCachedCheckpoints } from '../organization/checkpoints.js';
 
 const PAST_DAY_COUNT = 14;
 const FUTURE_DAY_COUNT = 30;
@@ -91,6 +92,7 @@ async function buildClockSnapshot(context: UserContext) {
     limits: ATTENDANCE_LIMITS,
     openSession: await findOpenSession(context),
     shifts: shifts.map((shift) => ({ ...shift, checkOutDeadline: calculateShiftDeadline(shifts, shift) })),
+    checkpoints: (await listCachedCheckpoints(context)).items,
     events: await listRecentEvents(context),
     correctionRequests: await listRecentRequests(context),
   };

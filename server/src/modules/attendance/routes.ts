@@ -3,7 +3,7 @@ import { requireEventSyncToken, requirePermission } from '../../http/requirePerm
 import { createRouter, describeBody, describeResponses } from '../../http/router.js';
 import { getClockSnapshot } from './getClockSnapshot.js';
 import { ingestEvents } from './ingestEvents.js';
-import { ClockSnapshotSchema, EventBatchResultSchema, EventBatchSchema } from './schemas.js';
+import { ClockResponseSchema, EventBatchResultSchema, EventBatchSchema } from './schemas.js';
 import { AttendanceDaySchema, DayParamsSchema } from './correctionSchemas.js';
 import { getAttendanceDay } from './getAttendanceDay.js';
 import { getMonitor, listMonitorTeams } from './getMonitor.js';
@@ -29,7 +29,7 @@ attendanceRoutes.openapi(
     method: 'get',
     path: '/attendance/clock',
     ...requirePermission('attendance.record'),
-    responses: describeResponses(ClockSnapshotSchema),
+    responses: describeResponses(ClockResponseSchema),
   }),
   async (c) => c.json(await getClockSnapshot(c.var.context), 200),
 );

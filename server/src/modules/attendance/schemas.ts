@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { SecretSchema, allowNull, IdSchema, InstantInputSchema, InstantSchema } from '../../http/schemas.js';
-import { CheckpointKindSchema } from '../organization/schemas.js';
+import { CachedCheckpointSchema, CheckpointKindSchema } from '../organization/schemas.js';
 import { ShiftSchema } from '../shifts/schemas.js';
 import { CorrectionRequestSchema } from './correctionSchemas.js';
 import { BreakIntervalSchema, EventTypeSchema, RejectReasonSchema } from './eventSchemas.js';
@@ -79,3 +79,7 @@ export const ClockSnapshotSchema = z
     correctionRequests: z.array(CorrectionRequestSchema),
   })
   .openapi('ClockSnapshot');
+
+export const ClockResponseSchema = ClockSnapshotSchema.extend({
+  checkpoints: z.array(CachedCheckpointSchema),
+}).openapi('ClockResponse');

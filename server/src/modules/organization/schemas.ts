@@ -70,7 +70,7 @@ export const CheckpointSchema = z
   .openapi('Checkpoint');
 export const CheckpointPageSchema = createPageSchema('CheckpointPage', CheckpointSchema);
 
-export const CachedCheckpointPageSchema = createPageSchema(
-  'CachedCheckpointPage',
-  z.object({ ...checkpointShape, secretDigest: z.string() }).openapi('CachedCheckpoint'),
-);
+export const CachedCheckpointSchema = z
+  .object({ ...checkpointShape, secretDigest: z.string() })
+  .openapi('CachedCheckpoint');
+export const CachedCheckpointPageSchema = createPageSchema('CachedCheckpointPage', CachedCheckpointSchema);

@@ -25,6 +25,9 @@ export async function exportPeople(context: UserContext, filter: PeopleFilter) {
     subjectId: context.currentUser.orgId,
     changes: listFieldChanges({}, { rowCount: rows.length }),
   });
-  const content = await formatCsv<(typeof rows)[number]>(EXPORT_FIELDS.map((key) => [FIELD_HEADERS[key][0], (row) => row[key]]), rows);
+  const content = await formatCsv<(typeof rows)[number]>(
+    EXPORT_FIELDS.map((key) => [FIELD_HEADERS[key][0], (row) => row[key]]),
+    rows,
+  );
   return { fileName: `people-${today}.csv`, content };
 }

@@ -52,7 +52,11 @@ function assertUnpackedSize(bytes: Buffer): void {
       return false;
     },
   });
-  if (byteCount > MAX_UNPACKED_BYTES) throw new ApiError('import_limit_exceeded', `Unpacked byteCount=${byteCount} exceeds ${MAX_UNPACKED_BYTES}`);
+  if (byteCount > MAX_UNPACKED_BYTES)
+    throw new ApiError(
+      'import_limit_exceeded',
+      `Unpacked byteCount=${byteCount} exceeds ${MAX_UNPACKED_BYTES}`,
+    );
 }
 
 async function readXlsxGrid(bytes: Buffer): Promise<string[][]> {
