@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { serve } from '@hono/node-server';
 import { createApp } from './app.js';
 import { runCommand } from './cli/runCommand.js';
-import { startWorker } from './jobs/worker.js';
 import { migrateDatabase } from './db/migrate.js';
+import { startWorker } from './jobs/worker.js';
 import { HOUR_MS, MINUTE_MS } from './utils/time.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;

@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { buildProfile } from '../../../../dev/fake-api/fixtures';
+import { COURSE_ID } from '../../../../dev/fake-api/trainingFixtures';
 import { simulateFilePick } from '../../../../test/pickFile';
 import {
   expectText,
@@ -9,7 +10,6 @@ import {
   renderSignedInApp,
 } from '../../../../test/renderApp';
 import { startTestPhone } from '../../../../test/testPhone';
-import { COURSE_ID } from '../../../../dev/fake-api/trainingFixtures';
 import { MEGABYTE } from '../../../utils/files';
 
 const UPDATE_ROUTE = `PUT /courses/${COURSE_ID}`;

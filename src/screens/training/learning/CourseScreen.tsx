@@ -7,9 +7,9 @@ import { useCourse } from '../../../services/training';
 import { LoadError } from '../../common/QueryErrors';
 import { QueryView } from '../../common/QueryView';
 import type { ScreenProps } from '../../routes';
+import { useProgressDateFormat } from '../useProgressDateFormat';
 import { ModuleViewer } from '../viewer/ModuleViewer';
 import { UnavailablePanel } from '../viewer/ViewerPanel';
-import { useProgressDateFormat } from '../useProgressDateFormat';
 import { CompleteModuleButton } from './CompleteModuleButton';
 import { CourseOutline } from './CourseOutline';
 
