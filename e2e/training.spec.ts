@@ -58,8 +58,14 @@ test('acceptance check 12: a training video is unavailable offline and stays inc
   expect((await api.getCourse(course.id, employee.auth)).modules[0].isCompleted).toBe(false);
 });
 
-test('HR writes a course and an employee completes it', async ({ app, page }) => {
+test('HR writes a course and an employee completes it, with its onboarding step', async ({ app, page }) => {
   test.slow();
+  const template = await api.createOnboardingTemplate(
+    { name: 'Baker', steps: [{ title: 'Issue key card', owner: 'hr' }] },
+    hr.auth,
+  );
+  const run = await api.startOnboardingRun({ userId: employee.id, templateId: template.id }, hr.auth);
+
   await test.step('HR writes and publishes it', async () => {
     await app.signIn(hr);
     await app.pressButton('Courses');
@@ -82,12 +88,26 @@ test('HR writes a course and an employee completes it', async ({ app, page }) =>
     await app.pressButton('Publish course');
     await app.pressButton('Publish');
     await app.expectText('Eli Park');
+  });
+
+  await test.step('HR adds it to an onboarding run', async () => {
+    await app.returnToTabs();
+    await app.openTab('Onboarding');
+    await app.pressButton(/Eli Park/);
+    await app.pressButton('More actions');
+    await app.pressButton(/^Add a step/);
+    await app.pressButton(/^Course/);
+    await app.fillField('Title', 'Take the fire course');
+    await app.selectOption('Course', 'Fire safety');
+    await app.pressButton('Save step');
+    await app.expectText('Take the fire course');
     await app.signOut();
   });
 
   await test.step('the employee takes it', async () => {
     await app.signIn(employee);
-    await app.pressButton(/^Fire safety/);
+    await app.pressButton('Open your checklist');
+    await app.pressButton('Open the course');
     await playVideoToEnd(app);
     expect(await page.locator('video').getAttribute('src')).toContain(`${process.env.API_URL}/media/`);
     await app.pressButton('Mark complete');
@@ -110,6 +130,14 @@ test('HR writes a course and an employee completes it', async ({ app, page }) =>
     await app.pressButton(/^Fire safety/);
     await app.pressButton('Finished: 1');
     await app.expectText('Eli Park');
+    await app.returnToTabs();
+    await app.openTab('People');
+    await app.pressButton(/Eli Park/);
+    await expect(page.getByRole('button', { name: /^Fire safety Completed/ })).toBeVisible();
+  });
+  expect((await api.getOnboardingRun(run.id, hr.auth)).stepStates[1]).toMatchObject({
+    kind: 'course',
+    status: 'done',
   });
 });
 

@@ -12,6 +12,7 @@ export function buildRunStep(overrides: Partial<OnboardingRunStep> = {}): Onboar
     isRequiredBeforeFirstShift: false,
     profileSection: null,
     documentTypeId: null,
+    courseId: null,
     contentText: null,
     fileKey: null,
     file: null,

@@ -12,6 +12,7 @@ export interface DemoCourse {
   jobTitles?: string[];
   daysToComplete: number;
   ageDays: number;
+  isOnboardingStep?: boolean;
   modules: DemoModule[];
   /** The completed module count per username. Every other learner has finished the course. */
   partialProgress?: Record<string, number>;
@@ -39,6 +40,7 @@ export const DEMO_COURSES: DemoCourse[] = [
     roles: ['employee', 'manager'],
     daysToComplete: 21,
     ageDays: 9,
+    isOnboardingStep: true,
     modules: [
       { kind: 'video', title: 'Spotting fire risks', file: readDemoMedia('fire-risks.mp4') },
       buildDocument('Evacuation plan', [

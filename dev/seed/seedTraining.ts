@@ -1,11 +1,15 @@
 import {
+  addOnboardingStep,
   completeCourseModule,
   createCourse,
   listCourseLearners,
   listCourses,
   listJobTitles,
+  listOnboardingRuns,
+  listOnboardingTemplates,
   publishCourse,
   submitQuizAttempt,
+  updateOnboardingTemplate,
   uploadMedia,
   type CourseDefinition,
 } from '../../src/services/generated/api';
@@ -47,6 +51,20 @@ async function completeModules(
   }
 }
 
+async function addCourseToOnboarding({ auth }: DemoUser, { id, title }: CourseDefinition): Promise<void> {
+  const step = {
+    kind: 'course',
+    courseId: id,
+    title: `Take the ${title} course`,
+    owner: 'self',
+    dueDayOffset: 21,
+  } as const;
+  for (const template of (await listOnboardingTemplates(auth)).items)
+    await updateOnboardingTemplate(template.id, { ...template, steps: [...template.steps, step] }, auth);
+  for (const run of (await listOnboardingRuns({ status: 'open' }, auth)).items)
+    await addOnboardingStep(run.id, step, auth);
+}
+
 /** Runs once, while the organization has no course. */
 export async function seedTraining(demo: DemoOrganization): Promise<void> {
   const hr = demo.getUser(TEST_LOGINS.hr);
@@ -64,5 +82,6 @@ export async function seedTraining(demo: DemoOrganization): Promise<void> {
         ),
       ),
     );
+    if (demoCourse.isOnboardingStep) await addCourseToOnboarding(hr, course);
   }
 }

@@ -79,3 +79,12 @@ test('writing a course', async ({ app }) => {
   await app.expectText('Publish course');
   await captureScreen(app, 'training-draft');
 });
+
+test('training in an HR record', async ({ app }) => {
+  await app.signIn(buildDemoAccount(TEST_LOGINS.hr));
+  await captureScreen(app, 'training-home-hr');
+  await app.openTab('People');
+  await app.pressButton(/Ivo Lang/);
+  await app.getText('Welcome to Harbor').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'training-record');
+});

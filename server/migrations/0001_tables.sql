@@ -12,7 +12,7 @@ CREATE TYPE "public"."notification_subject_type" AS ENUM('employee_documents', '
 CREATE TYPE "public"."onboarding_profile_section" AS ENUM('personal_details', 'emergency_contacts');--> statement-breakpoint
 CREATE TYPE "public"."onboarding_event_type" AS ENUM('started', 'step_added', 'step_submitted', 'step_rejected', 'step_completed', 'step_waived', 'step_reopened', 'reminder_sent', 'completed', 'reopened', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."onboarding_run_status" AS ENUM('open', 'completed', 'cancelled');--> statement-breakpoint
-CREATE TYPE "public"."onboarding_step_kind" AS ENUM('task', 'profile_form', 'document', 'acknowledgement');--> statement-breakpoint
+CREATE TYPE "public"."onboarding_step_kind" AS ENUM('task', 'profile_form', 'document', 'acknowledgement', 'course');--> statement-breakpoint
 CREATE TYPE "public"."onboarding_step_owner" AS ENUM('self', 'hr');--> statement-breakpoint
 CREATE TYPE "public"."onboarding_step_status" AS ENUM('pending', 'pending_review', 'rejected', 'done', 'waived');--> statement-breakpoint
 CREATE TYPE "public"."checkpoint_kind" AS ENUM('qr', 'nfc');--> statement-breakpoint
@@ -280,6 +280,7 @@ CREATE TABLE "onboarding_run_steps" (
 	"is_required_before_first_shift" boolean NOT NULL,
 	"profile_section" "onboarding_profile_section",
 	"document_type_id" uuid,
+	"course_id" uuid,
 	"content_text" text,
 	"file_key" uuid,
 	"content_version" integer,
@@ -316,6 +317,7 @@ CREATE TABLE "onboarding_template_steps" (
 	"is_required_before_first_shift" boolean NOT NULL,
 	"profile_section" "onboarding_profile_section",
 	"document_type_id" uuid,
+	"course_id" uuid,
 	"content_text" text,
 	"file_key" uuid,
 	"content_version" integer,
@@ -529,6 +531,7 @@ ALTER TABLE "onboarding_events" ADD CONSTRAINT "onboarding_events_actor_id_users
 ALTER TABLE "onboarding_run_steps" ADD CONSTRAINT "onboarding_run_steps_run_id_onboarding_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."onboarding_runs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "onboarding_run_steps" ADD CONSTRAINT "onboarding_run_steps_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "onboarding_run_steps" ADD CONSTRAINT "onboarding_run_steps_document_type_id_document_types_id_fk" FOREIGN KEY ("document_type_id") REFERENCES "public"."document_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_run_steps" ADD CONSTRAINT "onboarding_run_steps_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "onboarding_run_steps" ADD CONSTRAINT "onboarding_run_steps_file_key_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "onboarding_run_steps" ADD CONSTRAINT "onboarding_run_steps_done_by_id_users_id_fk" FOREIGN KEY ("done_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "onboarding_runs" ADD CONSTRAINT "onboarding_runs_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -537,6 +540,7 @@ ALTER TABLE "onboarding_runs" ADD CONSTRAINT "onboarding_runs_template_id_onboar
 ALTER TABLE "onboarding_template_steps" ADD CONSTRAINT "onboarding_template_steps_template_id_onboarding_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."onboarding_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "onboarding_template_steps" ADD CONSTRAINT "onboarding_template_steps_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "onboarding_template_steps" ADD CONSTRAINT "onboarding_template_steps_document_type_id_document_types_id_fk" FOREIGN KEY ("document_type_id") REFERENCES "public"."document_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_template_steps" ADD CONSTRAINT "onboarding_template_steps_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "onboarding_template_steps" ADD CONSTRAINT "onboarding_template_steps_file_key_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "onboarding_templates" ADD CONSTRAINT "onboarding_templates_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkpoints" ADD CONSTRAINT "checkpoints_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

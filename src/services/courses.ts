@@ -19,11 +19,19 @@ import { usePagedQuery } from './usePagedQuery';
 
 /** Each row counts the whole organization's progress. */
 const COURSE_PAGE_SIZE = 15;
+const MAX_PAGE_SIZE = 500;
 
 export function useCourses(params: ListCoursesParams) {
   return usePagedQuery(['courses', params], (cursor) =>
     listCourses({ ...params, cursor, limit: COURSE_PAGE_SIZE }),
   );
+}
+
+export function usePublishedCourses() {
+  return useQuery({
+    queryKey: ['publishedCourses'],
+    queryFn: async () => (await listCourses({ status: 'published', limit: MAX_PAGE_SIZE })).items,
+  });
 }
 
 export function useCourseDefinition(id: string) {

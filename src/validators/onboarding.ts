@@ -36,6 +36,7 @@ export const stepFormSchema = addOnboardingStepBody
     if (step.dueDaySign !== 0 && !dueDayCountSchema.safeParse(step.dueDayCount).success)
       addIssue('dueDayCount', `Enter a whole number from 1 to ${addOnboardingStepBodyDueDayOffsetMax}`);
     if (step.kind === 'document' && !step.documentTypeId) addIssue('documentTypeId', 'Required');
+    if (step.kind === 'course' && !step.courseId) addIssue('courseId', 'Required');
     if (step.kind === 'acknowledgement' && !step.contentText && !step.storedFile && !step.pickedFile)
       addIssue('contentText', 'Write a text or add a PDF');
   });

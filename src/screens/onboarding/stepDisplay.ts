@@ -28,6 +28,12 @@ export const STEP_KIND_DISPLAYS: Record<
     icon: 'create-outline',
     tone: 'indigo',
   },
+  course: {
+    label: 'Course',
+    detail: 'Done when they finish the course',
+    icon: 'school-outline',
+    tone: 'green',
+  },
 };
 
 export const OWNER_LABELS: Record<OnboardingStepOwner, string> = { self: 'Starter', hr: 'HR' };

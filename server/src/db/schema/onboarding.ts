@@ -17,12 +17,14 @@ import { defineUserIdColumn } from './accounts.js';
 import { documentTypes } from './documents.js';
 import { files } from './files.js';
 import { defineOrgIdColumn } from './organization.js';
+import { courses } from './training.js';
 
 export const stepKind = pgEnum('onboarding_step_kind', [
   'task',
   'profile_form',
   'document',
   'acknowledgement',
+  'course',
 ]);
 export type StepKind = (typeof stepKind.enumValues)[number];
 export const stepOwner = pgEnum('onboarding_step_owner', ['self', 'hr']);
@@ -67,6 +69,7 @@ const defineStepColumns = () => ({
   // Each setting is null unless the step's kind uses it.
   profileSection: profileSection(),
   documentTypeId: uuid().references(() => documentTypes.id),
+  courseId: uuid().references(() => courses.id),
   contentText: text(),
   fileKey: uuid().references(() => files.key),
   /** The template version in which `contentText` or `fileKey` last changed. */

@@ -12,6 +12,7 @@ const DueDayOffsetSchema = z.int().min(-365).max(365).openapi({ description: 'Da
 const StepSettingsSchema = z.object({
   profileSection: allowNull(z.enum(profileSection.enumValues).openapi('ProfileSection')),
   documentTypeId: IdSchema.nullable(),
+  courseId: IdSchema.nullable(),
   contentText: createTextSchema(20_000).nullable(),
   fileKey: IdSchema.nullable(),
 });
@@ -20,6 +21,7 @@ export type StepSettings = z.infer<typeof StepSettingsSchema>;
 export const EMPTY_STEP_SETTINGS: StepSettings = {
   profileSection: null,
   documentTypeId: null,
+  courseId: null,
   contentText: null,
   fileKey: null,
 };

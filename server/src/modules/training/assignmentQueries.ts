@@ -1,11 +1,28 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { hrRecords } from '../../db/schema/hr.js';
+import { onboardingRuns, onboardingRunSteps } from '../../db/schema/onboarding.js';
 import { courseModules, courseProgress, courses } from '../../db/schema/training.js';
 import type { LocalDate } from '../../utils/time.js';
 import { buildEffectiveTermQuery } from '../hr/buildEffectiveTermQuery.js';
 import type { ProgressStatus } from './schemas.js';
+
+/** An onboarding step assigns its course to the new hire while it is pending. */
+export function selectPendingCourseSteps() {
+  return new QueryBuilder({ casing: 'snake_case' })
+    .select({ userId: onboardingRuns.userId, courseId: onboardingRunSteps.courseId })
+    .from(onboardingRuns)
+    .innerJoin(onboardingRunSteps, eq(onboardingRunSteps.runId, onboardingRuns.id))
+    .where(
+      and(
+        eq(onboardingRuns.status, 'open'),
+        eq(onboardingRunSteps.kind, 'course'),
+        eq(onboardingRunSteps.status, 'pending'),
+      ),
+    );
+}
 
 /** Whether the user in `users` may take the course in `courses`. Whoever has completed it may review it. */
 export function buildAssignmentCondition(today: LocalDate): SQL<boolean> {
@@ -14,6 +31,7 @@ export function buildAssignmentCondition(today: LocalDate): SQL<boolean> {
     ${courseProgress.completedAt} is not null
     or ${users.roles} && ${courses.roles}
     or ${users.id} = any(${courses.userIds})
+    or (${users.id}, ${courses.id}) in ${selectPendingCourseSteps()}
     or (cardinality(${courses.jobTitleIds}) > 0
       and exists (select from ${term} where ${term.jobTitleId} = any(${courses.jobTitleIds})))
   ))`;

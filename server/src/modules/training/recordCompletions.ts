@@ -1,6 +1,7 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { UserContext } from '../../context.js';
 import { courseModules, courseProgress } from '../../db/schema/training.js';
+import { syncOnboardingSteps } from './syncOnboardingSteps.js';
 
 /** Completes the course for `userId`, or for everyone, once no module is left. A module added later does not undo that. */
 export async function recordCompletions(
@@ -13,7 +14,7 @@ export async function recordCompletions(
     .select({ id: courseModules.id })
     .from(courseModules)
     .where(eq(courseModules.courseId, courseId));
-  await db
+  const rows = await db
     .update(courseProgress)
     .set({ completedAt: now })
     .where(
@@ -23,5 +24,8 @@ export async function recordCompletions(
         isNull(courseProgress.completedAt),
         sql`${courseProgress.completedModuleIds} @> array${moduleIds}`,
       ),
-    );
+    )
+    .returning({ userId: courseProgress.userId });
+  const completedUserIds = rows.map((row) => row.userId);
+  await syncOnboardingSteps(context, courseId, completedUserIds);
 }

@@ -14,6 +14,7 @@ import { useDisplayedData } from '../../common/useDisplayedData';
 import { EmployeeDocuments } from '../../documents/EmployeeDocuments';
 import { RecordOnboardingSection } from '../../onboarding/RecordOnboardingSection';
 import type { ScreenProps } from '../../routes';
+import { TrainingSection } from '../../training/TrainingSection';
 import { ContactSection } from './ContactSection';
 import { EmergencyContactsSection } from './EmergencyContactsSection';
 import { EmploymentSection } from './EmploymentSection';
@@ -46,6 +47,7 @@ function WorkTab({ record }: { record: HrRecord }) {
       <JobSection record={record} />
       <EmploymentSection record={record} />
       <RecordOnboardingSection record={record} />
+      <TrainingSection userId={record.userId} />
       {record.canViewAll && <NotesSection record={record} />}
     </>
   );

@@ -36,10 +36,12 @@ export function StepSheet({ run, step, onClose }: StepSheetProps) {
   if (form) return <form.Sheet {...form.sheetProps} />;
 
   const ManagementButton = step.done ? ReopenStepButton : WaiveStepButton;
+  // A completed course stays completed, so its step cannot be reopened.
+  const isFinal = step.kind === 'course' && step.status === 'done';
   const footer = (
     <>
       <StepAction run={run} step={step} onDone={onClose} />
-      {run.canManage && run.status !== 'cancelled' && (
+      {run.canManage && run.status !== 'cancelled' && !isFinal && (
         <ManagementButton run={run} step={step} onClose={onClose} />
       )}
     </>

@@ -37,6 +37,7 @@ function buildFormValues({ dueDayOffset = 0, ...step }: StepEditorSheetProps['st
     isRequiredBeforeFirstShift: step.isRequiredBeforeFirstShift ?? false,
     profileSection: step.profileSection ?? 'personal_details',
     documentTypeId: step.documentTypeId ?? null,
+    courseId: step.courseId ?? null,
     contentText: step.contentText ?? '',
     storedFile: step.file ?? null,
     pickedFile: null,

@@ -16,6 +16,7 @@ import { describeFile } from '../../../utils/files';
 import type { StepFormValues } from '../../../validators/onboarding';
 import { FileField } from '../../common/FileField';
 import { QueryView } from '../../common/QueryView';
+import { CourseField } from '../../training/CourseField';
 import { OWNER_LABELS } from '../stepDisplay';
 
 interface KindFieldsProps extends Pick<FieldProps<StepFormValues, unknown>, 'control'> {
@@ -118,10 +119,15 @@ function AcknowledgementFields({ control, upload }: KindFieldsProps) {
   );
 }
 
+function CourseFields({ control }: KindFieldsProps) {
+  return <CourseField control={control} name="courseId" label="Course" />;
+}
+
 /** The editor's fields that differ between kinds. A kind without OwnerField belongs to the new hire. */
 export const STEP_KIND_FIELDS: Record<OnboardingStepKind, ComponentType<KindFieldsProps>> = {
   task: OwnerField,
   profile_form: ProfileFormFields,
   document: DocumentFields,
   acknowledgement: AcknowledgementFields,
+  course: CourseFields,
 };

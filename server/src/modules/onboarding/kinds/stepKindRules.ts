@@ -13,6 +13,8 @@ export interface StepKindRules {
   settingKeys: (keyof StepSettings)[];
   /** Whether the owner may set `done` back to false. Otherwise only HR reopens the step. */
   isReversible?: boolean;
+  /** For work that cannot be done again. Not even HR reopens such a step once it is done. */
+  isFinal?: boolean;
   /** Checks the records that the settings refer to. `fieldPrefix` is the step's path in the request. */
   validateSettings?: (context: UserContext, step: StepDefinition, fieldPrefix: string) => Promise<void>;
   /** Does the step's work when its owner sets `done`, and throws unless its condition then holds. */

@@ -1,5 +1,6 @@
 import type { StepKind } from '../../../db/schema/onboarding.js';
 import { ACKNOWLEDGEMENT_RULES } from './acknowledgement.js';
+import { COURSE_RULES } from './course.js';
 import { DOCUMENT_RULES } from './document.js';
 import { PROFILE_FORM_RULES } from './profileForm.js';
 import type { StepKindRules } from './stepKindRules.js';
@@ -9,4 +10,5 @@ export const STEP_KINDS: Record<StepKind, StepKindRules> = {
   profile_form: PROFILE_FORM_RULES,
   document: DOCUMENT_RULES,
   acknowledgement: ACKNOWLEDGEMENT_RULES,
+  course: COURSE_RULES,
 };

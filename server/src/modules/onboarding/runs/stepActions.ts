@@ -91,6 +91,8 @@ export function reopenStep(context: UserContext, runId: string, order: number) {
   return manageRun(context, runId, async (context, run) => {
     const step = await getRunStep(context, runId, order);
     if (step.doneAt === null) return;
+    if (step.status === 'done' && STEP_KINDS[step.kind].isFinal)
+      throw new ApiError('step_already_done', `Step order=${order} of kind=${step.kind} cannot be reopened`);
     if (run.status === 'completed') await reopenRun(context, run);
     else assertRunOpen(run);
 

@@ -11,6 +11,7 @@ import { getToday } from '../../hr/recordRules.js';
 import { loadCourse } from '../courseQueries.js';
 import { recordAssignments } from '../recordAssignments.js';
 import { recordCompletions } from '../recordCompletions.js';
+import { syncOnboardingSteps } from '../syncOnboardingSteps.js';
 import { getCourseDefinition } from './getCourseDefinition.js';
 import { replaceModules } from './replaceModules.js';
 import type { CourseInput, CourseUpdate } from './schemas.js';
@@ -61,6 +62,7 @@ async function applyCourseChange(
   if (course.status !== 'draft' && (await db.$count(courseModules, eq(courseModules.courseId, id))) === 0)
     throw createFieldError('course_empty', 'modules', `status=${course.status} requires a module`);
   await recordCompletions(context, id);
+  if (values.status === 'archived') await syncOnboardingSteps(context, id);
   await recordAssignments(context, course, getToday(context));
   await recordCourseChange(context, values.status ?? 'updated', course);
   return getCourseDefinition(context, id);

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { OnboardingStepKind } from '../../../../services/generated/api';
+import { CourseAction } from './CourseAction';
 import { DocumentAction } from './DocumentAction';
 import { FormAction } from './FormAction';
 import type { StepActionProps } from './stepActionProps';
@@ -10,6 +11,7 @@ const ACTIONS: Record<OnboardingStepKind, ComponentType<StepActionProps>> = {
   profile_form: FormAction,
   document: DocumentAction,
   acknowledgement: FormAction,
+  course: CourseAction,
 };
 
 /** The button that does a step's work. Renders nothing when the current user has nothing to do. */
