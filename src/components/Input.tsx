@@ -30,7 +30,7 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function Input({ icon, hasError, trailing, onBlur, ...props }: InputProps) {
+export function Input({ icon, hasError, trailing, onBlur, style, ...props }: InputProps) {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -40,7 +40,7 @@ export function Input({ icon, hasError, trailing, onBlur, ...props }: InputProps
         placeholderTextColor={colors.secondary}
         cursorColor={colors.accent}
         maxFontSizeMultiplier={2}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[styles.input, props.multiline && styles.multiline, style]}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);

@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { SPACING } from '../../theme/tokens';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useBottomPadding } from './TabBarContext';
@@ -11,16 +15,18 @@ interface ScreenProps extends ScreenFrameProps {
   onRefresh?: () => Promise<unknown>;
   /** Stays above the home indicator and the keyboard. */
   footer?: ReactNode;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A page with scrolling content. */
-export function Screen({ onRefresh, footer, children, ...frameProps }: ScreenProps) {
+export function Screen({ onRefresh, footer, scrollViewRef, children, ...frameProps }: ScreenProps) {
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <ScreenFrame {...frameProps}>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
