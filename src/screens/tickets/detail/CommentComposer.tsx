@@ -51,6 +51,7 @@ export function CommentComposer({ ticketId, onSent }: { ticketId: string; onSent
             onChangeText={(newText) => setDraft(createDraft(newText))}
             maxLength={MAX_LENGTH}
             multiline
+            numberOfLines={text === '' ? 1 : undefined}
             style={styles.input}
           />
         </Column>

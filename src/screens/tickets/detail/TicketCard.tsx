@@ -1,9 +1,9 @@
+import { useCurrentUser } from '../../../auth/AuthContext';
 import { Card } from '../../../components/Card';
 import { DetailGrid } from '../../../components/DetailGrid';
 import { Row } from '../../../components/Layout';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
-import { useCurrentUser } from '../../../auth/AuthContext';
 import type { Ticket } from '../../../services/generated/api';
 import { useTicketDisplay } from '../useTicketDisplay';
 import { TicketFile } from './TicketFile';
@@ -30,7 +30,7 @@ export function TicketCard({ ticket }: { ticket: Ticket }) {
       ))}
       <DetailGrid
         details={[
-          { label: 'Assigned to', value: assigneeText },
+          { label: 'Assigned to', value: ticket.assigneeId ? assigneeText : 'Nobody' },
           { label: 'Raised by', value: isCreator ? 'You' : ticket.creatorName },
         ]}
       />
