@@ -19,6 +19,8 @@ CREATE TYPE "public"."checkpoint_kind" AS ENUM('qr', 'nfc');--> statement-breakp
 CREATE TYPE "public"."checkpoint_status" AS ENUM('active', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."shift_change_kind" AS ENUM('added', 'changed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."shift_status" AS ENUM('draft', 'published', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."ticket_comment_kind" AS ENUM('message', 'status_change', 'assignment', 'edit');--> statement-breakpoint
+CREATE TYPE "public"."ticket_status" AS ENUM('open', 'in_progress', 'done', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."exception_decision" AS ENUM('count_event', 'exclude_event', 'keep_time', 'trim_to_shifts', 'void_time', 'sick', 'leave', 'unexcused', 'keep_correction', 'keep_scan', 'keep_both');--> statement-breakpoint
 CREATE TYPE "public"."exception_kind" AS ENUM('rejected_event', 'unscheduled', 'site_mismatch', 'missing_check_in', 'missing_check_out', 'excessive_break', 'absent', 'correction_conflict');--> statement-breakpoint
 CREATE TYPE "public"."exception_status" AS ENUM('open', 'decided', 'resolved');--> statement-breakpoint
@@ -381,6 +383,46 @@ CREATE TABLE "shifts" (
 	CONSTRAINT "shifts_end_after_start" CHECK ("end" > "start")
 );
 --> statement-breakpoint
+CREATE TABLE "ticket_attachments" (
+	"org_id" uuid NOT NULL,
+	"ticket_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"file_key" uuid NOT NULL,
+	CONSTRAINT "ticket_attachments_ticket_id_position_pk" PRIMARY KEY("ticket_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ticket_comments_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"org_id" uuid NOT NULL,
+	"ticket_id" uuid NOT NULL,
+	"kind" "ticket_comment_kind" NOT NULL,
+	"author_id" uuid,
+	"body" text DEFAULT '' NOT NULL,
+	"status" "ticket_status",
+	"proof_key" uuid,
+	"assignee_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"title" text NOT NULL,
+	"category" text NOT NULL,
+	"description" text NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (normalize_text('#' || number::text || ' ' || title || ' ' || category || ' ' || description)) STORED NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"assignee_id" uuid,
+	"status" "ticket_status" DEFAULT 'open' NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"proof_key" uuid,
+	"proof_note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "tickets_proof_required" CHECK (status <> 'done' or proof_key is not null or proof_note is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "attendance_exceptions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -549,6 +591,18 @@ ALTER TABLE "sites" ADD CONSTRAINT "sites_org_id_organizations_id_fk" FOREIGN KE
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_attachments" ADD CONSTRAINT "ticket_attachments_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_attachments" ADD CONSTRAINT "ticket_attachments_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_attachments" ADD CONSTRAINT "ticket_attachments_file_key_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_comments" ADD CONSTRAINT "ticket_comments_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_comments" ADD CONSTRAINT "ticket_comments_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_comments" ADD CONSTRAINT "ticket_comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_comments" ADD CONSTRAINT "ticket_comments_proof_key_files_key_fk" FOREIGN KEY ("proof_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_comments" ADD CONSTRAINT "ticket_comments_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_proof_key_files_key_fk" FOREIGN KEY ("proof_key") REFERENCES "public"."files"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_exceptions" ADD CONSTRAINT "attendance_exceptions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_exceptions" ADD CONSTRAINT "attendance_exceptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "overtime_policies" ADD CONSTRAINT "overtime_policies_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -601,6 +655,11 @@ CREATE UNIQUE INDEX "sites_name_unique" ON "sites" USING btree ("org_id",lower("
 CREATE INDEX "shifts_user_index" ON "shifts" USING btree ("user_id","start");--> statement-breakpoint
 CREATE INDEX "shifts_org_index" ON "shifts" USING btree ("org_id","start","id");--> statement-breakpoint
 CREATE INDEX "shifts_pending_change_index" ON "shifts" USING btree ("org_id",greatest("end", previous_end)) WHERE pending_change is not null;--> statement-breakpoint
+CREATE INDEX "ticket_comments_ticket_index" ON "ticket_comments" USING btree ("ticket_id","sequence_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "tickets_number_unique" ON "tickets" USING btree ("org_id","number");--> statement-breakpoint
+CREATE INDEX "tickets_status_index" ON "tickets" USING btree ("org_id","status");--> statement-breakpoint
+CREATE INDEX "tickets_creator_index" ON "tickets" USING btree ("creator_id","status");--> statement-breakpoint
+CREATE INDEX "tickets_assignee_index" ON "tickets" USING btree ("assignee_id","status");--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_exceptions_subject_unique" ON "attendance_exceptions" USING btree ("user_id","kind","subject_id");--> statement-breakpoint
 CREATE INDEX "attendance_exceptions_user_index" ON "attendance_exceptions" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "attendance_exceptions_org_index" ON "attendance_exceptions" USING btree ("org_id","date");--> statement-breakpoint

@@ -19,7 +19,7 @@ function EffectList({
   effects: TerminationEffects;
   scheduledDate: LocalDate | null;
 }) {
-  const { cancelledShiftCount, unmanagedTeamNames } = effects;
+  const { cancelledShiftCount, unassignedTicketCount, unmanagedTeamNames } = effects;
   return (
     <ListCard>
       <ListRow
@@ -36,6 +36,13 @@ function EffectList({
         detail={cancelledShiftCount > 0 ? 'This cannot be undone' : null}
         leading={<IconBox icon="calendar-outline" tone={cancelledShiftCount > 0 ? 'amber' : 'neutral'} />}
       />
+      {unassignedTicketCount > 0 && (
+        <ListRow
+          title={`${formatCount(unassignedTicketCount, 'open ticket')} unassigned`}
+          detail="Managers are asked to assign someone else"
+          leading={<IconBox icon="chatbox-ellipses-outline" tone="amber" />}
+        />
+      )}
       {unmanagedTeamNames.length > 0 && (
         <ListRow
           title={`${formatCount(unmanagedTeamNames.length, 'team')} left without a manager`}

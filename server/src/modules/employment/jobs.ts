@@ -12,6 +12,7 @@ import { deactivateAccount } from '../accounts/accountStatus.js';
 import { recordSystemAuditEntry } from '../audit/recordAuditEntry.js';
 import { cancelRunOnTermination } from '../onboarding/runs/runStatus.js';
 import { cancelShiftsAfter } from '../shifts/cancelShiftsAfter.js';
+import { unassignOpenTickets } from '../tickets/assignTicket.js';
 import { ATTENDANCE_LIMITS } from '../timesheets/limits.js';
 import { lockUsers } from '../timesheets/recalculateTimesheets.js';
 
@@ -47,6 +48,7 @@ function deactivateDueUser(
     // A check-out after deactivation is rejected, so the last day's night shift must end first.
     if (!user || (await hasUnfinishedShift(context, userId, getStartOfDate(today, timezone)))) return;
     await deactivateAccount(context, user);
+    await unassignOpenTickets(context, user);
     await cancelShiftsAfter(context, user, context.now);
     await cancelRunOnTermination(context, userId);
     await recordSystemAuditEntry(context, user.orgId, { action: 'account.deactivated', subjectId: userId });

@@ -92,5 +92,9 @@ export const TerminationInputSchema = TerminationQuerySchema.extend({
 export type TerminationInput = z.infer<typeof TerminationInputSchema>;
 
 export const TerminationEffectsSchema = z
-  .object({ cancelledShiftCount: z.int(), unmanagedTeamNames: z.array(z.string()) })
+  .object({
+    cancelledShiftCount: z.int(),
+    unassignedTicketCount: z.int(),
+    unmanagedTeamNames: z.array(z.string()),
+  })
   .openapi('TerminationEffects');

@@ -13,6 +13,7 @@ import { getToday } from '../hr/recordRules.js';
 import { saveRecordUpdates } from '../hr/saveRecordUpdates.js';
 import { cancelRunOnTermination } from '../onboarding/runs/runStatus.js';
 import { cancelShiftsAfter, countShiftsAfter } from '../shifts/cancelShiftsAfter.js';
+import { countOpenTickets, unassignOpenTickets } from '../tickets/assignTicket.js';
 import type { TerminationInput } from './schemas.js';
 
 /** Never earlier than `now`, so a backdated departure leaves past shifts and hours unchanged. */
@@ -67,6 +68,7 @@ export async function getTerminationEffects(
       user,
       calculateDeactivationTime(context, lastWorkingDate),
     ),
+    unassignedTicketCount: await countOpenTickets(context, user),
     unmanagedTeamNames: await listUnmanagedTeamNames(context, userId, lastWorkingDate ?? getToday(context)),
   };
 }
@@ -101,6 +103,7 @@ export function terminateEmployment(
     if (isScheduled) return user;
 
     await deactivateAccount(context, user);
+    await unassignOpenTickets(context, user);
     await recordAuditEntry(context, { action: 'account.deactivated', subjectId: userId });
     return { ...user, active: false };
   });

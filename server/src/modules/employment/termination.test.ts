@@ -4,6 +4,12 @@ import { createTestUser, expectSuccess } from '../../../test/factories.js';
 import { sendRawRequest } from '../../../test/fileFactories.js';
 import { createHrWorkplace, getTestRecord, updateTestRecord } from '../../../test/hrFactories.js';
 import { db, dependencies, setTime } from '../../../test/testServer.js';
+import {
+  completeTestTicket,
+  createTestTicket,
+  listNotificationTitles,
+  putStatus,
+} from '../../../test/ticketFactories.js';
 import { createContext } from '../../context.js';
 import { shifts } from '../../db/schema/shifts.js';
 import { EMPLOYMENT_JOBS } from './jobs.js';
@@ -45,6 +51,7 @@ describe('effects', () => {
   it('counts the shifts that start after lastWorkingDate', async () => {
     expect(await getEffects(employee.id, { lastWorkingDate: '2026-06-03' })).toEqual({
       cancelledShiftCount: 1,
+      unassignedTicketCount: 0,
       unmanagedTeamNames: [],
     });
   });
@@ -156,5 +163,48 @@ describe('rehire', () => {
     expect((await hr.post(`/hr/${employee.id}/rehire`, { startDate: '2026-09-01' })).body.code).toBe(
       'user_already_active',
     );
+  });
+});
+
+describe('tickets', () => {
+  let startedTicket, doneTicket;
+
+  beforeEach(async () => {
+    startedTicket = await createTestTicket(manager, { assigneeId: employee.id });
+    await expectSuccess(putStatus(employee, startedTicket, 'in_progress'));
+    doneTicket = await completeTestTicket(
+      employee,
+      await createTestTicket(manager, { assigneeId: employee.id }),
+    );
+  });
+
+  const getTicket = ({ id }) => expectSuccess(manager.get(`/tickets/${id}`));
+
+  it('counts the open tickets among the effects', async () => {
+    expect((await getEffects(employee.id)).unassignedTicketCount).toBe(1);
+  });
+
+  it('unassigns only the open tickets', async () => {
+    await expectSuccess(hr.post(`/users/${employee.id}/deactivate`));
+    expect(await getTicket(startedTicket)).toMatchObject({ assigneeId: null, status: 'open' });
+    expect(await getTicket(doneTicket)).toMatchObject({ assigneeId: employee.id, status: 'done' });
+  });
+
+  it('notifies the creator', async () => {
+    await expectSuccess(hr.post(`/users/${employee.id}/deactivate`));
+    expect(await listNotificationTitles(manager, startedTicket)).toContain('Ticket 1 needs a new assignee');
+  });
+
+  it('unassigns after lastWorkingDate for a scheduled departure', async () => {
+    await terminateEmployee({ lastWorkingDate: '2026-06-03' });
+    expect((await getTicket(startedTicket)).assigneeId).toBe(employee.id);
+    await runJobsAt('2026-06-05T12:00:00Z');
+    expect((await getTicket(startedTicket)).assigneeId).toBeNull();
+  });
+
+  it('unassigns a ticket that is reopened after the deactivation', async () => {
+    await expectSuccess(hr.post(`/users/${employee.id}/deactivate`));
+    const { body } = await putStatus(manager, doneTicket, 'open', { comment: 'Still blank' });
+    expect(body).toMatchObject({ status: 'open', assigneeId: null });
   });
 });
