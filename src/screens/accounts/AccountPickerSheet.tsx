@@ -1,14 +1,11 @@
 import { useState } from 'react';
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { OptionRow } from '../../components/OptionRow';
-import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/sheet/Sheet';
 import type { Role, User } from '../../services/generated/api';
 import { useUsers } from '../../services/users';
 import { NoSearchResults } from '../common/NoSearchResults';
-import { PagedList } from '../common/PagedList';
+import { PersonOptionList } from '../common/PersonOptionList';
 import { formatRoles, ROLES } from '../common/roles';
 
 interface AccountPickerSheetProps {
@@ -40,21 +37,14 @@ export function AccountPickerSheet({
     );
   return (
     <Sheet {...sheetProps} hasList footer={<Button label="Done" onPress={sheetProps.onClose} />}>
-      <PagedList
+      <PersonOptionList
+        role="checkbox"
         query={query}
-        header={<SearchField placeholder="Search by name" onSearch={setSearch} />}
         emptyState={emptyState}
-        getKey={(user) => user.id}
-        renderRow={(user) => (
-          <OptionRow
-            role="checkbox"
-            label={user.displayName}
-            detail={formatRoles(user.roles)}
-            leading={<Avatar name={user.displayName} />}
-            isChecked={isChecked(user)}
-            onPress={() => onToggle(user)}
-          />
-        )}
+        getDetail={(user) => formatRoles(user.roles)}
+        isChecked={isChecked}
+        onSearch={setSearch}
+        onSelect={onToggle}
       />
     </Sheet>
   );

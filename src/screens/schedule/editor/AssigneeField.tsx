@@ -1,16 +1,12 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Avatar } from '../../../components/Avatar';
 import type { FieldProps } from '../../../components/form/fieldProps';
 import { PickerField } from '../../../components/form/PickerField';
-import { OptionRow } from '../../../components/OptionRow';
-import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { ShiftAssignee } from '../../../services/generated/api';
 import { useShiftAssignees } from '../../../services/schedule';
-import { NoSearchResults } from '../../common/NoSearchResults';
-import { PagedList } from '../../common/PagedList';
+import { PersonOptionList } from '../../common/PersonOptionList';
 
 interface AssigneeListProps {
   selectedId: string;
@@ -20,20 +16,12 @@ interface AssigneeListProps {
 function AssigneeList({ selectedId, onSelect }: AssigneeListProps) {
   const [search, setSearch] = useState('');
   return (
-    <PagedList
+    <PersonOptionList
+      role="radio"
       query={useShiftAssignees(search)}
-      header={<SearchField placeholder="Search by name" onSearch={setSearch} />}
-      emptyState={<NoSearchResults />}
-      getKey={(assignee) => assignee.id}
-      renderRow={(assignee) => (
-        <OptionRow
-          role="radio"
-          label={assignee.displayName}
-          leading={<Avatar name={assignee.displayName} />}
-          isChecked={assignee.id === selectedId}
-          onPress={() => onSelect(assignee)}
-        />
-      )}
+      isChecked={(assignee) => assignee.id === selectedId}
+      onSearch={setSearch}
+      onSelect={onSelect}
     />
   );
 }
