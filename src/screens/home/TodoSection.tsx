@@ -19,13 +19,14 @@ import { listTrainingTodos } from '../training/listTrainingTodos';
 
 const COLLAPSED_ITEM_COUNT = 5;
 
+/** In display order: what affects pay comes first. */
 const TODO_SOURCES = [
-  listTrainingTodos,
-  listTicketsTodos,
-  listOnboardingTodos,
   listReviewTodos,
   listScheduleTodos,
+  listOnboardingTodos,
   listDocumentsTodos,
+  listTicketsTodos,
+  listTrainingTodos,
   listHrTodos,
 ];
 

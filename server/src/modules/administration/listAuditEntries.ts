@@ -15,7 +15,7 @@ import type { AuditQuery } from './schemas.js';
 
 const ENTITIES_BY_CATEGORY = {
   accounts: ['account', 'team', 'permission'],
-  attendance: ['attendance', 'correction_request', 'exception', 'timesheet', 'period'],
+  attendance: ['attendance', 'correction_request', 'exception', 'timesheet', 'period', 'report'],
   settings: ['organization', 'site', 'checkpoint', 'overtime_policy'],
 };
 
