@@ -1,13 +1,13 @@
 import './src/device/native/intlPolyfills';
 import { registerRootComponent } from 'expo';
+import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './src/App';
 import { AuthController } from './src/auth/AuthController';
 import { registerBackgroundTask } from './src/device/native/backgroundTask';
+import { deleteTemporaryFiles } from './src/device/native/fileAccess';
 import { createNativeDevice } from './src/device/native/nativeDevice';
 import { syncShiftNotifications } from './src/screens/roster/notifications/shiftNotificationSync';
-import { deleteTemporaryFiles } from './src/device/native/fileAccess';
-import { useEffect } from 'react';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set at build time');

@@ -6,8 +6,8 @@ import type { AuthController } from '../../src/auth/AuthController';
 import { fakeDeviceStore } from '../device/fakeDeviceStore';
 import { ControlPanels } from './ControlPanels';
 import { FileDialogs } from './FileDialogs';
-import { ScanPanel } from './ScanPanel';
 import { NotificationPanel } from './NotificationPanel';
+import { ScanPanel } from './ScanPanel';
 
 const PHONE_INSETS = { top: 48, right: 0, bottom: 34, left: 0 };
 

@@ -5,16 +5,16 @@ import { buildDemoCode, type DemoCode } from './demoCodes';
 import { loadDemoOrganization } from './demoOrganization';
 import { buildEmail, seedAccounts } from './seedAccounts';
 import { seedAttendance } from './seedAttendance';
+import { seedDocuments } from './seedDocuments';
+import { seedHr } from './seedHr';
+import { seedOnboarding } from './seedOnboarding';
+import { seedReviews } from './seedReviews';
+import { seedSchedule } from './seedSchedule';
 import { connectClientToApp } from './seedServer';
 import { seedShifts } from './seedShifts';
-import { DEMO_ORG_CODE, TEST_LOGINS } from './testLogins';
-import { seedHr } from './seedHr';
-import { seedDocuments } from './seedDocuments';
-import { seedSchedule } from './seedSchedule';
-import { seedReviews } from './seedReviews';
-import { seedOnboarding } from './seedOnboarding';
 import { seedTickets } from './seedTickets';
 import { seedTraining } from './seedTraining';
+import { DEMO_ORG_CODE, TEST_LOGINS } from './testLogins';
 
 const FOREIGN_CODES: DemoCode[] = [
   {

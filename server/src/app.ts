@@ -7,8 +7,8 @@ import type { Dependencies } from './context.js';
 import { ApiError } from './http/errors.js';
 import { handleError } from './http/handleError.js';
 import type { AppEnv } from './http/router.js';
-import { apiRoutes } from './routes.js';
 import { trackRequests } from './http/trackRequests.js';
+import { apiRoutes } from './routes.js';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 

@@ -1,7 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Scan } from '../offline/CheckpointCache';
+import { CorrectionRequestQueue } from '../offline/CorrectionRequestQueue';
 import type { EventQueue } from '../offline/EventQueue';
 import { syncPendingEvents } from '../offline/syncPendingEvents';
 import { SyncScheduler } from '../offline/SyncScheduler';
@@ -16,8 +18,6 @@ import {
   type Profile,
 } from '../services/generated/api';
 import type { TokenStore } from '../services/TokenStore';
-import { randomUUID } from 'expo-crypto';
-import { CorrectionRequestQueue } from '../offline/CorrectionRequestQueue';
 
 const CACHE_NAME = 'profile';
 

@@ -17,8 +17,8 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { ScanFlowProvider } from '../screens/clock/ScanFlowProvider';
 import { ShiftNotificationEffects } from '../screens/roster/notifications/ShiftNotificationEffects';
 import { useColors } from '../theme/ThemeContext';
-import { MainNavigator } from './MainNavigator';
 import { MINUTE_MS } from '../utils/duration';
+import { MainNavigator } from './MainNavigator';
 
 function SignedInNavigator() {
   const session = useUserSession();

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { OvertimePolicy, MonitorFilter, CheckpointKind, Role, User } from '../services/generated/api';
-import type { HrScreenParams } from './hr/screenParams';
-import type { DocumentsScreenParams } from './documents/screenParams';
-import type { ScheduleScreenParams } from './schedule/screenParams';
 import type { LocalDate } from '../utils/dates';
+import type { DocumentsScreenParams } from './documents/screenParams';
+import type { HrScreenParams } from './hr/screenParams';
 import type { OnboardingScreenParams } from './onboarding/screenParams';
 import type { ReportsScreenParams } from './reports/screenParams';
+import type { ScheduleScreenParams } from './schedule/screenParams';
 import type { TicketsScreenParams } from './tickets/screenParams';
 import type { TrainingScreenParams } from './training/screenParams';
 

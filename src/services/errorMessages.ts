@@ -1,13 +1,13 @@
 import { isAxiosError } from 'axios';
 import { getErrorResponse, isConnectionError } from './apiErrors';
-import type { ErrorCode } from './generated/api';
-import { HR_ERROR_MESSAGES } from './errorMessages/hr';
 import { DOCUMENTS_ERROR_MESSAGES } from './errorMessages/documents';
-import { SCHEDULE_ERROR_MESSAGES } from './errorMessages/schedule';
+import { HR_ERROR_MESSAGES } from './errorMessages/hr';
 import { ONBOARDING_ERROR_MESSAGES } from './errorMessages/onboarding';
 import { REPORTS_ERROR_MESSAGES } from './errorMessages/reports';
+import { SCHEDULE_ERROR_MESSAGES } from './errorMessages/schedule';
 import { TICKETS_ERROR_MESSAGES } from './errorMessages/tickets';
 import { TRAINING_ERROR_MESSAGES } from './errorMessages/training';
+import type { ErrorCode } from './generated/api';
 
 const ERROR_MESSAGES: Record<ErrorCode, string> = {
   // General

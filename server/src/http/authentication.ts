@@ -1,12 +1,12 @@
 import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import type { Context, CurrentUser } from '../context.js';
+import { definePreparedQuery } from '../db/preparedQueries.js';
 import { permissions, users } from '../db/schema/accounts.js';
 import { authSessions } from '../db/schema/auth.js';
 import { overtimePolicies } from '../db/schema/timesheets.js';
 import { ApiError } from './errors.js';
 import { resolvePermissions, type PermissionOverride } from './permissions.js';
 import { verifyToken, type TokenAudience } from './tokens.js';
-import { definePreparedQuery } from '../db/preparedQueries.js';
 
 const selectAuthSession = definePreparedQuery('select_auth_session', (db) => {
   const timezoneQuery = db

@@ -1,8 +1,8 @@
-import { HR_ERROR_STATUSES } from './errorCodes/hr.js';
 import { DOCUMENTS_ERROR_STATUSES } from './errorCodes/documents.js';
-import { SCHEDULE_ERROR_STATUSES } from './errorCodes/schedule.js';
+import { HR_ERROR_STATUSES } from './errorCodes/hr.js';
 import { ONBOARDING_ERROR_STATUSES } from './errorCodes/onboarding.js';
 import { REPORTS_ERROR_STATUSES } from './errorCodes/reports.js';
+import { SCHEDULE_ERROR_STATUSES } from './errorCodes/schedule.js';
 import { TICKETS_ERROR_STATUSES } from './errorCodes/tickets.js';
 import { TRAINING_ERROR_STATUSES } from './errorCodes/training.js';
 

@@ -6,10 +6,10 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { SPACING } from '../../theme/tokens';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useBottomPadding } from './TabBarContext';
 import { useRefreshControl } from './useRefreshControl';
-import { ScreenFooter } from './ScreenFooter';
 
 interface ScreenProps extends ScreenFrameProps {
   onRefresh?: () => Promise<unknown>;

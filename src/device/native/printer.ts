@@ -1,8 +1,8 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import type { Printer } from '../Device';
-import { ignorePrintCancellation } from './ignorePrintCancellation';
 import { nativeFileAccess } from './fileAccess';
+import { ignorePrintCancellation } from './ignorePrintCancellation';
 
 /** A4 in points. The library's default is US Letter. */
 const PAGE_SIZE = { width: 595, height: 842 };

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import { useCurrentUser } from '../../auth/AuthContext';
 import { ListCard } from '../../components/Card';
 import { IconBox } from '../../components/IconBox';
@@ -5,7 +6,6 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/screen/Screen';
 import { Section } from '../../components/Section';
 import { useAppNavigation, type AppNavigation } from '../routes';
-import { groupBy } from 'es-toolkit';
 
 function listAdminLinks({ navigate }: AppNavigation) {
   return [

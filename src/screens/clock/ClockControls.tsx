@@ -3,14 +3,14 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useNow } from '../../hooks/useNow';
 import { canStartNewSession, getClockStatus } from '../../offline/clockState';
 import type { OpenSession, CheckpointKind } from '../../services/generated/api';
 import { useHasNfc } from '../common/useHasNfc';
+import { ForgottenCheckOutSheet } from './ForgottenCheckOutSheet';
 import { useHasRequestedCheckOut, type Clock } from './useClock';
 import { useClockActions } from './useClockActions';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { ForgottenCheckOutSheet } from './ForgottenCheckOutSheet';
 
 interface ScanButtonsProps {
   label: string;

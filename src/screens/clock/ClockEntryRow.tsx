@@ -3,14 +3,14 @@ import { IconBox } from '../../components/IconBox';
 import { ListRow } from '../../components/ListRow';
 import { Pill, type PillProps } from '../../components/Pill';
 import { Text } from '../../components/Text';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import type { EventReview } from '../../services/generated/api';
 import { formatDate, type LocalDate } from '../../utils/dates';
 import { countMinutes, formatDuration } from '../../utils/duration';
 import { joinDetails } from '../../utils/text';
-import type { ClockEntry } from './clockEntries';
-import { useDisclosure } from '../../hooks/useDisclosure';
 import { EVENT_TYPES, REJECT_REASON_TEXTS } from '../attendance/attendanceTexts';
 import { CorrectionRequestSheet } from '../attendance/CorrectionRequestSheet';
+import type { ClockEntry } from './clockEntries';
 
 const SYNC_STATE_PILLS: Record<ClockEntry['syncState'], PillProps> = {
   pending: { label: 'Waiting to sync', tone: 'amber' },

@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useUserSession } from '../../auth/AuthContext';
 import { useTimeFormat } from '../../auth/useTimeFormat';
 import { Banner } from '../../components/Banner';
@@ -17,8 +19,6 @@ import { ClockView } from './ClockView';
 import { findDisplayedShift } from './sessionDisplay';
 import { SyncBanner } from './SyncBanner';
 import { useClock, type Clock } from './useClock';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 
 const MAX_ENTRY_COUNT = 8;
 

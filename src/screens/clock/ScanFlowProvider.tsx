@@ -5,9 +5,9 @@ import { NfcPromptSheet } from '../common/NfcPromptSheet';
 import type { ScanEventType } from '../routes';
 import { RECORD_ERROR_TEXTS, SCAN_TITLES } from './clockTexts';
 import { ConfirmationSheet } from './ConfirmationSheet';
-import { useScanRecorder } from './useScanRecorder';
 import { ForgottenCheckOutSheet } from './ForgottenCheckOutSheet';
 import { useHasRequestedCheckOut } from './useClock';
+import { useScanRecorder } from './useScanRecorder';
 
 interface ScanFlow {
   openNfcPrompt: (eventType: ScanEventType) => void;

@@ -1,7 +1,7 @@
 import { listEventsMissingFromSnapshot } from '../../offline/clockState';
 import type { QueuedEvent } from '../../offline/EventQueue';
-import type { Clock } from './useClock';
 import type { EventReview } from '../../services/generated/api';
+import type { Clock } from './useClock';
 
 export interface ClockEntry extends Pick<
   QueuedEvent,

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCurrentUser, useHasPermission, useUserSession } from '../../auth/AuthContext';
 import { Avatar } from '../../components/Avatar';
 import { Screen } from '../../components/screen/Screen';
+import { Section } from '../../components/Section';
 import { CardSkeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../hooks/useNow';
@@ -13,16 +14,15 @@ import { getFirstName } from '../../utils/text';
 import { ClockView } from '../clock/ClockView';
 import { QueryView } from '../common/QueryView';
 import { InboxButton } from '../inbox/InboxButton';
+import { MonitorStats } from '../monitor/MonitorStats';
+import { hasOpenOnboarding, OnboardingHomeCard } from '../onboarding/OnboardingHomeCard';
+import { PayrollCard } from '../reports/PayrollCard';
 import type { ScreenProps } from '../routes';
 import { HomeTiles } from './HomeTiles';
 import { SetupSection } from './SetupSection';
 import { ShiftCard } from './ShiftCard';
 import { TodoSection } from './TodoSection';
 import { WeekCard } from './WeekCard';
-import { MonitorStats } from '../monitor/MonitorStats';
-import { Section } from '../../components/Section';
-import { hasOpenOnboarding, OnboardingHomeCard } from '../onboarding/OnboardingHomeCard';
-import { PayrollCard } from '../reports/PayrollCard';
 
 function getGreeting(hour: number): string {
   if (hour >= 4 && hour < 12) return 'Good morning';

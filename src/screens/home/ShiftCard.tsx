@@ -1,5 +1,6 @@
 import { useTimeFormat } from '../../auth/useTimeFormat';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { FeaturedCard } from '../../components/FeaturedCard';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -14,7 +15,6 @@ import { CLOCK_STATUS_PILLS, describeShiftStart } from '../clock/clockTexts';
 import { calculateTimerMs, findDisplayedShift } from '../clock/sessionDisplay';
 import type { Clock } from '../clock/useClock';
 import { useClockActions } from '../clock/useClockActions';
-import { Card } from '../../components/Card';
 
 /** A 24-hour range fits the figure style at 320 points; longer text needs the title style. */
 const MAX_FIGURE_LENGTH = 13;

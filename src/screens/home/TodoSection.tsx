@@ -7,15 +7,15 @@ import { IconBox } from '../../components/IconBox';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import type { Dashboard } from '../../services/generated/api';
-import { useAppNavigation } from '../routes';
-import type { TodoContext } from './todoItem';
-import { listHrTodos } from '../hr/listHrTodos';
 import { listDocumentsTodos } from '../documents/listDocumentsTodos';
-import { listScheduleTodos } from '../schedule/listScheduleTodos';
-import { listReviewTodos } from '../review/listReviewTodos';
+import { listHrTodos } from '../hr/listHrTodos';
 import { listOnboardingTodos } from '../onboarding/listOnboardingTodos';
+import { listReviewTodos } from '../review/listReviewTodos';
+import { useAppNavigation } from '../routes';
+import { listScheduleTodos } from '../schedule/listScheduleTodos';
 import { listTicketsTodos } from '../tickets/listTicketsTodos';
 import { listTrainingTodos } from '../training/listTrainingTodos';
+import type { TodoContext } from './todoItem';
 
 const COLLAPSED_ITEM_COUNT = 5;
 

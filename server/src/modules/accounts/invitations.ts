@@ -3,11 +3,11 @@ import { sortBy } from 'es-toolkit';
 import { runInTransaction, type Context, type UserContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { credentials } from '../../db/schema/auth.js';
+import { buildScopeCondition } from '../../http/scope.js';
 import { recordAuditEntries } from '../audit/recordAuditEntry.js';
 import { mailSignInCodeJob } from '../auth/mailSignInCodeJob.js';
 import { createSignInCodes } from '../auth/signInCodes.js';
 import { canManageRoles } from './accountGuards.js';
-import { buildScopeCondition } from '../../http/scope.js';
 
 interface InviteeFilter {
   createdSince?: Date;

@@ -5,8 +5,8 @@ import { teamMembers, users } from '../../db/schema/accounts.js';
 import { credentials } from '../../db/schema/auth.js';
 import { ApiError, requireFound } from '../../http/errors.js';
 import { buildCursorCondition, buildPage } from '../../http/pagination.js';
-import type { UserQuery } from './schemas.js';
 import { buildScopeCondition } from '../../http/scope.js';
+import type { UserQuery } from './schemas.js';
 
 const userColumns = {
   id: users.id,

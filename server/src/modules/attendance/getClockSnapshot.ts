@@ -3,16 +3,16 @@ import type { UserContext } from '../../context.js';
 import { attendanceCorrections, correctionRequests, attendanceEvents } from '../../db/schema/attendance.js';
 import { checkpoints } from '../../db/schema/organization.js';
 import { addDaysToDate, addMs, DAY_MS, getLocalDate } from '../../utils/time.js';
+import { listCachedCheckpoints } from '../organization/checkpoints.js';
 import { listOwnPublishedShifts } from '../shifts/shiftQueries.js';
+import { applyCorrections } from '../timesheets/applyCorrections.js';
 import { buildWorkSessions } from '../timesheets/buildWorkSessions.js';
 import { ATTENDANCE_LIMITS } from '../timesheets/limits.js';
 import { loadAttendanceWindow } from '../timesheets/loadAttendanceWindow.js';
 import { calculateShiftDeadline } from '../timesheets/shiftMatching.js';
 import { sortEvents } from '../timesheets/sortEvents.js';
 import { buildEventResult } from './buildEventResult.js';
-import { applyCorrections } from '../timesheets/applyCorrections.js';
 import { selectCorrectionRequests } from './correctionRequests.js';
-import { listCachedCheckpoints } from '../organization/checkpoints.js';
 
 const PAST_DAY_COUNT = 14;
 const FUTURE_DAY_COUNT = 30;

@@ -6,9 +6,9 @@ import { buildPage, buildSinglePage } from '../../http/pagination.js';
 import { buildScopeCondition } from '../../http/scope.js';
 import { getLocalDate } from '../../utils/time.js';
 import { listSites } from '../organization/sites.js';
+import { countOpenExceptions } from './exceptionQueries.js';
 import { loadMonitorRows, type MonitorRow } from './loadMonitorRows.js';
 import type { MonitorQuery, MonitorStatus } from './monitorSchemas.js';
-import { countOpenExceptions } from './exceptionQueries.js';
 
 /** Problems first. */
 const SORT_ORDER: (MonitorStatus | 'late')[] = [

@@ -2,20 +2,20 @@ import { min } from 'date-fns/min';
 import { and, eq, sql } from 'drizzle-orm';
 import { differenceBy, keyBy, uniqBy } from 'es-toolkit';
 import { runInTransaction, type UserContext } from '../../context.js';
+import { definePreparedInsert, definePreparedQuery, matchAnyPlaceholder } from '../../db/preparedQueries.js';
 import { users } from '../../db/schema/accounts.js';
 import { attendanceEvents } from '../../db/schema/attendance.js';
 import { checkpoints } from '../../db/schema/organization.js';
 import { addMs } from '../../utils/time.js';
+import type { RecordedEvent } from '../timesheets/applyCorrections.js';
 import { deriveAttendance } from '../timesheets/deriveAttendance.js';
+import { findEventDate, findEventSession, listChangedDates } from '../timesheets/eventDates.js';
 import { type AttendanceWindow, loadAttendanceWindow } from '../timesheets/loadAttendanceWindow.js';
 import { lockUsers } from '../timesheets/recalculateTimesheets.js';
 import { saveDerivedAttendance } from '../timesheets/saveDerivedAttendance.js';
 import { buildEventResult } from './buildEventResult.js';
 import { evaluateEvent, requiresScan } from './evaluateEvent.js';
 import type { EventBatch, EventInput } from './schemas.js';
-import type { RecordedEvent } from '../timesheets/applyCorrections.js';
-import { findEventDate, findEventSession, listChangedDates } from '../timesheets/eventDates.js';
-import { definePreparedInsert, definePreparedQuery, matchAnyPlaceholder } from '../../db/preparedQueries.js';
 
 const selectCheckpoints = definePreparedQuery('select_checkpoints', (db) =>
   db

@@ -1,6 +1,6 @@
 import type { UserContext } from '../../context.js';
-import type { LocalDate } from '../../utils/time.js';
 import { formatDate } from '../../utils/formatDate.js';
+import type { LocalDate } from '../../utils/time.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
 
 export async function notifyAboutDay(

@@ -1,13 +1,13 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireEventSyncToken, requirePermission } from '../../http/requirePermission.js';
 import { createRouter, describeBody, describeResponses } from '../../http/router.js';
-import { getClockSnapshot } from './getClockSnapshot.js';
-import { ingestEvents } from './ingestEvents.js';
-import { ClockResponseSchema, EventBatchResultSchema, EventBatchSchema } from './schemas.js';
 import { AttendanceDaySchema, DayParamsSchema } from './correctionSchemas.js';
 import { getAttendanceDay } from './getAttendanceDay.js';
+import { getClockSnapshot } from './getClockSnapshot.js';
 import { getMonitor, listMonitorTeams } from './getMonitor.js';
+import { ingestEvents } from './ingestEvents.js';
 import { MonitorPageSchema, MonitorQuerySchema, MonitorTeamPageSchema } from './monitorSchemas.js';
+import { ClockResponseSchema, EventBatchResultSchema, EventBatchSchema } from './schemas.js';
 
 export const attendanceRoutes = createRouter();
 

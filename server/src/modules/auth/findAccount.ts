@@ -2,8 +2,8 @@ import { and, eq, getTableColumns, or } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { organizations } from '../../db/schema/organization.js';
-import type { AccountReference } from './schemas.js';
 import { computeSha256 } from '../../utils/digest.js';
+import type { AccountReference } from './schemas.js';
 
 export async function findActiveAccount({ db }: Context, { orgCode, identifier }: AccountReference) {
   const [account] = await db

@@ -5,11 +5,11 @@ import { runInTransaction, type Context, type UserContext } from '../../context.
 import { getSingleRow } from '../../db/queries.js';
 import { authSessions, credentials } from '../../db/schema/auth.js';
 import { createFieldError } from '../../http/errors.js';
+import { consumeAttempt } from '../../http/rateLimiters.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { endUserAuthSessions } from './authSessions.js';
 import type { PasswordInput } from './schemas.js';
 import { deleteSignInCodes } from './signInCodes.js';
-import { consumeAttempt } from '../../http/rateLimiters.js';
 
 /** Verified when a user has no password, so that both cases take the same time. */
 const UNMATCHABLE_HASH = hashSync(randomUUID());

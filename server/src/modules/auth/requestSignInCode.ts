@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.js';
+import { consumeAttempt } from '../../http/rateLimiters.js';
+import { computeSha256 } from '../../utils/digest.js';
 import { buildAccountKey, findActiveAccount } from './findAccount.js';
 import { mailSignInCodeJob } from './mailSignInCodeJob.js';
 import type { AccountReference } from './schemas.js';
-import { computeSha256 } from '../../utils/digest.js';
-import { consumeAttempt } from '../../http/rateLimiters.js';
 
 export async function requestSignInCode(
   context: Context,

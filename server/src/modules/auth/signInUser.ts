@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.js';
 import { ApiError } from '../../http/errors.js';
+import { assertBelowLimit, consumeAttempt } from '../../http/rateLimiters.js';
 import { computeSha256 } from '../../utils/digest.js';
 import { createAuthSession } from './authSessions.js';
 import { buildAccountKey, findActiveAccount } from './findAccount.js';
 import { verifyPassword } from './passwords.js';
 import type { LoginInput } from './schemas.js';
 import { consumeSignInCode } from './signInCodes.js';
-import { assertBelowLimit, consumeAttempt } from '../../http/rateLimiters.js';
 
 export async function signInUser(context: Context, input: LoginInput, clientAddress: string) {
   const { accountFailures, addressFailures } = context.rateLimiters;

@@ -1,15 +1,15 @@
 import type { UserContext } from '../../context.js';
 import { countUnreadNotifications } from '../notifications/inbox.js';
-import { getSetupSummary } from './getSetupSummary.js';
-import { getWeekSummary } from './getWeekSummary.js';
-import { getHrSummary } from './getHrSummary.js';
-import { getDocumentsSummary } from './getDocumentsSummary.js';
-import { getScheduleSummary } from './getScheduleSummary.js';
 import { getMonitorCounts, getReviewSummary } from './getAttendanceSummary.js';
+import { getDocumentsSummary } from './getDocumentsSummary.js';
+import { getHrSummary } from './getHrSummary.js';
 import { getOnboardingSummary } from './getOnboardingSummary.js';
 import { getReportsSummary } from './getReportsSummary.js';
+import { getScheduleSummary } from './getScheduleSummary.js';
+import { getSetupSummary } from './getSetupSummary.js';
 import { getTicketsSummary } from './getTicketsSummary.js';
 import { getTrainingSummary } from './getTrainingSummary.js';
+import { getWeekSummary } from './getWeekSummary.js';
 
 export async function getDashboard(context: UserContext) {
   const { permissions } = context.currentUser;

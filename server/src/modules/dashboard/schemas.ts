@@ -1,12 +1,12 @@
 import { z } from '@hono/zod-openapi';
 import { allowNull } from '../../http/schemas.js';
-import { HrSummarySchema } from './getHrSummary.js';
-import { DocumentsSummarySchema } from './getDocumentsSummary.js';
-import { ScheduleSummarySchema } from './getScheduleSummary.js';
 import { MonitorCountsSchema } from '../attendance/monitorSchemas.js';
 import { ReviewSummarySchema } from './getAttendanceSummary.js';
+import { DocumentsSummarySchema } from './getDocumentsSummary.js';
+import { HrSummarySchema } from './getHrSummary.js';
 import { OnboardingSummarySchema } from './getOnboardingSummary.js';
 import { ReportsSummarySchema } from './getReportsSummary.js';
+import { ScheduleSummarySchema } from './getScheduleSummary.js';
 import { TicketsSummarySchema } from './getTicketsSummary.js';
 import { TrainingSummarySchema } from './getTrainingSummary.js';
 

@@ -4,9 +4,9 @@ import { users } from '../../db/schema/accounts.js';
 import { auditEntries } from '../../db/schema/audit.js';
 import { buildPage } from '../../http/pagination.js';
 import { requireUserInScope } from '../../http/scope.js';
+import { formatChanges } from './formatChanges.js';
 import { loadNameResolver } from './references.js';
 import type { HistoryQuery } from './schemas.js';
-import { formatChanges } from './formatChanges.js';
 
 /** Other entries about a user, such as attendance corrections, are outside `hr.view`. */
 const ACTION_PATTERNS = ['hr_record.%', 'account.%', 'document.%', 'onboarding%'];

@@ -4,10 +4,10 @@ import { getSingleRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { shifts } from '../../db/schema/shifts.js';
 import { attendanceExceptions, timesheets, workSessions } from '../../db/schema/timesheets.js';
+import { buildScopeCondition } from '../../http/scope.js';
 import { addDaysToDate, getLocalDate, getStartOfDate, type LocalDate } from '../../utils/time.js';
 import { buildLockedCondition, loadLockedDates } from './periodLocks.js';
 import type { DateRange } from './schemas.js';
-import { buildScopeCondition } from '../../http/scope.js';
 
 const MAX_LISTED_DAY_COUNT = 200;
 

@@ -1,12 +1,12 @@
 import { sql, and, eq, exists, gte, inArray, type SQL } from 'drizzle-orm';
 import { QueryBuilder, type PgColumn } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
+import { definePreparedQuery } from '../../db/preparedQueries.js';
 import { periodLocks } from '../../db/schema/timesheets.js';
 import { ApiError } from '../../http/errors.js';
 import type { LocalDate } from '../../utils/time.js';
 import { getPolicyDate } from './policyCalendar.js';
 import { loadPolicies } from './policyQueries.js';
-import { definePreparedQuery } from '../../db/preparedQueries.js';
 
 export function createPeriodLockedError(date: LocalDate): ApiError {
   return new ApiError('period_locked', `Period locked: date=${date}`);

@@ -1,9 +1,9 @@
 import { sql, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { definePreparedQuery } from '../../db/preparedQueries.js';
 import { overtimePolicies } from '../../db/schema/timesheets.js';
 import { getStartOfDate } from '../../utils/time.js';
 import type { PolicyHistory } from './policyCalendar.js';
-import { definePreparedQuery } from '../../db/preparedQueries.js';
 
 const FIRST_POLICY_DATE = '2000-01-03';
 

@@ -1,11 +1,11 @@
 import type { SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
+import { addMs } from '../../utils/time.js';
 import { deriveAttendance } from './deriveAttendance.js';
 import { MARGIN_MS, loadAttendanceWindow, type UserReference } from './loadAttendanceWindow.js';
-import { saveDerivedAttendance } from './saveDerivedAttendance.js';
 import { createPeriodLockedError } from './periodLocks.js';
-import { addMs } from '../../utils/time.js';
+import { saveDerivedAttendance } from './saveDerivedAttendance.js';
 
 /** Serializes changes to each user's attendance inputs. The fixed order prevents deadlocks. */
 export function lockUsers({ db }: Context, condition: SQL): Promise<UserReference[]> {

@@ -9,15 +9,15 @@ import {
   publishTestShift,
   uploadEvents,
 } from '../../../test/attendanceFactories.js';
+import { buildChange, postCorrection } from '../../../test/correctionFactories.js';
 import { expectSuccess, createTestUser, createTestWorkplace } from '../../../test/factories.js';
 import { db, dependencies, setTime } from '../../../test/testServer.js';
+import { createContext } from '../../context.js';
 import { attendanceCorrections, attendanceEvents } from '../../db/schema/attendance.js';
 import { shifts } from '../../db/schema/shifts.js';
 import { HOUR_MS } from '../../utils/time.js';
 import { deriveAttendance } from './deriveAttendance.js';
 import { loadPolicies } from './policyQueries.js';
-import { buildChange, postCorrection } from '../../../test/correctionFactories.js';
-import { createContext } from '../../context.js';
 import { recalculateTimesheets } from './recalculateTimesheets.js';
 
 const formatTime = (dayIndex, hour) =>

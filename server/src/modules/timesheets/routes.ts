@@ -1,6 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requirePermission } from '../../http/requirePermission.js';
 import { createRouter, describeBody, describeResponses } from '../../http/router.js';
+import { approveTimesheets, listTimesheetsByUser } from './approvals.js';
 import { listTimesheets } from './listTimesheets.js';
 import {
   ApprovalInputSchema,
@@ -10,7 +11,6 @@ import {
   TimesheetPageSchema,
   TimesheetQuerySchema,
 } from './schemas.js';
-import { approveTimesheets, listTimesheetsByUser } from './approvals.js';
 
 export const timesheetRoutes = createRouter();
 

@@ -4,8 +4,6 @@ import type { LocalDate } from '../../utils/time.js';
 import type { WorkSession } from './buildWorkSessions.js';
 import type { TimesheetFigures } from './calculateTimesheets.js';
 import type { DerivedAttendance } from './deriveAttendance.js';
-import { saveExceptions } from './exceptions/saveExceptions.js';
-import type { AttendanceWindow } from './loadAttendanceWindow.js';
 import {
   deleteSessions,
   deleteTimesheets,
@@ -14,6 +12,8 @@ import {
   selectStoredSessions,
   selectStoredTimesheets,
 } from './derivedRowQueries.js';
+import { saveExceptions } from './exceptions/saveExceptions.js';
+import type { AttendanceWindow } from './loadAttendanceWindow.js';
 
 /** Compares the derived fields only, so an unchanged row keeps its other columns. */
 function diffRows<Derived extends { date: LocalDate }, Stored extends Derived>(

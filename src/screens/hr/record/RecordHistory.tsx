@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { useRecordHistory } from '../../../services/hrRecords';
-import { PagedList } from '../../common/PagedList';
 import { AuditEntryRow } from '../../audit/AuditEntryRow';
+import { PagedList } from '../../common/PagedList';
 
 export function RecordHistory({ userId, header }: { userId: string; header: ReactNode }) {
   const query = useRecordHistory(userId);

@@ -1,5 +1,6 @@
 import { without } from 'es-toolkit';
 import type { UserContext } from '../../../context.js';
+import { formatCsv } from '../../../utils/csv.js';
 import { listFieldChanges, recordAuditEntry } from '../../audit/recordAuditEntry.js';
 import { loadPeople } from '../../hr/loadPeople.js';
 import { getToday } from '../../hr/recordRules.js';
@@ -8,7 +9,6 @@ import { listPersonIds } from '../peopleQueries.js';
 import type { PeopleFilter } from '../schemas.js';
 import { FIELD_HEADERS, IMPORT_FIELDS } from './fields.js';
 import { formatPersonCells } from './formatPersonCells.js';
-import { formatCsv } from '../../../utils/csv.js';
 
 /** HR-only notes are left out, because exports are passed on to others. */
 const EXPORT_FIELDS = without(IMPORT_FIELDS, 'firstName', 'lastName', 'preferredName', 'notes');

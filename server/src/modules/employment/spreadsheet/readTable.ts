@@ -1,11 +1,11 @@
 import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { compact, isEqual, maxBy } from 'es-toolkit';
+import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import readXlsxFile, { type CellValue } from 'read-excel-file/node';
 import { ApiError } from '../../../http/errors.js';
 import { matchHeaders } from './matchHeaders.js';
-import { unzipSync } from 'fflate';
 
 const MAX_ROW_COUNT = 10_000;
 export const MAX_COLUMN_COUNT = 200;

@@ -6,9 +6,9 @@ import {
   exceptionDecision,
   type ExceptionDecision,
 } from '../../../db/schema/timesheets.js';
+import { selectStoredExceptions } from '../derivedRowQueries.js';
 import type { AttendanceWindow } from '../loadAttendanceWindow.js';
 import type { DerivedException } from './derivedException.js';
-import { selectStoredExceptions } from '../derivedRowQueries.js';
 
 const getKey = ({ kind, subjectId }: Pick<DerivedException, 'kind' | 'subjectId'>) => `${kind}:${subjectId}`;
 
