@@ -7,6 +7,7 @@ import { createDocumentWorkplace, uploadTestDocument } from '../documentFactorie
 import { createTestUser, expectSuccess } from '../factories.js';
 import { uploadTestFile } from '../fileFactories.js';
 import { db } from '../testServer.js';
+import { createTestTicket } from '../ticketFactories.js';
 import { publishTestCourse } from '../trainingFactories.js';
 
 export const EMPLOYEE_NAME = 'Private Person';
@@ -77,6 +78,17 @@ async function createTrainingRecords({ hr, employee }) {
   return { '/courses': courseId, '/courses/{id}/modules': moduleId, '/media': mediaKey, courseId, mediaKey };
 }
 
+async function createTicketRecords({ employee }) {
+  const { key } = await uploadTestFile(employee);
+  return {
+    '/tickets': (await createTestTicket(employee, { attachmentKeys: [key] })).id,
+    '/tickets/{id}/files': key,
+    assigneeId: employee.id,
+    attachmentKeys: key,
+    proofKey: key,
+  };
+}
+
 /** An organization in which one employee has a record of every kind. `ids` is keyed by field name, or by the path before an id. */
 export async function createAccessFixture() {
   const baseWorkplace = await createDocumentWorkplace();
@@ -100,6 +112,7 @@ export async function createAccessFixture() {
     ...(await createHrRecords(workplace)),
     ...(await createOnboardingRecords(workplace)),
     ...(await createTrainingRecords(workplace)),
+    ...(await createTicketRecords(workplace)),
   };
   return { workplace, ids, orgId: checkpoint.orgId };
 }
