@@ -8,6 +8,7 @@ export interface RequestOptions extends AxiosRequestConfig {
 }
 
 interface TokenProvider {
+  getUserId(): string | null;
   getAccessToken(): string | null;
   refresh(): Promise<void>;
 }
@@ -45,11 +46,14 @@ export const sendRequest = async <Body>(
   const { bearerToken, ...config } = { ...request, ...options };
   const provider = tokenProvider;
   if (bearerToken !== undefined || !provider) return sendWithToken(config, bearerToken ?? null);
+  const userId = provider.getUserId();
+  const accessToken = provider.getAccessToken();
   try {
-    return await sendWithToken(config, provider.getAccessToken());
+    return await sendWithToken(config, accessToken);
   } catch (error) {
-    if (!requiresRefresh(error)) throw error;
-    await provider.refresh();
+    if (!requiresRefresh(error) || provider.getUserId() !== userId) throw error;
+    // Another request may have refreshed the token while this one was in flight.
+    if (provider.getAccessToken() === accessToken) await provider.refresh();
     return sendWithToken(config, provider.getAccessToken());
   }
 };
