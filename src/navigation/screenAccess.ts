@@ -6,7 +6,7 @@ import { SCREENS } from './screenTable';
 type UserAccess = Pick<Profile, 'roles' | 'permissions'>;
 
 /** With several roles, the last matching row applies. */
-const MIDDLE_TABS: [Role, string[]][] = [
+const MIDDLE_TABS: [Role, ScreenName[]][] = [
   ['employee', ['Roster', 'Clock', 'Tickets']],
   ['manager', ['Schedule', 'Clock', 'Monitor']],
   ['hr', ['People', 'Onboarding', 'Tickets']],
@@ -23,7 +23,7 @@ export function listPermittedScreens(user: UserAccess): ScreenName[] {
 
 export function listTabs(user: UserAccess): ScreenName[] {
   const permittedScreens = listPermittedScreens(user);
-  const middleTabs = (MIDDLE_TABS.findLast(([role]) => user.roles.includes(role))?.[1] ?? []) as ScreenName[];
+  const middleTabs = MIDDLE_TABS.findLast(([role]) => user.roles.includes(role))?.[1] ?? [];
   return ['Home', ...middleTabs.filter((name) => permittedScreens.includes(name)), 'Profile'];
 }
 

@@ -1,4 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
 import type { IconName } from '../../components/Icon';
 import type { Notification, NotificationSubjectType } from '../../services/generated/api';
 import type { Tone } from '../../theme/colors';
@@ -21,26 +20,24 @@ export function openNotificationSubject(
   navigation: AppNavigation,
   { subjectType, subjectId, subjectDate }: NotificationSubject,
 ): void {
-  const navigate = (name: string, params?: object) =>
-    navigation.dispatch(CommonActions.navigate(name, params));
   const id = subjectId ?? '';
   const date = subjectDate ?? '';
   switch (subjectType) {
     case 'employee_documents':
-      return navigate('Documents', { userId: id });
+      return navigation.navigate('Documents', { userId: id });
     case 'onboarding_run':
-      return navigate('OnboardingRun', { runId: id });
+      return navigation.navigate('OnboardingRun', { runId: id });
     case 'onboarding_overview':
-      return navigate('Onboarding');
+      return navigation.navigate('Onboarding');
     case 'shift':
-      return navigate('Shift', { shiftId: id });
+      return navigation.navigate('Shift', { shiftId: id });
     case 'roster':
-      return navigate('Roster', { date });
+      return navigation.navigate('Roster', { date });
     case 'attendance_day':
-      return navigate('AttendanceDay', { userId: id, date });
+      return navigation.navigate('AttendanceDay', { userId: id, date });
     case 'ticket':
-      return navigate('Ticket', { ticketId: id });
+      return navigation.navigate('Ticket', { ticketId: id });
     case 'course':
-      return navigate('Course', { courseId: id });
+      return navigation.navigate('Course', { courseId: id });
   }
 }
