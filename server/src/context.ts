@@ -4,6 +4,7 @@ import type { PermissionKey, Role } from './db/schema/accounts.js';
 import type { RateLimiters } from './http/rateLimiters.js';
 import type { Mailer } from './mail/mailer.js';
 import type { Storage } from './modules/files/storage.js';
+import { getLocalDate, type LocalDate } from './utils/time.js';
 
 export interface Dependencies {
   db: Database;
@@ -49,4 +50,8 @@ export function runInTransaction<C extends Context, Result>(
   callback: (context: C) => Promise<Result>,
 ): Promise<Result> {
   return context.db.transaction((db) => callback({ ...context, db }));
+}
+
+export function getToday({ now, currentUser }: UserContext): LocalDate {
+  return getLocalDate(now, currentUser.timezone);
 }

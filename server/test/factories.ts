@@ -78,3 +78,8 @@ export async function createTestWorkplace(options = {}) {
   const employee = await createTestUser(organization, { teamIds: [team.id] });
   return { ...organization, manager, team, employee, checkpoint: await createTestCheckpoint(organization) };
 }
+
+/** Newest first. */
+export async function listTestNotifications(client) {
+  return (await expectSuccess(client.get('/notifications'))).items;
+}

@@ -52,8 +52,3 @@ export function patchStep(client, run, order, update = {}) {
 export function postRunAction(client, run, path, body) {
   return client.post(`/onboarding/runs/${run.id}/${path}`, body);
 }
-
-/** Newest first. */
-export async function listTestNotifications(client) {
-  return (await expectSuccess(client.get('/notifications'))).items;
-}

@@ -20,10 +20,6 @@ export function getRoster(client) {
   return expectSuccess(client.get('/roster', { from: '2026-06-01', to: '2026-06-07' }));
 }
 
-export async function listInbox(client) {
-  return (await expectSuccess(client.get('/notifications'))).items;
-}
-
 export async function getEmployeeScheduleRow({ manager, employee }, from = '2026-06-01') {
   const { members } = await expectSuccess(manager.get('/schedule', { from }));
   return members.find((member) => member.id === employee.id);

@@ -1,5 +1,5 @@
 import { and, arrayOverlaps, eq, inArray, or, sql } from 'drizzle-orm';
-import type { Context } from '../context.js';
+import type { Context, UserContext } from '../context.js';
 import {
   permissions,
   role,
@@ -14,22 +14,27 @@ function buildRoleCondition(roles: Role[]) {
   return roles.length > 0 ? arrayOverlaps(users.roles, roles) : sql`false`;
 }
 
+export function selectManagerIds({ db }: Context, userId: string) {
+  const teamIds = db
+    .select({ id: teamMembers.teamId })
+    .from(teamMembers)
+    .where(eq(teamMembers.userId, userId));
+  return db
+    .select({ id: teamMembers.userId })
+    .from(teamMembers)
+    .where(and(inArray(teamMembers.teamId, teamIds), eq(teamMembers.isManager, true)));
+}
+
 /** The ids of the active users whose permission `key` reaches `target`. The inverse of `buildScopeCondition`. */
 export async function listPermissionHolderIds(
-  { db }: Context,
+  context: Context,
   key: PermissionKey,
   target: { id: string; orgId: string },
 ): Promise<string[]> {
+  const { db } = context;
   const overrides = await db.select().from(permissions).where(eq(permissions.orgId, target.orgId));
   const grantingRoles = role.enumValues.filter((value) => resolvePermissions([value], overrides).has(key));
-  const targetTeamIds = db
-    .select({ id: teamMembers.teamId })
-    .from(teamMembers)
-    .where(eq(teamMembers.userId, target.id));
-  const managerIds = db
-    .select({ id: teamMembers.userId })
-    .from(teamMembers)
-    .where(and(inArray(teamMembers.teamId, targetTeamIds), eq(teamMembers.isManager, true)));
+  const managerIds = selectManagerIds(context, target.id);
   const rows = await db
     .select({ id: users.id })
     .from(users)
@@ -44,4 +49,10 @@ export async function listPermissionHolderIds(
       ),
     );
   return rows.map((row) => row.id);
+}
+
+/** Nobody reviews their own records while another active user's permission `key` reaches them. */
+export async function hasOtherReviewer(context: UserContext, key: PermissionKey): Promise<boolean> {
+  const holderIds = await listPermissionHolderIds(context, key, context.currentUser);
+  return holderIds.some((id) => id !== context.currentUser.id);
 }

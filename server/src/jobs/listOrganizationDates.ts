@@ -3,6 +3,9 @@ import type { Context } from '../context.js';
 import { overtimePolicies } from '../db/schema/timesheets.js';
 import { getLocalDate, getStartOfDate, HOUR_MS } from '../utils/time.js';
 
+/** In the organization's time zone. */
+export const FIRST_REMINDER_HOUR = 8;
+
 /** Each organization's current date, for recurring jobs that act once per local day. */
 export async function listOrganizationDates({ db, now }: Context) {
   const rows = await db

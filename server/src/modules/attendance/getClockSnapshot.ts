@@ -1,8 +1,8 @@
 import { inArray, or, and, eq, getTableColumns, gte } from 'drizzle-orm';
-import type { UserContext } from '../../context.js';
+import { getToday, type UserContext } from '../../context.js';
 import { attendanceCorrections, correctionRequests, attendanceEvents } from '../../db/schema/attendance.js';
 import { checkpoints } from '../../db/schema/organization.js';
-import { addDaysToDate, addMs, DAY_MS, getLocalDate } from '../../utils/time.js';
+import { addDaysToDate, addMs, DAY_MS } from '../../utils/time.js';
 import { listCachedCheckpoints } from '../organization/checkpoints.js';
 import { listOwnPublishedShifts } from '../shifts/shiftQueries.js';
 import { applyCorrections } from '../timesheets/applyCorrections.js';
@@ -81,7 +81,7 @@ function listRecentRequests(context: UserContext) {
 }
 
 async function buildClockSnapshot(context: UserContext) {
-  const today = getLocalDate(context.now, context.currentUser.timezone);
+  const today = getToday(context);
   const shifts = await listOwnPublishedShifts(
     context,
     addDaysToDate(today, -PAST_DAY_COUNT),

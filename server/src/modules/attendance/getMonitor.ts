@@ -1,10 +1,9 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import type { UserContext } from '../../context.js';
+import { getToday, type UserContext } from '../../context.js';
 import { teamMembers, teams } from '../../db/schema/accounts.js';
 import { attendanceExceptions } from '../../db/schema/timesheets.js';
 import { buildPage, buildSinglePage } from '../../http/pagination.js';
 import { buildScopeCondition } from '../../http/scope.js';
-import { getLocalDate } from '../../utils/time.js';
 import { listSites } from '../organization/sites.js';
 import { countOpenExceptions } from './exceptionQueries.js';
 import { loadMonitorRows, type MonitorRow } from './loadMonitorRows.js';
@@ -74,11 +73,7 @@ export async function getMonitor(
   context: UserContext,
   { date, status, teamId, siteId, cursor, limit }: MonitorQuery,
 ) {
-  const allRows = await loadMonitorRows(
-    context,
-    date ?? getLocalDate(context.now, context.currentUser.timezone),
-    teamId,
-  );
+  const allRows = await loadMonitorRows(context, date ?? getToday(context), teamId);
   const siteRows = allRows.filter((row) => !siteId || row.source.siteId === siteId);
   const entries = siteRows
     .filter((row) => !status || matchesStatus(row, status))

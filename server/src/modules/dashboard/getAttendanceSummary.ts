@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { and, between, count, eq, min, not } from 'drizzle-orm';
-import type { UserContext } from '../../context.js';
+import { getToday, type UserContext } from '../../context.js';
 import { getSingleRow } from '../../db/queries.js';
 import { timesheets } from '../../db/schema/timesheets.js';
 import { addDaysToDate, getLocalDate } from '../../utils/time.js';
@@ -24,9 +24,7 @@ export const ReviewSummarySchema = z
   .openapi('ReviewSummary');
 
 export async function getMonitorCounts(context: UserContext) {
-  return countMonitorRows(
-    await loadMonitorRows(context, getLocalDate(context.now, context.currentUser.timezone)),
-  );
+  return countMonitorRows(await loadMonitorRows(context, getToday(context)));
 }
 
 export async function getReviewSummary(context: UserContext) {

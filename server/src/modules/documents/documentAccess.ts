@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { UserContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { ApiError, requireFound } from '../../http/errors.js';
-import { listPermissionHolderIds } from '../../http/permissionHolders.js';
+import { hasOtherReviewer } from '../../http/permissionHolders.js';
 import { buildScopeCondition } from '../../http/scope.js';
 
 export interface DocumentAccess {
@@ -12,11 +12,6 @@ export interface DocumentAccess {
   canEdit: boolean;
   /** False for one's own documents while another user may review them. */
   canReview: boolean;
-}
-
-async function hasOtherReviewer(context: UserContext): Promise<boolean> {
-  const reviewerIds = await listPermissionHolderIds(context, 'hr.edit', context.currentUser);
-  return reviewerIds.some((id) => id !== context.currentUser.id);
 }
 
 /** Throws 404 for a user of another organization, and 403 unless the caller is that user or their HR. */
@@ -36,7 +31,7 @@ export async function requireDocumentAccess(context: UserContext, userId: string
     throw new ApiError('forbidden', `Permission hr.view does not reach userId=${userId}`);
 
   const canEdit = hasViewScope && hasEditScope;
-  const canReview = canEdit && !(isOwner && (await hasOtherReviewer(context)));
+  const canReview = canEdit && !(isOwner && (await hasOtherReviewer(context, 'hr.edit')));
   return { displayName, isOwner, canViewHrOnly: hasViewScope, canEdit, canReview };
 }
 

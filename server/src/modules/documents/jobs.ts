@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import { defineJob } from '../../jobs/defineJob.js';
-import { listOrganizationDates } from '../../jobs/listOrganizationDates.js';
+import { FIRST_REMINDER_HOUR, listOrganizationDates } from '../../jobs/listOrganizationDates.js';
 import { sendExpiryReminders } from './sendExpiryReminders.js';
-
-/** In the organization's time zone. */
-const FIRST_REMINDER_HOUR = 8;
 
 export const sendExpiryRemindersJob = defineJob({
   name: 'send_document_expiry_reminders',

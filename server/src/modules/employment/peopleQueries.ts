@@ -1,6 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { mapValues } from 'es-toolkit';
-import type { UserContext } from '../../context.js';
+import { getToday, type UserContext } from '../../context.js';
 import { buildSearchCondition, getSingleRow } from '../../db/queries.js';
 import { teamMembers, users } from '../../db/schema/accounts.js';
 import { departments, hrRecords, jobTitles } from '../../db/schema/hr.js';
@@ -9,7 +9,7 @@ import { buildScopeCondition } from '../../http/scope.js';
 import { addDaysToDate, type LocalDate } from '../../utils/time.js';
 import { countDocumentProblemsByUser } from '../documents/countDocumentProblems.js';
 import { buildEffectiveTermQuery } from '../hr/buildEffectiveTermQuery.js';
-import { deriveStatusFields, getToday } from '../hr/recordRules.js';
+import { deriveStatusFields } from '../hr/recordRules.js';
 import type { PeopleFilter, PeopleQuery } from './schemas.js';
 
 const ENDING_NOTICE_DAYS = 30;

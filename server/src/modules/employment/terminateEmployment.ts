@@ -1,5 +1,5 @@
 import { and, eq, gt, inArray, isNull, ne, notInArray, or } from 'drizzle-orm';
-import { runInTransaction, type UserContext } from '../../context.js';
+import { getToday, runInTransaction, type UserContext } from '../../context.js';
 import { teamMembers, teams, users } from '../../db/schema/accounts.js';
 import { hrRecords } from '../../db/schema/hr.js';
 import { requireUserInScope } from '../../http/scope.js';
@@ -9,7 +9,6 @@ import { deactivateAccount } from '../accounts/accountStatus.js';
 import { getUser, getUserForUpdate } from '../accounts/userQueries.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { loadPerson } from '../hr/loadPeople.js';
-import { getToday } from '../hr/recordRules.js';
 import { saveRecordUpdates } from '../hr/saveRecordUpdates.js';
 import { cancelRunOnTermination } from '../onboarding/runs/runStatus.js';
 import { cancelShiftsAfter, countShiftsAfter } from '../shifts/cancelShiftsAfter.js';

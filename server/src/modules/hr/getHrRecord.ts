@@ -1,12 +1,12 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import { compact, pick } from 'es-toolkit';
-import type { UserContext } from '../../context.js';
+import { getToday, type UserContext } from '../../context.js';
 import { teamMembers, users } from '../../db/schema/accounts.js';
 import type { Account } from '../accounts/upsertAccounts.js';
 import { getTermValues, type EmploymentTerm } from './employmentTerms.js';
 import { loadPerson } from './loadPeople.js';
 import { requireRecordAccess } from './recordAccess.js';
-import { deriveStatusFields, getToday } from './recordRules.js';
+import { deriveStatusFields } from './recordRules.js';
 import { loadNameResolver } from './references.js';
 
 async function listManagerNames({ db }: UserContext, { id, teamIds }: Account): Promise<string[]> {

@@ -1,15 +1,10 @@
-import type { UserContext } from '../../context.js';
-import { getLocalDate, type LocalDate } from '../../utils/time.js';
+import { type LocalDate } from '../../utils/time.js';
 import type { RecordValues } from './loadPeople.js';
 
 type StatusInput = Pick<RecordValues, 'startDate' | 'probationEndDate'> & {
   active: boolean;
   jobTitle: string | null;
 };
-
-export function getToday({ now, currentUser }: UserContext): LocalDate {
-  return getLocalDate(now, currentUser.timezone);
-}
 
 function getEmploymentStatus({ active, startDate, probationEndDate }: StatusInput, today: LocalDate) {
   if (!active) return 'terminated';

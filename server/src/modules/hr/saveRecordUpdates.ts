@@ -1,5 +1,5 @@
 import { inArray } from 'drizzle-orm';
-import type { UserContext } from '../../context.js';
+import { getToday, type UserContext } from '../../context.js';
 import { insertRows } from '../../db/insertRows.js';
 import { employmentTerms, hrRecords } from '../../db/schema/hr.js';
 import { createFieldError, mapConstraintErrors } from '../../http/errors.js';
@@ -7,7 +7,7 @@ import type { LocalDate } from '../../utils/time.js';
 import { listFieldChanges, recordAuditEntries, type AuditEntryInput } from '../audit/recordAuditEntry.js';
 import { getTermValues, moveFirstTerm, removeTerm, setTerm, type TermInput } from './employmentTerms.js';
 import { EMPTY_RECORD_VALUES, type Person, type RecordValues } from './loadPeople.js';
-import { findDateError, getToday } from './recordRules.js';
+import { findDateError } from './recordRules.js';
 
 const RECORD_FIELDS = Object.keys(EMPTY_RECORD_VALUES) as (keyof RecordValues)[];
 

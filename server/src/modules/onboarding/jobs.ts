@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import { defineJob } from '../../jobs/defineJob.js';
-import { listOrganizationDates } from '../../jobs/listOrganizationDates.js';
+import { FIRST_REMINDER_HOUR, listOrganizationDates } from '../../jobs/listOrganizationDates.js';
 import { sendDailyDigests } from './reminders.js';
-
-/** In the organization's time zone. */
-const DIGEST_HOUR = 8;
 
 export const sendOnboardingDigestsJob = defineJob({
   name: 'send_onboarding_digests',
@@ -12,7 +9,7 @@ export const sendOnboardingDigestsJob = defineJob({
   payloadSchema: z.unknown(),
   async handle(context) {
     for (const { orgId, timezone, hoursSinceMidnight } of await listOrganizationDates(context)) {
-      if (hoursSinceMidnight >= DIGEST_HOUR) await sendDailyDigests(context, orgId, timezone);
+      if (hoursSinceMidnight >= FIRST_REMINDER_HOUR) await sendDailyDigests(context, orgId, timezone);
     }
   },
 });

@@ -1,9 +1,8 @@
 import { beforeEach, expect, it } from 'vitest';
-import { expectSuccess } from '../../../test/factories.js';
+import { expectSuccess, listTestNotifications } from '../../../test/factories.js';
 import {
   createOnboardingWorkplace,
   HR_TASK,
-  listTestNotifications,
   patchStep,
   postRunAction,
   SELF_TASK,

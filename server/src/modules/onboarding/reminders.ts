@@ -1,13 +1,12 @@
 import { and, eq, isNotNull, lt, lte } from 'drizzle-orm';
 import { groupBy, partition, sortBy } from 'es-toolkit';
-import type { Context, UserContext } from '../../context.js';
+import { getToday, type Context, type UserContext } from '../../context.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { onboardingRuns } from '../../db/schema/onboarding.js';
 import { ApiError } from '../../http/errors.js';
 import { listPermissionHolderIds } from '../../http/permissionHolders.js';
 import { formatDate } from '../../utils/formatDate.js';
 import { addDaysToDate, getLocalDate, getStartOfDate, type LocalDate } from '../../utils/time.js';
-import { getToday } from '../hr/recordRules.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
 import { manageRun } from './runs/changeRun.js';
 import { recordRunEvent } from './runs/runHistory.js';

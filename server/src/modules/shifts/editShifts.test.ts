@@ -5,14 +5,13 @@ import {
   parseTime,
   recordSession,
 } from '../../../test/attendanceFactories.js';
-import { createTestUser, createTestWorkplace, expectSuccess } from '../../../test/factories.js';
 import {
-  createDraft,
-  createPublishedShift,
-  getRoster,
-  listInbox,
-  putShift,
-} from '../../../test/scheduleFactories.js';
+  createTestUser,
+  createTestWorkplace,
+  expectSuccess,
+  listTestNotifications,
+} from '../../../test/factories.js';
+import { createDraft, createPublishedShift, getRoster, putShift } from '../../../test/scheduleFactories.js';
 import { db, dependencies, runPendingJobs, sentMails } from '../../../test/testServer.js';
 import { createContext } from '../../context.js';
 import { periodLocks } from '../../db/schema/timesheets.js';
@@ -74,7 +73,7 @@ describe('POST /shifts/publish', () => {
       await createDraft(workplace, '06-03 08:00', '06-03 16:00'),
     ];
     await Promise.all([publishDrafts(...drafts), publishDrafts(...drafts)]);
-    expect(await listInbox(workplace.employee)).toMatchObject([
+    expect(await listTestNotifications(workplace.employee)).toMatchObject([
       { title: 'You have 2 new shifts', subjectType: 'roster', subjectDate: '2026-06-02' },
     ]);
   });
@@ -93,7 +92,7 @@ describe('PUT /shifts/:id', () => {
   it('edits a draft without a notification', async () => {
     const draft = await createDraft(workplace, '06-02 08:00', '06-02 16:00');
     expect((await putShift(workplace.manager, draft, { note: 'Keys' })).body.note).toBe('Keys');
-    expect(await listInbox(workplace.employee)).toEqual([]);
+    expect(await listTestNotifications(workplace.employee)).toEqual([]);
   });
 
   it('returns 409 for one of two edits of the same version', async () => {
@@ -118,14 +117,14 @@ describe('PUT /shifts/:id', () => {
   it('notifies with the old and new times of a published shift', async () => {
     const shift = await createPublishedShift(workplace, '06-02 08:00', '06-02 16:00');
     await putShift(workplace.manager, shift, { start: parseTime('06-02 10:00') });
-    const [notification] = await listInbox(workplace.employee);
+    const [notification] = await listTestNotifications(workplace.employee);
     expect(notification.body).toMatch(/^Now: Tue 2 Jun, 10:00 – 16:00.*\nWas: Tue 2 Jun, 08:00 – 16:00/);
   });
 
   it('sends no notification when nothing changed', async () => {
     const shift = await createPublishedShift(workplace, '06-02 08:00', '06-02 16:00');
     await expectSuccess(putShift(workplace.manager, shift, {}));
-    expect(await listInbox(workplace.employee)).toHaveLength(1);
+    expect(await listTestNotifications(workplace.employee)).toHaveLength(1);
   });
 
   it('recalculates the timesheet', async () => {
@@ -174,7 +173,7 @@ describe('DELETE /shifts/:id', () => {
 
   it('notifies with the times of a cancelled shift', async () => {
     await deleteShift(await createPublishedShift(workplace, '06-02 08:00', '06-02 16:00'));
-    const [notification] = await listInbox(workplace.employee);
+    const [notification] = await listTestNotifications(workplace.employee);
     expect(notification).toMatchObject({
       title: 'Your shift was cancelled',
       body: expect.stringContaining('Tue 2 Jun, 08:00 – 16:00'),
@@ -194,14 +193,12 @@ describe('a locked period', () => {
 
   beforeEach(async () => {
     lockedShift = await createPublishedShift(workplace, '05-20 08:00', '05-20 16:00');
-    await db
-      .insert(periodLocks)
-      .values({
-        orgId: lockedShift.orgId,
-        date: '2026-05-20',
-        lockedBy: workplace.admin.id,
-        lockedAt: dependencies.clock(),
-      });
+    await db.insert(periodLocks).values({
+      orgId: lockedShift.orgId,
+      date: '2026-05-20',
+      lockedBy: workplace.admin.id,
+      lockedAt: dependencies.clock(),
+    });
   });
 
   it('refuses to move a shift out of it', async () => {
@@ -226,7 +223,7 @@ describe('a locked period', () => {
       await createDraft(workplace, '05-20 18:00', '05-20 20:00'),
     );
     expect(response.body.code).toBe('period_locked');
-    expect(await listInbox(colleague)).toEqual([]);
+    expect(await listTestNotifications(colleague)).toEqual([]);
   });
 });
 

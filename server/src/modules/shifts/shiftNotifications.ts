@@ -1,5 +1,6 @@
 import { tz } from '@date-fns/tz';
 import { format } from 'date-fns/format';
+import { formatDate } from '../../utils/formatDate.js';
 import { getLocalDate } from '../../utils/time.js';
 import type { NotificationContent } from '../notifications/notifyUsers.js';
 import type { Shift } from './shiftQueries.js';
@@ -10,7 +11,7 @@ const MAX_LISTED_SHIFT_COUNT = 14;
 export type UserShifts = [Shift, ...Shift[]];
 
 function formatDay(instant: Date, timezone: string): string {
-  return format(instant, 'EEE d MMM', { in: tz(timezone) });
+  return formatDate(getLocalDate(instant, timezone));
 }
 
 function describeShift({ start, end, siteName, jobRole }: Shift, timezone: string): string {

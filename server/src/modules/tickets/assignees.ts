@@ -1,22 +1,12 @@
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
-import type { Context, UserContext } from '../../context.js';
+import type { UserContext } from '../../context.js';
 import { buildSearchCondition } from '../../db/queries.js';
-import { teamMembers, users } from '../../db/schema/accounts.js';
+import { users } from '../../db/schema/accounts.js';
 import { createFieldError, requireFound } from '../../http/errors.js';
 import { buildCursorCondition, buildPage } from '../../http/pagination.js';
+import { selectManagerIds } from '../../http/permissionHolders.js';
 import { buildScopeCondition } from '../../http/scope.js';
 import type { TicketAssigneeQuery } from './schemas.js';
-
-export function selectManagerIds({ db }: Context, userId: string) {
-  const teamIds = db
-    .select({ id: teamMembers.teamId })
-    .from(teamMembers)
-    .where(eq(teamMembers.userId, userId));
-  return db
-    .select({ id: teamMembers.userId })
-    .from(teamMembers)
-    .where(and(inArray(teamMembers.teamId, teamIds), eq(teamMembers.isManager, true)));
-}
 
 function buildAssignableCondition(context: UserContext) {
   const { currentUser } = context;

@@ -2,9 +2,8 @@ import { and, eq } from 'drizzle-orm';
 import { compact, intersection, without } from 'es-toolkit';
 import type { Context, UserContext } from '../../context.js';
 import { ticketComments, type TicketRow } from '../../db/schema/tickets.js';
-import { listPermissionHolderIds } from '../../http/permissionHolders.js';
+import { listPermissionHolderIds, selectManagerIds } from '../../http/permissionHolders.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
-import { selectManagerIds } from './assignees.js';
 
 interface TicketActivity {
   /** Follows the current user's name in the title. */

@@ -3,14 +3,11 @@ import { z } from 'zod';
 import { runInTransaction, type Context } from '../../context.js';
 import { courses, type Course } from '../../db/schema/training.js';
 import { defineJob } from '../../jobs/defineJob.js';
-import { listOrganizationDates } from '../../jobs/listOrganizationDates.js';
+import { FIRST_REMINDER_HOUR, listOrganizationDates } from '../../jobs/listOrganizationDates.js';
 import { addDaysToDate, type LocalDate } from '../../utils/time.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
 import { buildAssignmentQuery } from './assignmentQueries.js';
 import { recordAssignments } from './recordAssignments.js';
-
-/** In the organization's time zone. */
-const FIRST_REMINDER_HOUR = 8;
 
 async function sendDueReminders(context: Context, course: Course, today: LocalDate): Promise<void> {
   const assignments = buildAssignmentQuery(context, today, eq(courses.id, course.id));

@@ -1,9 +1,8 @@
 import { without } from 'es-toolkit';
-import type { UserContext } from '../../../context.js';
+import { getToday, type UserContext } from '../../../context.js';
 import { formatCsv } from '../../../utils/csv.js';
 import { listFieldChanges, recordAuditEntry } from '../../audit/recordAuditEntry.js';
 import { loadPeople } from '../../hr/loadPeople.js';
-import { getToday } from '../../hr/recordRules.js';
 import { loadNameResolver } from '../../hr/references.js';
 import { listPersonIds } from '../peopleQueries.js';
 import type { PeopleFilter } from '../schemas.js';

@@ -1,9 +1,8 @@
 import { compact } from 'es-toolkit';
-import type { UserContext } from '../../../context.js';
+import { getToday, type UserContext } from '../../../context.js';
 import type { LocalDate } from '../../../utils/time.js';
 import { createUsernameGenerator } from '../../accounts/usernames.js';
 import { loadPeople } from '../../hr/loadPeople.js';
-import { getToday } from '../../hr/recordRules.js';
 import { listReferences } from '../../hr/references.js';
 import { DATE_FIELDS, type ImportField, type RowCells } from './fields.js';
 import { matchHeaders } from './matchHeaders.js';

@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { readTable } from './readTable.js';
@@ -39,4 +40,9 @@ it.each([
   ['10,001 rows', `Name\n${'Ben Novak\n'.repeat(10_001)}`, 'import_limit_exceeded'],
 ])('rejects %s', async (_description, text, code) => {
   await expect(readTable(Buffer.from(text))).rejects.toMatchObject({ code });
+});
+
+it('refuses a workbook that unpacks to over 50 MiB', async () => {
+  const archive = zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(51 * 1024 * 1024) }, { level: 1 });
+  await expect(readTable(Buffer.from(archive))).rejects.toMatchObject({ code: 'import_limit_exceeded' });
 });

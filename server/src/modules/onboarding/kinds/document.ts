@@ -1,9 +1,8 @@
 import { and, desc, eq, gt } from 'drizzle-orm';
-import type { Context } from '../../../context.js';
+import { getToday, type Context } from '../../../context.js';
 import { documentTypes, documentVersions } from '../../../db/schema/documents.js';
 import type { StepDefinition } from '../../../db/schema/onboarding.js';
 import { createFieldError } from '../../../http/errors.js';
-import { getToday } from '../../hr/recordRules.js';
 import type { StepKindRules } from './stepKindRules.js';
 
 async function findDocumentType({ db }: Context, { orgId, documentTypeId }: StepDefinition) {

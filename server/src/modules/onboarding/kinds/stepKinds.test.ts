@@ -1,13 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestDocumentType, uploadTestDocument } from '../../../../test/documentFactories.js';
-import { expectSuccess } from '../../../../test/factories.js';
+import { expectSuccess, listTestNotifications } from '../../../../test/factories.js';
 import { getTestRecord, updateTestRecord } from '../../../../test/hrFactories.js';
 import {
   ACKNOWLEDGEMENT_STEP,
   createOnboardingWorkplace,
   getTestRun,
   HR_TASK,
-  listTestNotifications,
   patchStep,
   postRunAction,
   SELF_TASK,

@@ -1,10 +1,9 @@
 import { and, countDistinct, eq, gte, isNull, lt, lte, sql } from 'drizzle-orm';
-import type { UserContext } from '../../../context.js';
+import { getToday, type UserContext } from '../../../context.js';
 import { getSingleRow } from '../../../db/queries.js';
 import { hrRecords } from '../../../db/schema/hr.js';
 import { onboardingRuns, onboardingRunSteps } from '../../../db/schema/onboarding.js';
 import { addMs, DAY_MS } from '../../../utils/time.js';
-import { getToday } from '../../hr/recordRules.js';
 import { buildManagedRunCondition } from '../runs/runAccess.js';
 import { IS_OPEN_RUN, STEP_DUE_DATE, STEP_WAITING_FOR } from '../runs/runQueries.js';
 

@@ -1,12 +1,11 @@
 import { and, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
-import type { UserContext } from '../../../context.js';
+import { getToday, type UserContext } from '../../../context.js';
 import { buildSearchCondition } from '../../../db/queries.js';
 import { users } from '../../../db/schema/accounts.js';
 import { onboardingRuns } from '../../../db/schema/onboarding.js';
 import { buildCursorCondition, buildPage } from '../../../http/pagination.js';
 import { DAY_MS, type LocalDate } from '../../../utils/time.js';
-import { getToday } from '../../hr/recordRules.js';
 import { buildReadableRunCondition } from '../runs/runAccess.js';
 import {
   IS_OPEN_RUN,

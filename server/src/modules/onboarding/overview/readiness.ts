@@ -1,12 +1,11 @@
 import { and, eq, gte, inArray, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
-import type { UserContext } from '../../../context.js';
+import { getToday, type UserContext } from '../../../context.js';
 import { users } from '../../../db/schema/accounts.js';
 import { onboardingRuns, onboardingRunSteps } from '../../../db/schema/onboarding.js';
 import { buildCursorCondition, buildPage } from '../../../http/pagination.js';
 import { buildScopeCondition } from '../../../http/scope.js';
 import { addDaysToDate } from '../../../utils/time.js';
-import { getToday } from '../../hr/recordRules.js';
 import { IS_OPEN_RUN, STEP_IS_BLOCKING } from '../runs/runQueries.js';
 import type { ReadinessQuery } from './schemas.js';
 

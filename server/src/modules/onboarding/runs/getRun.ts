@@ -1,13 +1,12 @@
 import { desc, eq, getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
-import type { Context, UserContext } from '../../../context.js';
+import { getToday, type Context, type UserContext } from '../../../context.js';
 import { getSingleRow } from '../../../db/queries.js';
 import { users } from '../../../db/schema/accounts.js';
 import { files } from '../../../db/schema/files.js';
 import { hrRecords } from '../../../db/schema/hr.js';
 import { onboardingEvents, onboardingRuns, onboardingRunSteps } from '../../../db/schema/onboarding.js';
 import { FILE_REF_COLUMNS } from '../../files/files.js';
-import { getToday } from '../../hr/recordRules.js';
 import { requireRunAccess } from './runAccess.js';
 import { selectRuns, selectStepSummaries, STEP_DUE_DATE, STEP_WAITING_FOR } from './runQueries.js';
 import { summarizeRun } from './summarizeRun.js';

@@ -2,7 +2,7 @@ import { and, eq, or } from 'drizzle-orm';
 import type { CurrentUser, UserContext } from '../../../context.js';
 import { onboardingRuns, type StepOwner } from '../../../db/schema/onboarding.js';
 import { ApiError, requireFound } from '../../../http/errors.js';
-import { listPermissionHolderIds } from '../../../http/permissionHolders.js';
+import { hasOtherReviewer } from '../../../http/permissionHolders.js';
 import { buildScopeCondition } from '../../../http/scope.js';
 
 /** The runs that the current user's `onboarding.manage` reaches. */
@@ -24,11 +24,6 @@ export interface RunAccess {
   canManage: boolean;
 }
 
-async function hasOtherManager(context: UserContext): Promise<boolean> {
-  const holderIds = await listPermissionHolderIds(context, 'onboarding.manage', context.currentUser);
-  return holderIds.some((id) => id !== context.currentUser.id);
-}
-
 /** Throws 404 for a run of another organization, and 403 unless the caller is the new hire or their HR. */
 export async function requireRunAccess(context: UserContext, runId: string): Promise<RunAccess> {
   const { db, currentUser } = context;
@@ -45,7 +40,11 @@ export async function requireRunAccess(context: UserContext, runId: string): Pro
     )) > 0;
   if (!isOwnRun && !isInScope)
     throw new ApiError('forbidden', `Permission onboarding.manage does not reach runId=${runId}`);
-  return { userId, isOwnRun, canManage: isInScope && !(isOwnRun && (await hasOtherManager(context))) };
+  return {
+    userId,
+    isOwnRun,
+    canManage: isInScope && !(isOwnRun && (await hasOtherReviewer(context, 'onboarding.manage'))),
+  };
 }
 
 export function assertCanActAs(access: RunAccess, owner: StepOwner): void {

@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import type { Context, UserContext } from '../../../context.js';
+import { getToday, type Context, type UserContext } from '../../../context.js';
 import { users } from '../../../db/schema/accounts.js';
 import { hrRecords } from '../../../db/schema/hr.js';
 import {
@@ -11,7 +11,6 @@ import {
 } from '../../../db/schema/onboarding.js';
 import type { LocalDate } from '../../../utils/time.js';
 import { buildEffectiveTermQuery } from '../../hr/buildEffectiveTermQuery.js';
-import { getToday } from '../../hr/recordRules.js';
 
 const steps = onboardingRunSteps;
 

@@ -1,11 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createTestUser, expectSuccess } from '../../../../test/factories.js';
+import { createTestUser, expectSuccess, listTestNotifications } from '../../../../test/factories.js';
 import { createHrWorkplace } from '../../../../test/hrFactories.js';
 import {
   createOnboardingWorkplace,
   getTestRun,
   HR_TASK,
-  listTestNotifications,
   listTestRuns,
   patchStep,
   postRun,

@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
-import { runInTransaction, type UserContext } from '../../../context.js';
+import { getToday, runInTransaction, type UserContext } from '../../../context.js';
 import { getSingleRow } from '../../../db/queries.js';
 import {
   onboardingRuns,
@@ -11,7 +11,6 @@ import {
 import { ApiError, requireFound } from '../../../http/errors.js';
 import { requireUserInScope } from '../../../http/scope.js';
 import { loadPersonForUpdate } from '../../hr/loadPeople.js';
-import { getToday } from '../../hr/recordRules.js';
 import { notifyUsers } from '../../notifications/notifyUsers.js';
 import { getRun } from './getRun.js';
 import { recordStatusEvent } from './runHistory.js';

@@ -1,13 +1,12 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
-import { runInTransaction, type UserContext } from '../../../context.js';
+import { getToday, runInTransaction, type UserContext } from '../../../context.js';
 import { getSingleRow } from '../../../db/queries.js';
 import { users } from '../../../db/schema/accounts.js';
 import { jobTitles } from '../../../db/schema/hr.js';
 import { courseModules, courses, type Course } from '../../../db/schema/training.js';
 import { ApiError, createFieldError } from '../../../http/errors.js';
 import { listFieldChanges, recordAuditEntry } from '../../audit/recordAuditEntry.js';
-import { getToday } from '../../hr/recordRules.js';
 import { loadCourse } from '../courseQueries.js';
 import { recordAssignments } from '../recordAssignments.js';
 import { recordCompletions } from '../recordCompletions.js';

@@ -1,9 +1,8 @@
 import { eq } from 'drizzle-orm';
-import type { UserContext } from '../../../context.js';
+import { getToday, type UserContext } from '../../../context.js';
 import { users } from '../../../db/schema/accounts.js';
 import { courses } from '../../../db/schema/training.js';
 import { ApiError } from '../../../http/errors.js';
-import { getToday } from '../../hr/recordRules.js';
 import { buildAssignmentQuery, getProgressColumns } from '../assignmentQueries.js';
 
 export function createNotAssignedError(courseId: string): ApiError {

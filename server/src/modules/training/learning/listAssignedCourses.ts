@@ -1,8 +1,7 @@
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
-import type { UserContext } from '../../../context.js';
+import { getToday, type UserContext } from '../../../context.js';
 import { users } from '../../../db/schema/accounts.js';
 import { courseProgress } from '../../../db/schema/training.js';
-import { getToday } from '../../hr/recordRules.js';
 import { buildAssignmentCondition, buildProgressQuery, getProgressColumns } from '../assignmentQueries.js';
 
 /** Unfinished courses by due date, then completed ones, which stay listed after they are archived. */

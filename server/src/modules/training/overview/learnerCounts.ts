@@ -1,7 +1,6 @@
 import { count, eq, inArray, isNull, sql } from 'drizzle-orm';
-import type { UserContext } from '../../../context.js';
+import { getToday, type UserContext } from '../../../context.js';
 import { courseProgress, courses } from '../../../db/schema/training.js';
-import { getToday } from '../../hr/recordRules.js';
 import { loadCourse } from '../courseQueries.js';
 import type { ProgressStatus } from '../schemas.js';
 import { buildLearnerQuery } from './learnerQueries.js';

@@ -1,12 +1,11 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
-import type { UserContext } from '../../../context.js';
+import { getToday, type UserContext } from '../../../context.js';
 import { buildSearchCondition } from '../../../db/queries.js';
 import { users } from '../../../db/schema/accounts.js';
 import { courses } from '../../../db/schema/training.js';
 import { buildCursorCondition, buildPage } from '../../../http/pagination.js';
 import { buildScopeCondition } from '../../../http/scope.js';
-import { getToday } from '../../hr/recordRules.js';
 import { buildAssignmentQuery, getProgressColumns } from '../assignmentQueries.js';
 import { loadCourse } from '../courseQueries.js';
 import type { LearnerQuery, SearchQuery } from './schemas.js';
