@@ -10,7 +10,7 @@ async function createAccount(app, displayName, username) {
   await app.expectText('Not joined');
 }
 
-test('acceptance check 1: an admin sets up a new organization and the employee signs in', async ({ app }) => {
+test('an admin sets up a new organization and the employee signs in', async ({ app }) => {
   const invitation = await createEmptyOrganization();
   await app.signIn(invitation);
 
@@ -56,7 +56,7 @@ test('acceptance check 1: an admin sets up a new organization and the employee s
   await app.expectText('No shifts published yet');
 });
 
-test('acceptance check 2: a deactivated account cannot sign in and loads no data', async ({ app, page }) => {
+test('a deactivated account cannot sign in and loads no data', async ({ app, page }) => {
   const { admin, employee } = await createTestWorkplace();
   await api.deactivateUser(employee.id, admin.auth);
   const requestedUrls = [];

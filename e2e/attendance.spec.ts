@@ -30,7 +30,7 @@ async function listServerEvents() {
   return events.map(({ type, syncState }) => `${type} ${syncState}`);
 }
 
-test('acceptance check 4: a scan at the start of a shift syncs and shows on the monitor', async ({ app }) => {
+test('a scan at the start of a shift syncs and shows on the monitor', async ({ app }) => {
   await publishTestShift(workplace, Date.now());
   await openClock(app);
   await scanQrCode(app);
@@ -42,7 +42,7 @@ test('acceptance check 4: a scan at the start of a shift syncs and shows on the 
   await expect(app.page.getByRole('button', { name: /^Eli Park On shift/ })).toBeVisible();
 });
 
-test('acceptance check 5: a revoked code is refused and no event is saved', async ({ app }) => {
+test('a revoked code is refused and no event is saved', async ({ app }) => {
   await openClock(app);
   await api.revokeCheckpoint(workplace.checkpoint.id, workplace.admin.auth);
   await app.pressButton('Scan QR');
@@ -55,7 +55,7 @@ test('acceptance check 5: a revoked code is refused and no event is saved', asyn
   expect(await listServerEvents()).toEqual([]);
 });
 
-test('acceptance check 6: four offline events sync in order on reconnect', async ({ app, context }) => {
+test('four offline events sync in order on reconnect', async ({ app, context }) => {
   await openClock(app);
   await context.setOffline(true);
   await scanQrCode(app);
@@ -71,7 +71,7 @@ test('acceptance check 6: four offline events sync in order on reconnect', async
   await expect(app.getText('Waiting to sync')).toHaveCount(0);
 });
 
-test('acceptance check 7: check-out is refused until the break ends', async ({ app }) => {
+test('check-out is refused until the break ends', async ({ app }) => {
   await openClock(app);
   await scanQrCode(app);
   await app.pressButton('Start break');
@@ -84,7 +84,7 @@ test('acceptance check 7: check-out is refused until the break ends', async ({ a
   await app.expectText('Off shift');
 });
 
-test('acceptance check 8: an offline 10-hour span with a 30-minute break gives 570 worked and 90 overtime', async ({
+test('an offline 10-hour span with a 30-minute break gives 570 worked and 90 overtime', async ({
   app,
   page,
 }) => {

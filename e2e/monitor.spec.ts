@@ -121,7 +121,7 @@ test('finance reads a day but has no actions', async ({ app, page }) => {
   await expect(page.getByRole('button', { name: /Add entry|Approve day|Checked/ })).toHaveCount(0);
 });
 
-test('acceptance check 11: editing a correction in a locked period is refused', async ({ app }) => {
+test('editing a correction in a locked period is refused', async ({ app }) => {
   const { admin, manager, employee, timezone } = workplace;
   await recordTestDay(workplace, yesterday, { check_in: '08:00' });
   const changes = [{ eventId: null, type: 'check_out', newTime: buildInstant(yesterday, '16:00', timezone) }];

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import * as api from '../src/services/generated/api';
-import { addMonthsToDate } from '../src/utils/months';
+import { getMonthStart } from '../src/utils/periods';
 import { test } from './support/AppDriver';
 import { getPastDate, recordTestDay } from './support/attendanceData';
 import { createTestUser, createTestWorkplace } from './support/testData';
@@ -17,12 +17,12 @@ async function listTimesheets() {
 test.beforeEach(async () => {
   workplace = await createTestWorkplace();
   finance = await createTestUser(workplace.admin, 'Fay Lund', 'finance');
-  workDate = addMonthsToDate(getPastDate(workplace, 0), -1);
+  workDate = getMonthStart(getPastDate(workplace, 0), -1);
   await recordTestDay(workplace, workDate, { check_in: '08:00', check_out: '17:45' });
   await api.approveTimesheets({ days: await listTimesheets() }, workplace.manager.auth);
 });
 
-test('acceptance check 10: finance has no Schedule, opens Reports and locks the period', async ({ app }) => {
+test('finance has no Schedule, opens Reports and locks the period', async ({ app }) => {
   await app.signIn(finance);
   await app.expectText('Waiting to be closed');
   await expect(app.getText('Schedule')).toHaveCount(0);

@@ -5,7 +5,7 @@ import { test } from './support/AppDriver';
 import { chooseFile } from './support/files';
 import { createTestWorkplace } from './support/testData';
 
-test('acceptance check 9: a ticket is done only once a photo is attached', async ({ app, page }) => {
+test('a ticket is done only once a photo is attached', async ({ app, page }) => {
   const { manager, employee } = await createTestWorkplace();
   const input = { title: 'Restock the towels', category: 'Supplies', assigneeId: employee.id };
   const { id } = await api.createTicket(input, manager.auth);

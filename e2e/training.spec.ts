@@ -33,10 +33,7 @@ async function publishMediaCourse(file) {
   return api.publishCourse(id, hr.auth);
 }
 
-test('acceptance check 12: a training video is unavailable offline and stays incomplete', async ({
-  app,
-  page,
-}) => {
+test('a training video is unavailable offline and stays incomplete', async ({ app, page }) => {
   const course = await publishMediaCourse(VIDEO);
   await app.signIn(employee);
   await app.expectText('Fire safety');

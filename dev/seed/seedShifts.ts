@@ -14,6 +14,7 @@ import {
 } from '../../src/services/generated/api';
 import { addDaysToDate, buildInstant, getLocalDate, getWeekStart } from '../../src/utils/dates';
 import { HOUR_MS, MINUTE_MS } from '../../src/utils/duration';
+import { getMonthStart } from '../../src/utils/periods';
 import { findRequired, type DemoOrganization, type DemoUser } from './demoOrganization';
 import { DEMO_TEAMS, type WorkPattern } from './demoPeople';
 import { runAtTime } from './seedServer';
@@ -25,8 +26,7 @@ const START_ROUNDING_MS = 15 * MINUTE_MS;
 
 /** From the first of last month, so that there is a payroll period to close, to the end of next week. */
 export function getSeedRange({ today }: DemoOrganization) {
-  const lastMonthEnd = addDaysToDate(`${today.slice(0, 7)}-01`, -1);
-  return { from: `${lastMonthEnd.slice(0, 7)}-01`, to: addDaysToDate(getWeekStart(today, 1), 13) };
+  return { from: getMonthStart(today, -1), to: addDaysToDate(getWeekStart(today, 1), 13) };
 }
 
 export async function listUserShifts(demo: DemoOrganization, user: DemoUser): Promise<Shift[]> {

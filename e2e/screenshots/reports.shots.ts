@@ -1,5 +1,5 @@
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
-import { addMonthsToDate } from '../../src/utils/months';
+import { getMonthStart } from '../../src/utils/periods';
 import { test } from '../support/AppDriver';
 import { getPastDate, recordTestDay } from '../support/attendanceData';
 import { buildDemoAccount, captureQueryStates, captureScreen } from '../support/screenshots';
@@ -56,7 +56,7 @@ test('report filters and export', async ({ app, page }) => {
 
 test('lock and unlock', async ({ app }) => {
   const workplace = await createTestWorkplace();
-  await recordTestDay(workplace, addMonthsToDate(getPastDate(workplace, 0), -1), { check_in: '08:00' });
+  await recordTestDay(workplace, getMonthStart(getPastDate(workplace, 0), -1), { check_in: '08:00' });
   await app.signIn(await createTestUser(workplace.admin, 'Fay Lund', 'finance'));
   await captureQueryStates(app, 'lock-checklist', '**/periods/checklist?*', () =>
     app.pressButton('Close month'),

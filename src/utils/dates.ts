@@ -52,3 +52,21 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
 export function getWeekStart(date: LocalDate, weekStartsOn: number): LocalDate {
   return addDaysToDate(date, -((new Date(date).getUTCDay() - weekStartsOn + 7) % 7));
 }
+
+/** "3 Mar 2025", or empty for null. */
+export function formatFullDate(date: LocalDate | null): string {
+  return date ? formatDate(date, 'd MMM yyyy') : '';
+}
+
+/** For use inside a sentence: "today", "31 Jan", or "3 Sep 2025" in another year. */
+export function formatInlineDate(date: LocalDate, today: LocalDate): string {
+  if (date === today) return 'today';
+  if (date === addDaysToDate(today, -1)) return 'yesterday';
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
+}
+
+export function describeDueDate(dueDate: LocalDate, today: LocalDate): string {
+  if (dueDate === today) return 'Due today';
+  if (dueDate === addDaysToDate(today, 1)) return 'Due tomorrow';
+  return `${dueDate < today ? 'Was due' : 'Due'} ${formatDate(dueDate)}`;
+}

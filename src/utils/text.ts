@@ -11,3 +11,7 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 export function getFirstName(displayName: string): string {
   return displayName.split(' ')[0] ?? displayName;
 }
+
+export function formatPeopleCount(count: number): string {
+  return formatCount(count, 'person', 'people');
+}

@@ -5,31 +5,31 @@ import {
   createTeamBody,
   createUserBody,
 } from '../services/generated/bodySchemas';
-import { parseOptionalNumber, parseOptionalText, parseText } from './fields';
+import { createOptionalNumberSchema, createOptionalTextSchema, createTextSchema } from './fields';
 
 export const siteFormSchema = z.object({
-  name: parseText(createSiteBody.shape.name),
-  lat: parseOptionalNumber(createSiteBody.shape.lat),
-  lng: parseOptionalNumber(createSiteBody.shape.lng),
+  name: createTextSchema(createSiteBody.shape.name),
+  lat: createOptionalNumberSchema(createSiteBody.shape.lat),
+  lng: createOptionalNumberSchema(createSiteBody.shape.lng),
 });
 
 export const checkpointFormSchema = z.object({
-  label: parseText(createCheckpointBody.shape.label),
+  label: createTextSchema(createCheckpointBody.shape.label),
   siteId: createCheckpointBody.shape.siteId,
 });
 
 export const tagUidSchema = createCheckpointBody.shape.tagUid;
 
 export const teamFormSchema = z.object({
-  name: parseText(createTeamBody.shape.name),
+  name: createTextSchema(createTeamBody.shape.name),
   managers: z.array(z.object({ id: z.string(), displayName: z.string() })),
 });
 
 export const accountFormSchema = createUserBody
   .extend({
-    displayName: parseText(createUserBody.shape.displayName),
-    username: parseOptionalText(createUserBody.shape.username),
-    email: parseOptionalText(createUserBody.shape.email),
+    displayName: createTextSchema(createUserBody.shape.displayName),
+    username: createOptionalTextSchema(createUserBody.shape.username),
+    email: createOptionalTextSchema(createUserBody.shape.email),
   })
   .refine(({ username, email }) => username !== null || email !== null, {
     path: ['username'],

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { createCorrectionBody, createCorrectionRequestBody } from '../services/generated/bodySchemas';
-import { parseText } from './fields';
+import { createTextSchema } from './fields';
 
-const reason = parseText(createCorrectionBody.shape.reason);
+const reason = createTextSchema(createCorrectionBody.shape.reason);
 
 export const eventChangeFormSchema = z.object({
   type: createCorrectionRequestBody.shape.type,

@@ -4,12 +4,12 @@ import {
   setPasswordBodyNewPasswordMin,
   signInUserBody,
 } from '../services/generated/bodySchemas';
-import { parseText } from './fields';
+import { createTextSchema } from './fields';
 
 const { orgCode, identifier, password, code } = signInUserBody.shape;
 const accountShape = {
-  orgCode: parseText(orgCode),
-  identifier: parseText(identifier),
+  orgCode: createTextSchema(orgCode),
+  identifier: createTextSchema(identifier),
   password: z.string(),
   code: z.string(),
 };

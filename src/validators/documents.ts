@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import type { PickedFile } from '../device/FileAccess';
 import { createDocumentTypeBody, setDocumentExpiryBody } from '../services/generated/bodySchemas';
-import { parseOptionalText, parseText } from './fields';
+import { createOptionalTextSchema, createTextSchema } from './fields';
 
 export const documentTypeFormSchema = createDocumentTypeBody
   .extend({
-    name: parseText(createDocumentTypeBody.shape.name),
-    instructions: parseOptionalText(createDocumentTypeBody.shape.instructions),
+    name: createTextSchema(createDocumentTypeBody.shape.name),
+    instructions: createOptionalTextSchema(createDocumentTypeBody.shape.instructions),
   })
   .refine(
     ({ requirement, jobTitleIds, isArchived }) =>

@@ -24,12 +24,14 @@ z.config({ customError: describeIssue });
 
 // Each function converts a text input to the value that a generated body schema validates.
 
-export function parseText(schema: z.ZodType<string, string>) {
+export function createTextSchema(schema: z.ZodType<string, string>) {
   return z.string().trim().pipe(schema);
 }
 
 /** An empty input becomes null. */
-export function parseOptionalText(schema: z.ZodType<string | null | undefined, string | null | undefined>) {
+export function createOptionalTextSchema(
+  schema: z.ZodType<string | null | undefined, string | null | undefined>,
+) {
   return z
     .string()
     .transform((text): string | null | undefined => text.trim() || null)
@@ -38,7 +40,9 @@ export function parseOptionalText(schema: z.ZodType<string | null | undefined, s
 }
 
 /** Accepts a decimal comma. An empty input becomes null. */
-export function parseOptionalNumber(schema: z.ZodType<number | null | undefined, number | null | undefined>) {
+export function createOptionalNumberSchema(
+  schema: z.ZodType<number | null | undefined, number | null | undefined>,
+) {
   return z
     .string()
     .transform((text): number | null | undefined => (text.trim() ? Number(text.replace(',', '.')) : null))

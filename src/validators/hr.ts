@@ -5,19 +5,19 @@ import {
   terminateEmploymentBody,
   updateHrRecordBody,
 } from '../services/generated/bodySchemas';
-import { parseOptionalNumber, parseOptionalText, parseText } from './fields';
+import { createOptionalNumberSchema, createOptionalTextSchema, createTextSchema } from './fields';
 
 const recordShape = updateHrRecordBody.shape;
 const termShape = recordShape.term.unwrap().shape;
 const contactShape = recordShape.emergencyContacts.unwrap().element.shape;
 
-export const lookupFormSchema = z.object({ name: parseText(createDepartmentBody.shape.name) });
+export const lookupFormSchema = z.object({ name: createTextSchema(createDepartmentBody.shape.name) });
 
 const termValuesSchema = z.object({
   jobTitleId: termShape.jobTitleId.unwrap(),
   departmentId: termShape.departmentId.unwrap(),
   employmentType: termShape.employmentType.unwrap(),
-  contractHoursWeek: parseOptionalNumber(termShape.contractHoursWeek),
+  contractHoursWeek: createOptionalNumberSchema(termShape.contractHoursWeek),
 });
 export type TermFormValues = z.input<typeof termValuesSchema>;
 
@@ -29,7 +29,7 @@ const endDateShape = {
 export const termFormSchema = z.object({ effectiveFrom: termShape.effectiveFrom, term: termValuesSchema });
 
 export const employmentFormSchema = z.object({
-  employeeNumber: parseOptionalText(recordShape.employeeNumber),
+  employeeNumber: createOptionalTextSchema(recordShape.employeeNumber),
   startDate: recordShape.startDate.unwrap(),
   ...endDateShape,
   mainSiteId: recordShape.mainSiteId.unwrap(),
@@ -37,24 +37,24 @@ export const employmentFormSchema = z.object({
 });
 
 export const identityFormSchema = z.object({
-  displayName: parseText(recordShape.displayName.unwrap()),
-  legalName: parseOptionalText(recordShape.legalName),
+  displayName: createTextSchema(recordShape.displayName.unwrap()),
+  legalName: createOptionalTextSchema(recordShape.legalName),
   dateOfBirth: recordShape.dateOfBirth.unwrap(),
 });
 
 export const contactFormSchema = z.object({
-  phone: parseOptionalText(recordShape.phone),
-  personalEmail: parseOptionalText(recordShape.personalEmail),
-  address: parseOptionalText(recordShape.address),
+  phone: createOptionalTextSchema(recordShape.phone),
+  personalEmail: createOptionalTextSchema(recordShape.personalEmail),
+  address: createOptionalTextSchema(recordShape.address),
 });
 
 export const emergencyContactFormSchema = z.object({
-  name: parseText(contactShape.name),
-  relationship: parseOptionalText(contactShape.relationship.optional()),
-  phone: parseText(contactShape.phone),
+  name: createTextSchema(contactShape.name),
+  relationship: createOptionalTextSchema(contactShape.relationship.optional()),
+  phone: createTextSchema(contactShape.phone),
 });
 
-export const notesFormSchema = z.object({ notes: parseOptionalText(recordShape.notes) });
+export const notesFormSchema = z.object({ notes: createOptionalTextSchema(recordShape.notes) });
 
 export const rehireFormSchema = z.object({
   startDate: hireEmployeeBody.shape.startDate,
@@ -65,14 +65,14 @@ export const rehireFormSchema = z.object({
 export const hireFormSchema = hireEmployeeBody.extend({
   ...employmentFormSchema.shape,
   ...rehireFormSchema.shape,
-  displayName: parseText(hireEmployeeBody.shape.displayName),
-  username: parseOptionalText(hireEmployeeBody.shape.username),
-  email: parseOptionalText(hireEmployeeBody.shape.email),
+  displayName: createTextSchema(hireEmployeeBody.shape.displayName),
+  username: createOptionalTextSchema(hireEmployeeBody.shape.username),
+  email: createOptionalTextSchema(hireEmployeeBody.shape.email),
   phone: contactFormSchema.shape.phone,
 });
 
 export const terminationFormSchema = z.object({
   isImmediate: z.boolean(),
   lastWorkingDate: terminateEmploymentBody.shape.lastWorkingDate.unwrap(),
-  reason: parseOptionalText(terminateEmploymentBody.shape.reason),
+  reason: createOptionalTextSchema(terminateEmploymentBody.shape.reason),
 });

@@ -7,7 +7,7 @@ import {
   createOnboardingTemplateBody,
   updateOnboardingStepBody,
 } from '../services/generated/bodySchemas';
-import { parseOptionalText, parseText } from './fields';
+import { createOptionalTextSchema, createTextSchema } from './fields';
 
 /** A step as the editor holds it. Its position gives its order. */
 export type StepDraft = Omit<OnboardingStep, 'order' | 'contentVersion'>;
@@ -21,9 +21,9 @@ export const stepFormSchema = addOnboardingStepBody
   .omit({ dueDayOffset: true, fileKey: true })
   .required()
   .extend({
-    title: parseText(stepShape.title),
-    instructions: parseOptionalText(stepShape.instructions),
-    contentText: parseOptionalText(stepShape.contentText),
+    title: createTextSchema(stepShape.title),
+    instructions: createOptionalTextSchema(stepShape.instructions),
+    contentText: createOptionalTextSchema(stepShape.contentText),
     /** -1, 0 or 1, for before, on or after the start date. */
     dueDaySign: z.number(),
     dueDayCount: z.string(),
@@ -43,7 +43,7 @@ export const stepFormSchema = addOnboardingStepBody
 export type StepFormValues = z.input<typeof stepFormSchema>;
 
 export const templateFormSchema = z.object({
-  name: parseText(templateShape.name),
+  name: createTextSchema(templateShape.name),
   steps: z.array(z.custom<StepDraft>()).min(1, 'Add at least one step'),
   departmentIds: templateShape.departmentIds.unwrap(),
   jobTitleIds: templateShape.jobTitleIds.unwrap(),
@@ -58,13 +58,13 @@ function requireValue<Schema extends z.ZodType>(schema: z.ZodOptional<z.ZodNulla
 }
 
 export const personalDetailsFormSchema = z.object({
-  legalName: parseText(requireValue(profileShape.legalName)),
+  legalName: createTextSchema(requireValue(profileShape.legalName)),
   dateOfBirth: z.string().nullable().pipe(requireValue(profileShape.dateOfBirth)),
-  phone: parseText(requireValue(profileShape.phone)),
-  personalEmail: parseOptionalText(profileShape.personalEmail),
-  address: parseText(requireValue(profileShape.address)),
+  phone: createTextSchema(requireValue(profileShape.phone)),
+  personalEmail: createOptionalTextSchema(profileShape.personalEmail),
+  address: createTextSchema(requireValue(profileShape.address)),
 });
 
 export const acknowledgementFormSchema = z.object({
-  signedName: parseText(updateOnboardingStepBody.shape.signedName.unwrap()),
+  signedName: createTextSchema(updateOnboardingStepBody.shape.signedName.unwrap()),
 });

@@ -4,11 +4,11 @@ import {
   createOvertimePolicyBodyOvertimeDailyMinMax,
   createOvertimePolicyBodyOvertimeWeeklyMinMax,
 } from '../services/generated/bodySchemas';
-import { parseOptionalNumber } from './fields';
+import { createOptionalNumberSchema } from './fields';
 
 /** Converts typed hours to minutes. An empty input turns the threshold off. */
 function parseThreshold(maxMin: number) {
-  return parseOptionalNumber(
+  return createOptionalNumberSchema(
     z
       .number()
       .min(1)

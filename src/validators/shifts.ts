@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createShiftBody } from '../services/generated/bodySchemas';
 import { buildInterval } from '../utils/buildInterval';
 import { countMinutes } from '../utils/duration';
-import { parseOptionalText } from './fields';
+import { createOptionalTextSchema } from './fields';
 
 const assigneeSchema = z.object({ id: z.string(), displayName: z.string() });
 
@@ -19,8 +19,8 @@ export const shiftFormSchema = z
     endTime: z.string(),
     unpaidBreakMin: createShiftBody.shape.unpaidBreakMin,
     siteId: createShiftBody.shape.siteId,
-    jobRole: parseOptionalText(createShiftBody.shape.jobRole),
-    note: parseOptionalText(createShiftBody.shape.note),
+    jobRole: createOptionalTextSchema(createShiftBody.shape.jobRole),
+    note: createOptionalTextSchema(createShiftBody.shape.note),
   })
   .refine((values) => values.unpaidBreakMin < countWallClockMinutes(values), {
     path: ['unpaidBreakMin'],

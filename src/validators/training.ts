@@ -3,7 +3,7 @@ import type { PickedFile } from '../device/FileAccess';
 import type { CourseAssignee, CourseModuleDefinition, FileRef } from '../services/generated/api';
 import { createCourseBody } from '../services/generated/bodySchemas';
 import { formatFileSize, MEGABYTE } from '../utils/files';
-import { parseOptionalNumber, parseOptionalText, parseText } from './fields';
+import { createOptionalNumberSchema, createOptionalTextSchema, createTextSchema } from './fields';
 
 export const MAX_MEDIA_BYTES = 500 * MEGABYTE;
 
@@ -16,9 +16,11 @@ const questionsSchema = moduleShape.questions.unwrap();
 const questionShape = questionsSchema.element.shape;
 
 export const courseFormSchema = createCourseBody.extend({
-  title: parseText(courseShape.title),
-  description: parseOptionalText(courseShape.description.optional()),
-  daysToComplete: parseOptionalNumber(courseShape.daysToComplete.unwrap().int('Enter whole days').nullish()),
+  title: createTextSchema(courseShape.title),
+  description: createOptionalTextSchema(courseShape.description.optional()),
+  daysToComplete: createOptionalNumberSchema(
+    courseShape.daysToComplete.unwrap().int('Enter whole days').nullish(),
+  ),
   userIds: z
     .custom<CourseAssignee[]>()
     .transform((assignees) => assignees.map((assignee) => assignee.id))
@@ -30,7 +32,7 @@ export const courseFormSchema = createCourseBody.extend({
 });
 
 export const mediaModuleFormSchema = z.object({
-  title: parseText(moduleShape.title),
+  title: createTextSchema(moduleShape.title),
   file: z
     .custom<PickedFile | FileRef | null>()
     .pipe(
@@ -44,7 +46,7 @@ export const mediaModuleFormSchema = z.object({
 });
 
 export const quizModuleFormSchema = z.object({
-  title: parseText(moduleShape.title),
+  title: createTextSchema(moduleShape.title),
   passMark: z
     .string()
     .transform(Number)
@@ -53,7 +55,7 @@ export const quizModuleFormSchema = z.object({
 });
 
 export const questionFormSchema = z.object({
-  text: parseText(questionShape.text),
-  options: z.array(parseText(questionShape.options.element)),
+  text: createTextSchema(questionShape.text),
+  options: z.array(createTextSchema(questionShape.options.element)),
   correctOptionIndex: z.number().nullable().pipe(z.number('Choose the correct answer')),
 });

@@ -9,10 +9,10 @@ import { Text } from '../../components/Text';
 import { useDevice } from '../../device/DeviceContext';
 import type { InviteeCounts } from '../../services/generated/api';
 import { useInviteeCounts, useIssueInvitationCodes, useMailInvitations } from '../../services/invitations';
+import { formatPeopleCount } from '../../utils/text';
 import { QueryView } from '../common/QueryView';
 import { useAction } from '../common/useAction';
 import { buildCodeSheetHtml } from './buildCodeSheetHtml';
-import { formatPeopleCount } from './formatPeopleCount';
 
 function InvitationActions({
   counts: { totalCount, mailableCount },

@@ -8,7 +8,7 @@ import { describeError } from '../../services/errorMessages';
 import type { User } from '../../services/generated/api';
 import { useTeams, useSetTeamMembership } from '../../services/teams';
 import { useUsers } from '../../services/users';
-import { formatCount } from '../../utils/text';
+import { formatPeopleCount } from '../../utils/text';
 import { PagedList } from '../common/PagedList';
 import type { ScreenProps } from '../routes';
 import { AccountPickerSheet } from './AccountPickerSheet';
@@ -32,7 +32,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>) {
   return (
     <ScreenFrame
       title={team?.name ?? 'Team'}
-      subtitle={team && formatCount(team.memberCount, 'person', 'people')}
+      subtitle={team && formatPeopleCount(team.memberCount)}
       actions={
         <>
           <IconButton icon="create-outline" label="Edit team" onPress={editSheet.open} />

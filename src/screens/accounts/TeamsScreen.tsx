@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/screen/Screen';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useTeams } from '../../services/teams';
-import { formatCount, joinDetails } from '../../utils/text';
+import { formatCount, formatPeopleCount, joinDetails } from '../../utils/text';
 import { QueryView } from '../common/QueryView';
 import type { ScreenProps } from '../routes';
 import { describeManagers } from './describeManagers';
@@ -39,10 +39,7 @@ export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
                 <ListRow
                   key={team.id}
                   title={team.name}
-                  detail={joinDetails(
-                    formatCount(team.memberCount, 'person', 'people'),
-                    describeManagers(team),
-                  )}
+                  detail={joinDetails(formatPeopleCount(team.memberCount), describeManagers(team))}
                   leading={
                     <IconBox icon="people-outline" tone={team.managers.length > 0 ? 'amber' : 'red'} />
                   }

@@ -16,7 +16,7 @@ import {
 } from '../../services/administration';
 import type { OvertimePolicy } from '../../services/generated/api';
 import { renameOrganizationBody } from '../../services/generated/bodySchemas';
-import { formatDate } from '../../utils/dates';
+import { formatFullDate } from '../../utils/dates';
 import { QueryView } from '../common/QueryView';
 import { TextPromptSheet } from '../common/TextPromptSheet';
 import { useAction } from '../common/useAction';
@@ -45,7 +45,7 @@ function PolicyVersionRow({ policy, isCancellable }: { policy: OvertimePolicy; i
   });
   return (
     <ListRow
-      title={`From ${formatDate(policy.effectiveFrom, 'd MMM yyyy')}`}
+      title={`From ${formatFullDate(policy.effectiveFrom)}`}
       detail={`${describeThresholds(policy)}\n${describeCalendar(policy)}`}
       trailing={isPlanned && <Pill label="Planned" tone="indigo" />}
       onPress={isPlanned && isCancellable ? cancelAction.onPress : undefined}

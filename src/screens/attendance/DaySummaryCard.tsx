@@ -9,7 +9,7 @@ import type { AttendanceDay, Timesheet } from '../../services/generated/api';
 import { formatDuration } from '../../utils/duration';
 import { getTimesheetPill } from './attendanceTexts';
 
-function Arithmetic({
+function WorkedTimeBreakdown({
   timesheet: { workedMin, breakMin, overtimeMin, dailyOvertimeMin, weeklyOvertimeMin },
 }: {
   timesheet: Timesheet;
@@ -61,7 +61,7 @@ export function DaySummaryCard({ day: { timesheet, shifts } }: { day: Attendance
             : 'No shift planned'}
         </Text>
       </Column>
-      {timesheet && <Arithmetic timesheet={timesheet} />}
+      {timesheet && <WorkedTimeBreakdown timesheet={timesheet} />}
       {timesheet?.hasOpenSession && (
         <Text variant="detail" color="secondary">
           The current shift counts after check-out.

@@ -2,7 +2,7 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import type { AuditEntry, RecordHistoryEntry } from '../../services/generated/api';
 import { joinDetails } from '../../utils/text';
-import { useTimestampFormat } from '../hr/useTimestampFormat';
+import { useTimestampFormat } from '../common/useTimestampFormat';
 import { ChangeList } from './ChangeList';
 import { describeAction } from './describeChanges';
 

@@ -1,11 +1,12 @@
 import { upperFirst } from 'es-toolkit';
 import type { RecordChange } from '../../services/generated/api';
+import { formatFullDate } from '../../utils/dates';
 import { formatDuration } from '../../utils/duration';
 import { PERMISSION_TEXTS } from '../admin/permissionTexts';
 import { formatTimezone, formatWeekday } from '../admin/policyVersions';
 import { DECISIONS } from '../attendance/exceptionTexts';
 import { ROLES } from '../common/roles';
-import { CHANGE_FIELD_LABELS, formatFieldValue, formatFullDate } from '../hr/recordFields';
+import { CHANGE_FIELD_LABELS, formatFieldValue } from '../hr/recordFields';
 
 /** Any other action reads as its own words, as in "Account created". */
 const ACTION_LABELS: Partial<Record<string, string>> = {

@@ -52,8 +52,8 @@ export function SignInScreen() {
     },
   });
   const { control, submit } = form;
-  const isRefused = getErrorResponse(form.submitError)?.code === 'account_not_active';
-  const refusalHint = `Also check the organization code, your e-mail or username, and your ${mode === 'code' ? 'one-time code' : 'password'}.`;
+  const isSignInRejected = getErrorResponse(form.submitError)?.code === 'account_not_active';
+  const credentialsHint = `Also check the organization code, your e-mail or username, and your ${mode === 'code' ? 'one-time code' : 'password'}.`;
 
   const switchMode = (nextMode: SignInMode) => {
     form.clearAllErrors();
@@ -112,7 +112,11 @@ export function SignInScreen() {
         )}
       </Column>
       {form.errorMessage ? (
-        <Banner tone="red" title={form.errorMessage} message={isRefused ? refusalHint : undefined} />
+        <Banner
+          tone="red"
+          title={form.errorMessage}
+          message={isSignInRejected ? credentialsHint : undefined}
+        />
       ) : null}
       <Column gap="md">
         <Button

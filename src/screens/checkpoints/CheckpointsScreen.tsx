@@ -16,7 +16,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useCheckpoints } from '../../services/checkpoints';
 import type { Checkpoint, CheckpointKind } from '../../services/generated/api';
-import { formatDate } from '../../utils/dates';
+import { formatFullDate } from '../../utils/dates';
 import { QueryView } from '../common/QueryView';
 import { useHasNfc } from '../common/useHasNfc';
 import type { ScreenProps } from '../routes';
@@ -51,7 +51,7 @@ function CheckpointSections({
                 <ListRow
                   key={checkpoint.id}
                   title={checkpoint.label}
-                  detail={`Added ${formatDate(getDate(checkpoint.createdAt), 'd MMM yyyy')}`}
+                  detail={`Added ${formatFullDate(getDate(checkpoint.createdAt))}`}
                   leading={<IconBox icon={CHECKPOINT_KINDS[checkpoint.kind].icon} tone="indigo" />}
                   onPress={() => onSelect(checkpoint)}
                 />

@@ -17,7 +17,7 @@ import type { Clock } from './useClock';
 /** The break button changes meaning in place, so a double tap would undo itself. */
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-function showRefusal(error: RecordError): void {
+function showRecordError(error: RecordError): void {
   playHaptic('error');
   showToast(RECORD_ERROR_TEXTS[error].title, 'error');
 }
@@ -44,7 +44,7 @@ export function useClockActions({ snapshot, session }: Clock) {
   const startScan = async (eventType: ScanEventType, method: CheckpointKind) => {
     const nowMs = Date.now();
     const error = findSequenceError(snapshot, session, eventType, nowMs);
-    if (error) return showRefusal(error);
+    if (error) return showRecordError(error);
     if (eventType === 'check_in' && !(await confirmEarlyCheckIn(nowMs))) return;
     if (method === 'qr') navigation.navigate('Scanner', { eventType });
     else openNfcPrompt(eventType);
@@ -54,7 +54,7 @@ export function useClockActions({ snapshot, session }: Clock) {
     setIsBreakButtonLocked(true);
     const result = await userSession.recordEvent(type, null);
     setTimeout(() => setIsBreakButtonLocked(false), DOUBLE_TAP_INTERVAL_MS);
-    if (result.error) return showRefusal(result.error);
+    if (result.error) return showRecordError(result.error);
     playHaptic('success');
     showToast(
       `Break ${type === 'break_start' ? 'started' : 'ended'} at ${formatTime(result.event.deviceTime)}`,

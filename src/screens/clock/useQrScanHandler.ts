@@ -5,7 +5,7 @@ import { useScanFlow } from './ScanFlowProvider';
 import { useScanRecorder } from './useScanRecorder';
 
 /** A refused code stays in view, and would otherwise vibrate the phone on every frame. */
-const REFUSAL_COOLDOWN_MS = 2500;
+const REJECTED_SCAN_COOLDOWN_MS = 2500;
 
 export function useQrScanHandler(eventType: ScanEventType) {
   const navigation = useAppNavigation();
@@ -14,17 +14,17 @@ export function useQrScanHandler(eventType: ScanEventType) {
   const [recordError, setRecordError] = useState<RecordError | null>(null);
   // A ref, because the camera reports a code several times before the next render.
   const isLocked = useRef(false);
-  const lastRefusal = useRef({ payload: '', timeMs: 0 });
+  const lastRejectedScan = useRef({ payload: '', timeMs: 0 });
 
   const handleScan = async (payload: string) => {
     const isCoolingDown =
-      payload === lastRefusal.current.payload &&
-      Date.now() - lastRefusal.current.timeMs < REFUSAL_COOLDOWN_MS;
+      payload === lastRejectedScan.current.payload &&
+      Date.now() - lastRejectedScan.current.timeMs < REJECTED_SCAN_COOLDOWN_MS;
     if (isLocked.current || isCoolingDown) return;
     isLocked.current = true;
     const result = await recordScan(payload);
     if (result.error) {
-      lastRefusal.current = { payload, timeMs: Date.now() };
+      lastRejectedScan.current = { payload, timeMs: Date.now() };
       isLocked.current = false;
       setRecordError(result.error);
     } else {

@@ -9,6 +9,7 @@ import { PagedList } from './PagedList';
 interface PersonOptionListProps<Person> {
   role: 'radio' | 'checkbox';
   query: UseInfiniteQueryResult<Person[]>;
+  placeholder?: string;
   emptyState?: ReactNode;
   getDetail?: (person: Person) => string;
   isChecked: (person: Person) => boolean;
@@ -20,6 +21,7 @@ interface PersonOptionListProps<Person> {
 export function PersonOptionList<Person extends { id: string; displayName: string }>({
   role,
   query,
+  placeholder = 'Search by name',
   emptyState,
   getDetail,
   isChecked,
@@ -29,7 +31,7 @@ export function PersonOptionList<Person extends { id: string; displayName: strin
   return (
     <PagedList
       query={query}
-      header={<SearchField placeholder="Search by name" onSearch={onSearch} />}
+      header={<SearchField placeholder={placeholder} onSearch={onSearch} />}
       emptyState={emptyState ?? <NoSearchResults />}
       getKey={(person) => person.id}
       renderRow={(person) => (

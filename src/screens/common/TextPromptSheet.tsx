@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
-import { parseText } from '../../validators/fields';
+import { createTextSchema } from '../../validators/fields';
 import { useApiForm } from './useApiForm';
 
 interface TextPromptSheetProps {
@@ -33,7 +33,7 @@ export function TextPromptSheet({
   ...sheetProps
 }: TextPromptSheetProps) {
   const form = useApiForm({
-    schema: z.object({ text: parseText(schema) }),
+    schema: z.object({ text: createTextSchema(schema) }),
     defaultValues: { text: initialText },
     async onSubmit({ text }) {
       await onSubmit(text);

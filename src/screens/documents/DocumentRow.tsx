@@ -6,9 +6,10 @@ import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import type { EmployeeDocument } from '../../services/generated/api';
+import { formatInlineDate } from '../../utils/dates';
 import { describeFile } from '../../utils/files';
 import { joinDetails } from '../../utils/text';
-import { buildStatusPill, describeExpiry, DOCUMENT_CATEGORIES, formatInlineDate } from './documentDisplay';
+import { buildStatusPill, describeExpiry, DOCUMENT_CATEGORIES } from './documentDisplay';
 import { ReviewBadge } from './ReviewBadge';
 
 interface DocumentRowProps {

@@ -7,7 +7,8 @@ import { Pill } from '../../components/Pill';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/sheet/Sheet';
 import type { DocumentVersion } from '../../services/generated/api';
-import { DOCUMENT_STATUSES, formatInlineDate } from './documentDisplay';
+import { formatInlineDate } from '../../utils/dates';
+import { DOCUMENT_STATUSES } from './documentDisplay';
 import { VersionDetails, type VersionContextProps } from './VersionDetails';
 
 export function EarlierVersions({

@@ -10,13 +10,11 @@ import { showToast } from '../../components/toast';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useDeleteDocumentVersion } from '../../services/documents';
 import { downloadDocument, type DocumentType, type DocumentVersion } from '../../services/generated/api';
-import { formatDate } from '../../utils/dates';
+import { formatFullDate } from '../../utils/dates';
 import { FilePreview } from '../common/FilePreview';
 import { useAction } from '../common/useAction';
 import { DOCUMENT_STATUSES } from './documentDisplay';
 import { ExpirySheet } from './ExpirySheet';
-
-const DATE_PATTERN = 'd MMM yyyy';
 
 export interface VersionContextProps {
   userId: string;
@@ -54,7 +52,7 @@ export function VersionDetails({
   const isOwner = useCurrentUser().id === userId;
   const canDelete = canReview || (isOwner && reviewStatus !== 'verified');
 
-  const formatInstant = (instant: string) => formatDate(getDate(instant), DATE_PATTERN);
+  const formatInstant = (instant: string) => formatFullDate(getDate(instant));
   const reviewLabel = DOCUMENT_STATUSES[reviewStatus].label;
   // An upload by HR is verified at the same instant.
   const hasSeparateReview = reviewedAt !== null && reviewedAt !== version.uploadedAt;
@@ -63,7 +61,7 @@ export function VersionDetails({
     { label: 'Uploaded by', value: version.uploaderName },
     hasSeparateReview && { label: reviewLabel, value: formatInstant(reviewedAt) },
     hasSeparateReview && { label: `${reviewLabel} by`, value: version.reviewerName },
-    type.hasExpiry && { label: 'Expiry date', value: expiryDate && formatDate(expiryDate, DATE_PATTERN) },
+    type.hasExpiry && { label: 'Expiry date', value: expiryDate && formatFullDate(expiryDate) },
     !type.isVisibleToEmployee && { label: 'Visible to', value: 'HR only' },
   ]);
 

@@ -1,7 +1,7 @@
 import type { IconName } from '../../components/Icon';
 import type { DocumentCategory, DocumentStatus } from '../../services/generated/api';
 import type { Tone } from '../../theme/colors';
-import { addDaysToDate, formatDate, type LocalDate } from '../../utils/dates';
+import { formatInlineDate, type LocalDate } from '../../utils/dates';
 import { DAY_MS } from '../../utils/duration';
 import { formatCount } from '../../utils/text';
 
@@ -30,13 +30,6 @@ export function buildStatusPill(
   if (status !== 'expiring' || !expiryDate) return pill;
   const remainingDays = (Date.parse(expiryDate) - Date.parse(today)) / DAY_MS;
   return { ...pill, label: remainingDays > 0 ? `${formatCount(remainingDays, 'day')} left` : 'Last day' };
-}
-
-/** For use inside a sentence: "today", "31 Jan", or "3 Sep 2025" in another year. */
-export function formatInlineDate(date: LocalDate, today: LocalDate): string {
-  if (date === today) return 'today';
-  if (date === addDaysToDate(today, -1)) return 'yesterday';
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
 }
 
 export function describeExpiry(expiryDate: LocalDate, today: LocalDate): string {

@@ -14,7 +14,7 @@ import type { Timesheet } from '../../services/generated/api';
 import { useUserTimesheets } from '../../services/timesheets';
 import { formatDate } from '../../utils/dates';
 import { formatDuration } from '../../utils/duration';
-import { addMonthsToDate, listMonthWeeks } from '../../utils/months';
+import { getMonthStart, listMonthWeeks } from '../../utils/periods';
 import { formatCount } from '../../utils/text';
 import { CorrectionRequestRow } from '../attendance/CorrectionRequestRow';
 import { useOwnRequests } from '../attendance/useOwnRequests';
@@ -49,7 +49,7 @@ export function MyHoursScreen({ navigation }: ScreenProps<'MyHours'>) {
   const today = useToday();
   const requests = useOwnRequests();
   const [monthOffset, setMonthOffset] = useState(0);
-  const monthStart = addMonthsToDate(today, monthOffset);
+  const monthStart = getMonthStart(today, monthOffset);
   const weeks = listMonthWeeks(monthStart, organization.weekStartsOn);
   const dates = weeks.flat();
   const query = useUserTimesheets({ from: dates[0] ?? monthStart, to: dates.at(-1) ?? monthStart, userId });

@@ -12,12 +12,12 @@ import { useHireEmployee } from '../../services/people';
 import { useSites } from '../../services/sites';
 import { hireFormSchema } from '../../validators/hr';
 import { useRoleOptions } from '../accounts/useRoleOptions';
+import { buildEntityOptions } from '../common/buildEntityOptions';
 import { DateField } from '../common/DateTimeFields';
 import { useApiForm } from '../common/useApiForm';
 import { TemplateField } from '../onboarding/start/TemplateField';
 import { useTemplateSelection } from '../onboarding/start/useTemplateSelection';
 import type { ScreenProps } from '../routes';
-import { buildEntityOptions } from './fields/buildEntityOptions';
 import { TeamsField } from './fields/TeamsField';
 import { buildTermFormValues, TermFields } from './fields/TermFields';
 

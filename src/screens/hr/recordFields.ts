@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { EmploymentType, HrRecord, ImportField, RecordChange } from '../../services/generated/api';
-import { formatDate, type LocalDate } from '../../utils/dates';
+import { formatFullDate } from '../../utils/dates';
 import { formatDuration } from '../../utils/duration';
 import { joinDetails } from '../../utils/text';
 import { ROLES } from '../common/roles';
@@ -72,11 +72,6 @@ const ENUM_LABELS = new Map([
   ...Object.entries(EMPLOYMENT_TYPE_LABELS),
   ...Object.entries(ROLES).map(([role, { label }]) => [role, label] as const),
 ]);
-
-/** "3 Mar 2025", or empty for null. */
-export function formatFullDate(date: LocalDate | null): string {
-  return date ? formatDate(date, 'd MMM yyyy') : '';
-}
 
 /** "37h 30m a week", or empty for null. */
 export function formatContractHours(hours: number | null): string {

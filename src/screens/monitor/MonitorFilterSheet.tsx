@@ -6,34 +6,15 @@ import { CardSkeleton } from '../../components/Skeleton';
 import { useMonitorTeams } from '../../services/attendance';
 import { MonitorFilter } from '../../services/generated/api';
 import { useSites } from '../../services/sites';
+import { EntityChips } from '../common/EntityChips';
 import { QueryView } from '../common/QueryView';
 import type { MonitorFilters } from '../routes';
 import { MONITOR_STATUS_PILLS } from './monitorStatuses';
 
-const ALL_OPTION = { value: undefined, label: 'All' };
 const STATUS_OPTIONS = [
-  ALL_OPTION,
+  { value: undefined, label: 'All' },
   ...Object.values(MonitorFilter).map((value) => ({ value, label: MONITOR_STATUS_PILLS[value].label })),
 ];
-
-interface EntityChipsProps {
-  label: string;
-  entities: NonNullable<MonitorFilters['team']>[];
-  selected: MonitorFilters['team'];
-  onChange: (entity: MonitorFilters['team']) => void;
-}
-
-function EntityChips({ label, entities, selected, onChange }: EntityChipsProps) {
-  return (
-    <FieldFrame label={label}>
-      <FilterChips
-        options={[ALL_OPTION, ...entities.map(({ id, name }) => ({ value: id, label: name }))]}
-        value={selected?.id}
-        onChange={(selectedId) => onChange(entities.find(({ id }) => id === selectedId))}
-      />
-    </FieldFrame>
-  );
-}
 
 interface MonitorFilterSheetProps {
   filters: MonitorFilters;

@@ -3,8 +3,8 @@ import { Column, Row } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import type { OnboardingRunSummary } from '../../services/generated/api';
+import { formatFullDate } from '../../utils/dates';
 import { getFirstName } from '../../utils/text';
-import { formatFullDate } from '../hr/recordFields';
 import { formatProgress } from './runDisplay';
 
 /** The bar, and who is being waited for. */

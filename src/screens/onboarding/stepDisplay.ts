@@ -2,7 +2,6 @@ import { groupBy, sortBy } from 'es-toolkit';
 import type { IconName } from '../../components/Icon';
 import type { OnboardingStepKind, OnboardingStepOwner } from '../../services/generated/api';
 import type { Tone } from '../../theme/colors';
-import { formatDate, type LocalDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 
 export const STEP_KIND_DISPLAYS: Record<
@@ -37,11 +36,6 @@ export const STEP_KIND_DISPLAYS: Record<
 };
 
 export const OWNER_LABELS: Record<OnboardingStepOwner, string> = { self: 'Starter', hr: 'HR' };
-
-export function describeDueDate(dueDate: LocalDate, today: LocalDate): string {
-  if (dueDate === today) return 'Due today';
-  return `${dueDate < today ? 'Was due' : 'Due'} ${formatDate(dueDate)}`;
-}
 
 export function describeDueDayOffset(dueDayOffset: number): string {
   if (dueDayOffset === 0) return 'On the first day';

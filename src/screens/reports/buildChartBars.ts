@@ -2,7 +2,7 @@ import { sumBy, uniq } from 'es-toolkit';
 import type { ChartBar } from '../../components/StackedBarChart';
 import type { ReportDay } from '../../services/generated/api';
 import { formatDate, getWeekStart, type LocalDate } from '../../utils/dates';
-import { addMonthsToDate } from '../../utils/months';
+import { getMonthStart } from '../../utils/periods';
 import { REPORT_DEFINITIONS } from './reportDefinitions';
 import type { ReportFilters } from './reportFilters';
 import { listPeriodDates } from './reportPeriod';
@@ -14,7 +14,7 @@ function selectInterval(
 ): { pattern: string; getStart: (date: LocalDate) => LocalDate } {
   if (dayCount <= 31) return { pattern: dayCount <= 7 ? 'EEE' : 'd', getStart: (date) => date };
   if (dayCount <= 92) return { pattern: 'd\nMMM', getStart: (date) => getWeekStart(date, weekStartsOn) };
-  return { pattern: 'MMM', getStart: (date) => addMonthsToDate(date, 0) };
+  return { pattern: 'MMM', getStart: (date) => getMonthStart(date) };
 }
 
 export function buildChartBars(

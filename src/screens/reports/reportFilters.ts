@@ -1,5 +1,5 @@
 import type { ExportReportParams, ReportType } from '../../services/generated/api';
-import type { DateRange } from '../roster/rosterPeriod';
+import type { DateRange } from '../../utils/periods';
 
 export interface ReportFilters {
   type: ReportType;

@@ -1,7 +1,13 @@
 import { isEqual, range } from 'es-toolkit';
-import { addDaysToDate, formatDate, formatDateRange, type LocalDate } from '../../utils/dates';
+import {
+  addDaysToDate,
+  formatDate,
+  formatDateRange,
+  formatFullDate,
+  type LocalDate,
+} from '../../utils/dates';
 import { DAY_MS } from '../../utils/duration';
-import { getPeriod, stepDate, type DateRange, type PeriodUnit } from '../roster/rosterPeriod';
+import { getPeriod, stepDate, type DateRange, type PeriodUnit } from '../../utils/periods';
 
 export function getMonthPeriod(date: LocalDate): DateRange {
   return getPeriod(date, 'month', 0);
@@ -33,7 +39,7 @@ export function formatPeriod({ from, to }: DateRange): string {
   if (from === to) return formatDate(from, 'd MMMM yyyy');
   return from.slice(0, 4) === to.slice(0, 4) || countPeriodDays({ from, to }) <= 31
     ? `${formatDateRange(from, to)} ${to.slice(0, 4)}`
-    : `${formatDate(from, 'd MMM yyyy')} – ${formatDate(to, 'd MMM yyyy')}`;
+    : `${formatFullDate(from)} – ${formatFullDate(to)}`;
 }
 
 export function isPeriodLocked(period: DateRange, lockedDates: LocalDate[]): boolean {

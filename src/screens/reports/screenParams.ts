@@ -1,4 +1,4 @@
-import type { DateRange } from '../roster/rosterPeriod';
+import type { DateRange } from '../../utils/periods';
 import type { ReportFilters } from './reportFilters';
 
 export type ReportsScreenParams = {

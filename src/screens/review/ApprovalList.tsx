@@ -1,4 +1,4 @@
-import { range, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../auth/AuthContext';
@@ -16,6 +16,7 @@ import { useTimesheetsByUser } from '../../services/timesheets';
 import { SPACING } from '../../theme/tokens';
 import { addDaysToDate, formatDate, formatDateRange, getWeekStart, type LocalDate } from '../../utils/dates';
 import { formatDuration } from '../../utils/duration';
+import { listWeekDates } from '../../utils/periods';
 import { formatCount, joinDetails } from '../../utils/text';
 import { canApproveTimesheet, getTimesheetPill } from '../attendance/attendanceTexts';
 import { TimesheetCell } from '../attendance/TimesheetCell';
@@ -58,18 +59,16 @@ function UserWeekRow({
         }
       />
       <View style={styles.week}>
-        {range(7)
-          .map((index) => addDaysToDate(weekStart, index))
-          .map((date) => (
-            <TimesheetCell
-              key={date}
-              userId={userId}
-              date={date}
-              today={today}
-              label={formatDate(date, 'EEE')}
-              timesheet={timesheets.find((day) => day.date === date)}
-            />
-          ))}
+        {listWeekDates(weekStart).map((date) => (
+          <TimesheetCell
+            key={date}
+            userId={userId}
+            date={date}
+            today={today}
+            label={formatDate(date, 'EEE')}
+            timesheet={timesheets.find((day) => day.date === date)}
+          />
+        ))}
       </View>
     </>
   );

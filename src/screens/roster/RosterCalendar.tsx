@@ -6,10 +6,15 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createStyles } from '../../theme/ThemeContext';
 import { RADIUS, SIZES, SPACING } from '../../theme/tokens';
-import { addDaysToDate, formatDate, formatDateRange, getWeekStart, type LocalDate } from '../../utils/dates';
+import { formatDate, formatDateRange, getWeekStart, type LocalDate } from '../../utils/dates';
+import {
+  listWeekDates,
+  listWeekStarts,
+  stepDate,
+  type DateRange,
+  type PeriodUnit,
+} from '../../utils/periods';
 import { formatCount } from '../../utils/text';
-import { stepDate, type DateRange, type PeriodUnit } from './rosterPeriod';
-import { listWeekDates } from './shiftDisplay';
 
 interface CalendarDayProps {
   date: LocalDate;
@@ -44,13 +49,6 @@ function CalendarDay({ date, shiftCount, hasWeekday, isSelected, isToday, onPres
       <View style={[styles.dot, shiftCount > 0 && (isSelected ? styles.onAccent : styles.accent)]} />
     </Touchable>
   );
-}
-
-function listWeekStarts({ from, to }: DateRange, weekStartsOn: number): LocalDate[] {
-  const weekStarts = [];
-  for (let date = getWeekStart(from, weekStartsOn); date <= to; date = addDaysToDate(date, 7))
-    weekStarts.push(date);
-  return weekStarts;
 }
 
 interface RosterCalendarProps {

@@ -10,13 +10,13 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { ListSkeleton } from '../../components/Skeleton';
 import { getLocalDate, type LocalDate } from '../../utils/dates';
 import { formatDuration } from '../../utils/duration';
+import { getPeriod, type PeriodUnit } from '../../utils/periods';
 import { formatCount, joinDetails } from '../../utils/text';
 import { LoadError, StaleDataBanner } from '../common/QueryErrors';
 import type { ScreenProps } from '../routes';
 import { ChangeBanners } from './ChangeBanners';
 import { RosterCalendar } from './RosterCalendar';
 import { RosterDay } from './RosterDay';
-import { getPeriod, type PeriodUnit } from './rosterPeriod';
 import { sumPlannedMinutes } from './shiftDisplay';
 import { usePeriodRoster } from './usePeriodRoster';
 

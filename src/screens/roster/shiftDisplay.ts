@@ -1,7 +1,6 @@
-import { range, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import type { Shift } from '../../services/generated/api';
 import type { Tone } from '../../theme/colors';
-import { addDaysToDate, type LocalDate } from '../../utils/dates';
 import { countMinutes, formatDuration } from '../../utils/duration';
 import { joinDetails } from '../../utils/text';
 
@@ -21,8 +20,4 @@ export function describeShiftAssignment({ siteName, jobRole }: Shift): string {
 
 export function describeBreak(breakMin: number): string {
   return breakMin > 0 ? `${formatDuration(breakMin)} break` : 'No break';
-}
-
-export function listWeekDates(from: LocalDate): LocalDate[] {
-  return range(7).map((dayIndex) => addDaysToDate(from, dayIndex));
 }

@@ -3,8 +3,8 @@ import { useCurrentUser, useUserSession } from '../../auth/AuthContext';
 import type { Roster } from '../../services/generated/api';
 import { useRoster } from '../../services/roster';
 import { addDaysToDate, getLocalDate, type LocalDate } from '../../utils/dates';
+import { expandToWeeks, getPeriod, type DateRange } from '../../utils/periods';
 import { useDisplayedData } from '../common/useDisplayedData';
-import { expandToWeeks, getPeriod, type DateRange } from './rosterPeriod';
 
 /** The days around its download for which the clock snapshot holds every published shift. */
 const SNAPSHOT_PAST_DAY_COUNT = 14;

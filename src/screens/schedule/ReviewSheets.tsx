@@ -8,7 +8,7 @@ import { showToast } from '../../components/toast';
 import type { ScheduleMember } from '../../services/generated/api';
 import { usePublishShifts } from '../../services/shifts';
 import { formatDuration } from '../../utils/duration';
-import { formatCount, joinDetails } from '../../utils/text';
+import { formatCount, formatPeopleCount, joinDetails } from '../../utils/text';
 import { useAction } from '../common/useAction';
 import { sumPlannedMinutes } from '../roster/shiftDisplay';
 import { NOT_SEEN_PILL } from './getShiftStatusPill';
@@ -81,7 +81,7 @@ export function PublishSheet({
     <ListSheet
       title={`Publish ${shiftCountText}?`}
       subtitle={joinDetails(
-        `${formatCount(rows.length, 'person', 'people')} will be notified`,
+        `${formatPeopleCount(rows.length)} will be notified`,
         warningCount > 0 && formatCount(warningCount, 'warning'),
       )}
       items={sortBy(rows, [({ member }) => member.warnings.length === 0])}

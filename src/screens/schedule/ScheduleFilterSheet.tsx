@@ -7,6 +7,7 @@ import { ListSkeleton } from '../../components/Skeleton';
 import type { ScheduleTeam, Site } from '../../services/generated/api';
 import { useScheduleOptions } from '../../services/schedule';
 import { useSites } from '../../services/sites';
+import { buildEntityOptions } from '../common/buildEntityOptions';
 import { QueryView } from '../common/QueryView';
 
 export interface ScheduleFilter {
@@ -19,10 +20,6 @@ interface ScheduleFilterSheetProps {
   filter: ScheduleFilter;
   onApply: (filter: ScheduleFilter) => void;
   onClose: () => void;
-}
-
-function listOptions(allLabel: string, items: { id: string; name: string }[]) {
-  return [{ value: null, label: allLabel }, ...items.map(({ id, name }) => ({ value: id, label: name }))];
 }
 
 export function ScheduleFilterSheet({ filter, onApply, onClose }: ScheduleFilterSheetProps) {
@@ -54,7 +51,7 @@ export function ScheduleFilterSheet({ filter, onApply, onClose }: ScheduleFilter
             name="teamId"
             label="Team"
             icon="people-outline"
-            options={listOptions('All teams', teams)}
+            options={buildEntityOptions('All teams', teams)}
           />
         )}
       </QueryView>
@@ -64,7 +61,7 @@ export function ScheduleFilterSheet({ filter, onApply, onClose }: ScheduleFilter
         label="Site"
         icon="location-outline"
         hint="Shifts at other sites turn grey, and are not counted, copied or published."
-        options={listOptions('All sites', sites)}
+        options={buildEntityOptions('All sites', sites)}
       />
       <TextField
         control={control}

@@ -1,7 +1,7 @@
 import type { ScheduleMember, Shift } from '../../services/generated/api';
 import { buildInterval } from '../../utils/buildInterval';
 import type { LocalDate } from '../../utils/dates';
-import { listWeekDates } from '../roster/shiftDisplay';
+import { listWeekDates } from '../../utils/periods';
 
 /** Has its bounds as ISO instants, so that grouping a week's shifts needs no time zone lookup per shift. */
 export interface ScheduleDay {

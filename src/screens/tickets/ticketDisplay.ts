@@ -36,7 +36,7 @@ export function isFinished(status: TicketStatus): boolean {
 }
 
 /** "today" or "Tue 12 Jan", for the middle of a sentence. */
-function formatInlineDate(date: LocalDate, today: LocalDate): string {
+function formatInlineRelativeDate(date: LocalDate, today: LocalDate): string {
   const text = formatRelativeDate(date, today);
   return text === formatDate(date) ? text : text.toLowerCase();
 }
@@ -49,7 +49,7 @@ export function describeTicket(
 ): { icon: IconName; tone: Tone; duePill: PillProps | null } {
   if (!dueAt || isFinished(status)) return { ...getCategoryIcon(category), duePill: null };
 
-  const dateText = formatInlineDate(getDate(dueAt), getDate(nowMs));
+  const dateText = formatInlineRelativeDate(getDate(dueAt), getDate(nowMs));
   const isDueToday = getDate(dueAt) === getDate(nowMs);
   if (Date.parse(dueAt) < nowMs) {
     const label = `Overdue since ${isDueToday ? formatTime(dueAt) : dateText}`;

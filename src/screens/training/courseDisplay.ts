@@ -6,7 +6,7 @@ import type {
   CourseStatus,
 } from '../../services/generated/api';
 import type { Tone } from '../../theme/colors';
-import { addDaysToDate, formatDate, type LocalDate } from '../../utils/dates';
+import { describeDueDate, type LocalDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 
 export const COURSE_STATUSES: Record<CourseStatus, { label: string; icon: IconName; tone: Tone }> = {
@@ -49,9 +49,6 @@ export function describeModuleProgress({ completedModuleCount, moduleCount }: Co
 }
 
 /** For an unfinished course. */
-export function describeDueDate({ status, dueDate }: CourseProgress, today: LocalDate): string {
-  if (!dueDate) return 'No due date';
-  if (status === 'overdue') return `Was due ${formatDate(dueDate)}`;
-  if (dueDate === today) return 'Due today';
-  return dueDate === addDaysToDate(today, 1) ? 'Due tomorrow' : `Due ${formatDate(dueDate)}`;
+export function describeCourseDueDate({ dueDate }: CourseProgress, today: LocalDate): string {
+  return dueDate ? describeDueDate(dueDate, today) : 'No due date';
 }

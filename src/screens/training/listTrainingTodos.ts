@@ -2,7 +2,7 @@ import { compact, sumBy } from 'es-toolkit';
 import type { TrainingSummary } from '../../services/generated/api';
 import { formatCount, joinDetails } from '../../utils/text';
 import type { TodoContext, TodoItem } from '../home/todoItem';
-import { describeDueDate, describeModuleProgress, PROGRESS_ICONS } from './courseDisplay';
+import { describeCourseDueDate, describeModuleProgress, PROGRESS_ICONS } from './courseDisplay';
 
 function buildLearnerTodo(
   { nextCourse, unfinishedCount }: TrainingSummary,
@@ -14,7 +14,10 @@ function buildLearnerTodo(
   return {
     key: 'training.own',
     title: hasMore ? `${unfinishedCount} courses to finish` : title,
-    detail: joinDetails(hasMore ? title : describeModuleProgress(progress), describeDueDate(progress, today)),
+    detail: joinDetails(
+      hasMore ? title : describeModuleProgress(progress),
+      describeCourseDueDate(progress, today),
+    ),
     ...PROGRESS_ICONS[progress.status],
     onPress: () =>
       hasMore ? navigation.navigate('Training') : navigation.navigate('Course', { courseId: id }),

@@ -1,8 +1,8 @@
 import { useTimeFormat } from '../../auth/useTimeFormat';
 import { useToday } from '../../auth/useToday';
 import type { CourseProgress } from '../../services/generated/api';
-import { formatDate } from '../../utils/dates';
-import { describeDueDate } from './courseDisplay';
+import { formatFullDate } from '../../utils/dates';
+import { describeCourseDueDate } from './courseDisplay';
 
 /** Returns a function that gives "Due Fri 22 Jan" or "Completed 8 Jan 2027". */
 export function useProgressDateFormat() {
@@ -10,6 +10,6 @@ export function useProgressDateFormat() {
   const { getDate } = useTimeFormat();
   return (progress: CourseProgress) =>
     progress.completedAt
-      ? `Completed ${formatDate(getDate(progress.completedAt), 'd MMM yyyy')}`
-      : describeDueDate(progress, today);
+      ? `Completed ${formatFullDate(getDate(progress.completedAt))}`
+      : describeCourseDueDate(progress, today);
 }

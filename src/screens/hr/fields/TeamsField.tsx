@@ -1,4 +1,4 @@
-import { useWatch, type FieldValues } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { CheckboxListField } from '../../../components/form/CheckboxListField';
 import type { FieldProps } from '../../../components/form/fieldProps';
@@ -17,7 +17,8 @@ export function TeamsField<Values extends FieldValues>({
 }: FieldProps<Values, string[]>) {
   const query = useTeams();
   const sheet = useDisclosure();
-  const teamIds: string[] = useWatch({ control, name });
+  const { field, fieldState } = useController({ control, name });
+  const teamIds: string[] = field.value;
   if (query.data?.length === 0) return null;
 
   const selectedTeams = query.data?.filter(({ id }) => teamIds.includes(id)) ?? [];
@@ -27,6 +28,7 @@ export function TeamsField<Values extends FieldValues>({
         label={label}
         icon="people-outline"
         valueText={selectedTeams.map((team) => team.name).join(', ')}
+        errorMessage={fieldState.error?.message}
         onPress={sheet.open}
       />
       {sheet.isOpen && (

@@ -17,7 +17,7 @@ import type { ImportOutcome, ImportResult, PreviewImportParams } from '../../../
 import { useImportPeople, useImportPreview } from '../../../services/peopleImport';
 import { createStyles } from '../../../theme/ThemeContext';
 import { SPACING } from '../../../theme/tokens';
-import { formatPeopleCount } from '../../accounts/formatPeopleCount';
+import { formatPeopleCount } from '../../../utils/text';
 import { UploadProgress } from '../../common/UploadProgress';
 import { useAction } from '../../common/useAction';
 import { ImportRow } from './ImportRow';

@@ -1,9 +1,9 @@
 import { Avatar } from '../../../components/Avatar';
 import { ListRow } from '../../../components/ListRow';
 import type { ImportColumn, ImportRowPreview } from '../../../services/generated/api';
+import { formatFullDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { ChangeList, LabelledLines } from '../../audit/ChangeList';
-import { formatFullDate } from '../recordFields';
 import { describeRowError } from './describeRowError';
 
 export function ImportRow({ row, columns }: { row: ImportRowPreview; columns: ImportColumn[] }) {

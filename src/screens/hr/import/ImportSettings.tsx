@@ -12,8 +12,8 @@ import type {
   ImportPreview,
   PreviewImportParams,
 } from '../../../services/generated/api';
+import { formatFullDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/text';
-import { formatFullDate } from '../recordFields';
 import { ColumnMappingSheet } from './ColumnMappingSheet';
 
 const MAX_LISTED_NAME_COUNT = 6;

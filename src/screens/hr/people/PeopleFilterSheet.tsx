@@ -7,7 +7,7 @@ import type { PeopleStatusFilter } from '../../../services/generated/api';
 import { useLookupEntries } from '../../../services/lookups';
 import { useSites } from '../../../services/sites';
 import { useTeams } from '../../../services/teams';
-import { buildEntityOptions } from '../fields/buildEntityOptions';
+import { buildEntityOptions } from '../../common/buildEntityOptions';
 import { STATUS_FILTER_LABELS } from './statusFilters';
 
 export type GroupFilters = Record<'departmentId' | 'teamId' | 'siteId', string | null>;

@@ -1,8 +1,8 @@
 import { TextField } from '../../../components/form/TextField';
 import type { HrRecord } from '../../../services/generated/api';
+import { formatFullDate } from '../../../utils/dates';
 import { identityFormSchema } from '../../../validators/hr';
 import { LegalIdentityFields } from '../fields/LegalIdentityFields';
-import { formatFullDate } from '../recordFields';
 import { RecordFormSheet } from './RecordFormSheet';
 import { RecordSection } from './RecordSection';
 import { pickChangedValues, useRecordForm, type RecordSheetProps } from './useRecordForm';

@@ -5,8 +5,9 @@ import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { Section } from '../../../components/Section';
 import type { EmploymentTerm, HrRecord } from '../../../services/generated/api';
+import { formatFullDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
-import { EMPLOYMENT_TYPE_LABELS, formatContractHours, formatFullDate } from '../recordFields';
+import { EMPLOYMENT_TYPE_LABELS, formatContractHours } from '../recordFields';
 import { RecordSection } from './RecordSection';
 import { TermSheet } from './TermSheet';
 

@@ -2,9 +2,10 @@ import { useToday } from '../../../auth/useToday';
 import { Banner } from '../../../components/Banner';
 import { PersonCard } from '../../../components/PersonCard';
 import type { HrRecord } from '../../../services/generated/api';
+import { formatFullDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { listRecordPills } from '../personPills';
-import { formatContractHours, formatFullDate } from '../recordFields';
+import { formatContractHours } from '../recordFields';
 
 function describeMissingFields({ startDate, jobTitle }: HrRecord): string {
   const missingFields = [!startDate && 'a start date', !jobTitle && 'a job title'].filter(Boolean);

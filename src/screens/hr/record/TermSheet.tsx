@@ -4,12 +4,11 @@ import { confirmAction } from '../../../components/sheet/confirmAction';
 import { showToast } from '../../../components/toast';
 import type { EmploymentTerm, HrRecord } from '../../../services/generated/api';
 import { useDeleteEmploymentTerm } from '../../../services/hrRecords';
-import type { LocalDate } from '../../../utils/dates';
+import { formatFullDate, type LocalDate } from '../../../utils/dates';
 import { termFormSchema } from '../../../validators/hr';
 import { DateField } from '../../common/DateTimeFields';
 import { useAction } from '../../common/useAction';
 import { buildTermFormValues, TermFields } from '../fields/TermFields';
-import { formatFullDate } from '../recordFields';
 import { RecordFormSheet } from './RecordFormSheet';
 import { pickChangedValues, useRecordForm, type RecordSheetProps } from './useRecordForm';
 

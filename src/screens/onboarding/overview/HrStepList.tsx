@@ -4,10 +4,10 @@ import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import type { OnboardingHrStep } from '../../../services/generated/api';
 import { useOnboardingHrSteps } from '../../../services/onboardingRuns';
+import { describeDueDate } from '../../../utils/dates';
 import { PagedList } from '../../common/PagedList';
 import { ReviewBadge } from '../../documents/ReviewBadge';
 import { useAppNavigation } from '../../routes';
-import { describeDueDate } from '../stepDisplay';
 import { StepIcon } from '../StepIcon';
 
 function HrStepRow({ step }: { step: OnboardingHrStep }) {

@@ -4,7 +4,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import type { OnboardingEvent } from '../../../services/generated/api';
 import { joinDetails } from '../../../utils/text';
-import { useTimestampFormat } from '../../hr/useTimestampFormat';
+import { useTimestampFormat } from '../../common/useTimestampFormat';
 import { describeRunEvent, RUN_EVENT_DISPLAYS } from './eventDisplay';
 
 export function RunHistory({ events }: { events: OnboardingEvent[] }) {

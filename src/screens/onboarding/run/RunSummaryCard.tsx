@@ -4,8 +4,8 @@ import { Column, Row } from '../../../components/Layout';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import type { OnboardingRun } from '../../../services/generated/api';
+import { formatFullDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
-import { formatFullDate } from '../../hr/recordFields';
 import { listRunPills } from '../runDisplay';
 import { RunProgress } from '../RunProgress';
 

@@ -2,7 +2,7 @@ import { Banner } from '../../../components/Banner';
 import { DetailGrid, type Detail } from '../../../components/DetailGrid';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { formatDate } from '../../../utils/dates';
-import { useTimestampFormat } from '../../hr/useTimestampFormat';
+import { useTimestampFormat } from '../../common/useTimestampFormat';
 import { StepContent } from '../StepContent';
 import { StepAction } from './actions/StepAction';
 import { useStepForm } from './actions/useStepForm';

@@ -1,10 +1,9 @@
 import { escape, sortBy } from 'es-toolkit';
 import type { OnboardingRun, OnboardingRunStep, OnboardingStepStatus } from '../../../services/generated/api';
-import type { Instant } from '../../../utils/dates';
+import { formatFullDate, type Instant } from '../../../utils/dates';
 import { describeFile } from '../../../utils/files';
 import { joinDetails } from '../../../utils/text';
 import { buildDocumentHtml, buildTableHtml } from '../../common/printedDocument';
-import { formatFullDate } from '../../hr/recordFields';
 import { formatProgress, listRunPills } from '../runDisplay';
 import { OWNER_LABELS, STEP_KIND_DISPLAYS } from '../stepDisplay';
 import { describeRunEvent } from './eventDisplay';

@@ -1,4 +1,4 @@
-import { useWatch, type FieldValues } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { CheckboxListField } from '../../../components/form/CheckboxListField';
 import type { FieldProps } from '../../../components/form/fieldProps';
@@ -18,7 +18,8 @@ export function LookupListField<Values extends FieldValues>({
 }: FieldProps<Values, string[]> & { kind: LookupKind }) {
   const query = useLookupEntries(kind);
   const sheet = useDisclosure();
-  const selectedIds: string[] = useWatch({ control, name });
+  const { field, fieldState } = useController({ control, name });
+  const selectedIds: string[] = field.value;
   const options = query.data?.map((entry) => ({ value: entry.id, label: entry.name })) ?? [];
   const selectedLabels = options.filter(({ value }) => selectedIds.includes(value)).map(({ label }) => label);
   return (
@@ -27,6 +28,7 @@ export function LookupListField<Values extends FieldValues>({
         {...frameProps}
         valueText={selectedLabels.join(', ')}
         placeholder="None"
+        errorMessage={fieldState.error?.message}
         onPress={sheet.open}
       />
       {sheet.isOpen && (

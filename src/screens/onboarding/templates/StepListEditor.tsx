@@ -6,6 +6,7 @@ import { Column, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { createOnboardingTemplateBodyStepsMax } from '../../../services/generated/bodySchemas';
+import { moveItem } from '../../../utils/arrays';
 import { joinDetails } from '../../../utils/text';
 import type { StepDraft } from '../../../validators/onboarding';
 import { describeDueDayOffset, OWNER_LABELS } from '../stepDisplay';
@@ -24,11 +25,7 @@ export function StepListEditor({ steps, onChange }: StepListEditorProps) {
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const editedStep = editedIndex === null ? undefined : steps[editedIndex];
 
-  const moveStep = (fromIndex: number, toIndex: number) => {
-    const movedSteps = [...steps];
-    movedSteps.splice(toIndex, 0, ...movedSteps.splice(fromIndex, 1));
-    onChange(movedSteps);
-  };
+  const moveStep = (fromIndex: number, toIndex: number) => onChange(moveItem(steps, fromIndex, toIndex));
   const removeEditedStep = () => {
     onChange(steps.filter((_, index) => index !== editedIndex));
     setEditedIndex(null);

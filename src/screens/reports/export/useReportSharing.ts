@@ -1,10 +1,9 @@
 import { compact } from 'es-toolkit';
 import { useCurrentUser } from '../../../auth/AuthContext';
-import { useTimeFormat } from '../../../auth/useTimeFormat';
 import { useDevice } from '../../../device/DeviceContext';
 import type { ReportGrouping } from '../../../services/generated/api';
 import { useExportReport, useExportReportCsv } from '../../../services/reports';
-import { formatDate } from '../../../utils/dates';
+import { useTimestampFormat } from '../../common/useTimestampFormat';
 import { REPORT_DEFINITIONS } from '../reportDefinitions';
 import { buildReportParams, type ReportFilters } from '../reportFilters';
 import { formatPeriod } from '../reportPeriod';
@@ -13,7 +12,7 @@ import { buildReportHtml } from './buildReportHtml';
 export function useReportSharing(filters: ReportFilters) {
   const { files, printer } = useDevice();
   const { displayName, organization } = useCurrentUser();
-  const { getDate, formatTime } = useTimeFormat();
+  const formatTimestamp = useTimestampFormat();
   const exportCsv = useExportReportCsv();
   const exportRows = useExportReport();
   const params = buildReportParams(filters);
@@ -31,11 +30,10 @@ export function useReportSharing(filters: ReportFilters) {
 
   const sharePdf = async () => {
     const report = await exportRows.mutateAsync(params);
-    const exportTime = `${formatDate(getDate(report.exportedAt), 'd MMM yyyy')}, ${formatTime(report.exportedAt)}`;
     const html = buildReportHtml(report, filters, {
       organizationName: organization.name,
       authorName: displayName,
-      exportTime,
+      exportTime: formatTimestamp(report.exportedAt),
     });
     await printer.shareHtmlAsPdf(html, title);
   };

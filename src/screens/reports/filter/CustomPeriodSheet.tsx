@@ -1,8 +1,8 @@
 import { FormSheet } from '../../../components/form/FormSheet';
+import type { DateRange } from '../../../utils/periods';
 import { periodFormSchema } from '../../../validators/reports';
 import { DateField } from '../../common/DateTimeFields';
 import { useApiForm } from '../../common/useApiForm';
-import type { DateRange } from '../../roster/rosterPeriod';
 
 interface CustomPeriodSheetProps {
   period: DateRange;

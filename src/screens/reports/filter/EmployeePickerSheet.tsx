@@ -1,13 +1,9 @@
 import { useState } from 'react';
-import { Avatar } from '../../../components/Avatar';
-import { OptionRow } from '../../../components/OptionRow';
-import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/sheet/Sheet';
 import type { ReportEmployeeOption } from '../../../services/generated/api';
 import { useReportEmployees } from '../../../services/reports';
 import { joinDetails } from '../../../utils/text';
-import { NoSearchResults } from '../../common/NoSearchResults';
-import { PagedList } from '../../common/PagedList';
+import { PersonOptionList } from '../../common/PersonOptionList';
 
 interface EmployeePickerSheetProps {
   selectedId?: string;
@@ -20,21 +16,14 @@ export function EmployeePickerSheet({ selectedId, onSelect, onClose }: EmployeeP
   const query = useReportEmployees(search);
   return (
     <Sheet title="Employee" hasList onClose={onClose}>
-      <PagedList
+      <PersonOptionList
+        role="radio"
         query={query}
-        header={<SearchField placeholder="Name or employee number" onSearch={setSearch} />}
-        emptyState={<NoSearchResults />}
-        getKey={(employee) => employee.id}
-        renderRow={(employee) => (
-          <OptionRow
-            role="radio"
-            label={employee.displayName}
-            detail={joinDetails(employee.employeeNumber, !employee.active && 'Has left')}
-            leading={<Avatar name={employee.displayName} />}
-            isChecked={employee.id === selectedId}
-            onPress={() => onSelect(employee)}
-          />
-        )}
+        placeholder="Name or employee number"
+        getDetail={({ employeeNumber, active }) => joinDetails(employeeNumber, !active && 'Has left')}
+        isChecked={({ id }) => id === selectedId}
+        onSearch={setSearch}
+        onSelect={onSelect}
       />
     </Sheet>
   );

@@ -3,15 +3,15 @@ import { useCurrentUser } from '../../../auth/AuthContext';
 import { useToday } from '../../../auth/useToday';
 import { Button } from '../../../components/Button';
 import { FilterChips } from '../../../components/FilterChips';
-import { FieldFrame } from '../../../components/form/FieldFrame';
 import { PickerField } from '../../../components/form/PickerField';
 import { IconButton } from '../../../components/IconButton';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { CardSkeleton } from '../../../components/Skeleton';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useReportTeams } from '../../../services/reports';
+import { getPeriod, type DateRange } from '../../../utils/periods';
+import { EntityChips } from '../../common/EntityChips';
 import { QueryView } from '../../common/QueryView';
-import { getPeriod, type DateRange } from '../../roster/rosterPeriod';
 import type { ReportFilters } from '../reportFilters';
 import { formatPeriod, stepPeriod } from '../reportPeriod';
 import { CustomPeriodSheet } from './CustomPeriodSheet';
@@ -62,18 +62,13 @@ function TeamFilter({ filters, onChange }: FilterProps) {
   return (
     <QueryView query={useReportTeams()} skeleton={<CardSkeleton bodyHeight={8} />}>
       {(teams) => (
-        <FieldFrame label="Team">
-          <FilterChips
-            options={[
-              { value: undefined, label: 'All teams' },
-              ...teams.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
-            value={filters.team?.id}
-            onChange={(teamId) =>
-              onChange({ team: teams.find(({ id }) => id === teamId), employee: undefined })
-            }
-          />
-        </FieldFrame>
+        <EntityChips
+          label="Team"
+          allLabel="All teams"
+          entities={teams}
+          selected={filters.team}
+          onChange={(team) => onChange({ team, employee: undefined })}
+        />
       )}
     </QueryView>
   );

@@ -5,8 +5,8 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import type { LockChecklist } from '../../../services/generated/api';
 import { formatDate } from '../../../utils/dates';
+import type { DateRange } from '../../../utils/periods';
 import { formatCount } from '../../../utils/text';
-import type { DateRange } from '../../roster/rosterPeriod';
 
 interface CheckRowProps {
   isPassed: boolean;

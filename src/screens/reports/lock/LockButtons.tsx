@@ -6,11 +6,11 @@ import { showToast } from '../../../components/toast';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { LockChecklist } from '../../../services/generated/api';
 import { useLockPeriod, useUnlockPeriod } from '../../../services/reports';
+import type { DateRange } from '../../../utils/periods';
 import { formatCount } from '../../../utils/text';
 import { unlockReasonSchema } from '../../../validators/reports';
 import { TextPromptSheet } from '../../common/TextPromptSheet';
 import { useAction } from '../../common/useAction';
-import type { DateRange } from '../../roster/rosterPeriod';
 import { formatPeriod } from '../reportPeriod';
 
 const LOCK_CONSEQUENCE =

@@ -9,8 +9,8 @@ import { Text } from '../../../components/Text';
 import type { ReportOverview } from '../../../services/generated/api';
 import { SPACING } from '../../../theme/tokens';
 import type { LocalDate } from '../../../utils/dates';
+import type { DateRange } from '../../../utils/periods';
 import { formatCount, joinDetails } from '../../../utils/text';
-import type { DateRange } from '../../roster/rosterPeriod';
 import { useAppNavigation } from '../../routes';
 import { describeLockState, isPeriodLocked } from '../reportPeriod';
 

@@ -8,7 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import { createStyles } from '../../../theme/ThemeContext';
 import { RADIUS, SIZES } from '../../../theme/tokens';
 import { formatDate, type LocalDate } from '../../../utils/dates';
-import { listWeekDates } from '../../roster/shiftDisplay';
+import { listWeekDates } from '../../../utils/periods';
 
 export function DaysField<Values extends FieldValues>({
   control,

@@ -4,6 +4,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { MenuSheet } from '../../../components/sheet/MenuSheet';
 import { Touchable } from '../../../components/Touchable';
+import { moveItem } from '../../../utils/arrays';
 
 interface EditableListProps<Item> {
   items: Item[];
@@ -24,8 +25,7 @@ export function EditableList<Item>({
   const [menuIndex, setMenuIndex] = useState(-1);
   const menuItem = items[menuIndex];
   const otherItems = items.filter((_item, index) => index !== menuIndex);
-  const moveItem = (item: Item, newIndex: number) =>
-    onChange([...otherItems.slice(0, newIndex), item, ...otherItems.slice(newIndex)]);
+  const moveMenuItem = (toIndex: number) => onChange(moveItem(items, menuIndex, toIndex));
   if (items.length === 0) return null;
 
   return (
@@ -53,12 +53,12 @@ export function EditableList<Item>({
             menuIndex > 0 && {
               label: 'Move up',
               icon: 'arrow-up',
-              onPress: () => moveItem(menuItem, menuIndex - 1),
+              onPress: () => moveMenuItem(menuIndex - 1),
             },
             menuIndex < otherItems.length && {
               label: 'Move down',
               icon: 'arrow-down',
-              onPress: () => moveItem(menuItem, menuIndex + 1),
+              onPress: () => moveMenuItem(menuIndex + 1),
             },
             { label: 'Remove', icon: 'trash-outline', tone: 'red', onPress: () => onChange(otherItems) },
           ]}

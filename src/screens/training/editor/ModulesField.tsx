@@ -6,7 +6,7 @@ import type { FieldProps } from '../../../components/form/fieldProps';
 import { MenuSheet } from '../../../components/sheet/MenuSheet';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { CourseModuleKind } from '../../../services/generated/api';
-import { replaceItem } from '../../../utils/replaceItem';
+import { replaceItem } from '../../../utils/arrays';
 import type { ModuleDraft } from '../../../validators/training';
 import { MODULE_FORMATS } from '../courseDisplay';
 import { EditableList } from './EditableList';

@@ -7,7 +7,7 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { TextField } from '../../../components/form/TextField';
 import { ListRow } from '../../../components/ListRow';
 import type { QuizQuestionInput } from '../../../services/generated/api';
-import { replaceItem } from '../../../utils/replaceItem';
+import { replaceItem } from '../../../utils/arrays';
 import { quizModuleFormSchema } from '../../../validators/training';
 import { useApiForm } from '../../common/useApiForm';
 import { EditableList } from './EditableList';

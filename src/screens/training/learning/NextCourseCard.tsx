@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import type { AssignedCourse } from '../../../services/generated/api';
 import { BRAND_COLORS } from '../../../theme/colors';
 import { useAppNavigation } from '../../routes';
-import { describeDueDate, describeModuleProgress } from '../courseDisplay';
+import { describeCourseDueDate, describeModuleProgress } from '../courseDisplay';
 
 export function NextCourseCard({ course: { id, title, progress } }: { course: AssignedCourse }) {
   const navigation = useAppNavigation();
@@ -29,7 +29,7 @@ export function NextCourseCard({ course: { id, title, progress } }: { course: As
           <Text role="heading" variant="subtitle" color="onPrimary" numberOfLines={3}>
             {title}
           </Text>
-          <Text color="onPrimarySecondary">{describeDueDate(progress, today)}</Text>
+          <Text color="onPrimarySecondary">{describeCourseDueDate(progress, today)}</Text>
         </Column>
         <ProgressRing
           size={76}

@@ -7,7 +7,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { confirmAction } from '../../../components/sheet/confirmAction';
 import { Text } from '../../../components/Text';
 import { useSubmitQuizAttempt } from '../../../services/training';
-import { replaceItem } from '../../../utils/replaceItem';
+import { replaceItem } from '../../../utils/arrays';
 import { useAction } from '../../common/useAction';
 import type { ScreenProps } from '../../routes';
 import { QuizOption } from './QuizOption';

@@ -1,6 +1,5 @@
 import { useTimeFormat } from '../../auth/useTimeFormat';
-import type { Instant } from '../../utils/dates';
-import { formatFullDate } from './recordFields';
+import { formatFullDate, type Instant } from '../../utils/dates';
 
 /** Includes the year, for records that are kept for years. */
 export function useTimestampFormat() {

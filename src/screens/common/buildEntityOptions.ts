@@ -1,4 +1,4 @@
-import type { Option } from '../../../components/OptionRow';
+import type { Option } from '../../components/OptionRow';
 
 /** Options for named entities, after one labelled `nullLabel` that selects none. */
 export function buildEntityOptions(

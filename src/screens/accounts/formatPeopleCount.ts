@@ -1,5 +1,0 @@
-import { formatCount } from '../../utils/text';
-
-export function formatPeopleCount(count: number): string {
-  return formatCount(count, 'person', 'people');
-}
