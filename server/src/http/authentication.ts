@@ -39,7 +39,7 @@ export async function authenticateRequest(
   authorizationHeader = '',
 ) {
   const { db, now } = context;
-  const { authSessionId } = await verifyToken(
+  const { authSessionId, aud } = await verifyToken(
     context,
     audience,
     authorizationHeader.replace(/^Bearer /i, ''),
@@ -53,5 +53,5 @@ export async function authenticateRequest(
     timezone: row.timezone,
     permissions: resolvePermissions(row.user.roles, row.overrides ?? []),
   };
-  return { currentUser, isActive: row.isActive, endedAt: row.endedAt };
+  return { currentUser, isActive: row.isActive, endedAt: row.endedAt, tokenAudience: aud };
 }

@@ -35,17 +35,17 @@ export function requireSignIn() {
   return requirePermission();
 }
 
-/** Admits ended auth sessions too, so that a queue still uploads after sign-out or deactivation. */
+/** A queue still uploads after sign-out, deactivation or the loss of the permission. `evaluateEvent` then decides what counts. */
 export function requireEventSyncToken() {
   const keys: PermissionKey[] = ['attendance.record'];
   const middleware = createMiddleware<AppEnv>(async (c, next) => {
     const context = c.var.publicContext;
-    const { currentUser, endedAt } = await authenticateRequest(
+    const { currentUser, endedAt, tokenAudience } = await authenticateRequest(
       context,
       ['event_sync', 'access'],
       c.req.header('authorization'),
     );
-    assertAnyPermission(currentUser, keys);
+    if (tokenAudience !== 'event_sync') assertAnyPermission(currentUser, keys);
     c.set('context', { ...context, currentUser });
     c.set('authSessionEndedAt', endedAt);
     await next();

@@ -1,6 +1,6 @@
 import { subtle } from 'node:crypto';
 import { memoize } from 'es-toolkit';
-import { jwtVerify, SignJWT } from 'jose';
+import { jwtVerify, SignJWT, type JWTPayload } from 'jose';
 import type { Context } from '../context.js';
 import type { Role } from '../db/schema/accounts.js';
 import { addMs, DAY_MS, MINUTE_MS } from '../utils/time.js';
@@ -34,7 +34,7 @@ export async function verifyToken(
   { tokenSecret, now }: Context,
   audience: TokenAudience[],
   token: string,
-): Promise<TokenClaims> {
+): Promise<TokenClaims & JWTPayload> {
   const key = await importSigningKey(tokenSecret);
   try {
     const { payload } = await jwtVerify<TokenClaims>(token, key, {

@@ -15,7 +15,7 @@ export const REJECT_REASON_TEXTS: Record<RejectReason | 'invalid_event', string>
   duplicate: 'This was already recorded, so it counts once.',
   clock_skew: 'The phone’s clock was wrong.',
   period_locked: 'This day was already closed for payroll.',
-  account_not_active: 'The account was signed out or not active at this time.',
+  account_not_active: 'The account was signed out, not active or no longer allowed to check in.',
   invalid_event: 'The server could not read this entry.',
 };
 

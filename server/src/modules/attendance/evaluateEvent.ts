@@ -17,6 +17,7 @@ interface EvaluationInput {
   recordedEvents: RecordedEvent[];
   clockOffsetMs: number;
   authSessionEndedAt: Date | null;
+  hasRecordPermission: boolean;
   now: Date;
 }
 
@@ -58,7 +59,7 @@ function isDuplicate({ id, type, deviceTime }: EventInput, { recordedEvents }: E
 }
 
 function findRejectReason(event: EventInput, input: EvaluationInput): RejectReason | null {
-  if (isAfterAuthSession(event, input)) return 'account_not_active';
+  if (!input.hasRecordPermission || isAfterAuthSession(event, input)) return 'account_not_active';
   if (requiresScan(event) && !isApprovedScan(event, input)) return 'checkpoint_not_approved';
   if (hasClockSkew(event, input)) return 'clock_skew';
   return isDuplicate(event, input) ? 'duplicate' : null;

@@ -156,6 +156,15 @@ describe('eventSyncToken', () => {
     expect(getRejectReasons(await uploadEventsAroundCutoff())).toEqual([null, null, 'account_not_active']);
   });
 
+  it('stores the events for review after the user has lost attendance.record', async () => {
+    await workplace.admin.patch('/permissions', {
+      role: 'employee',
+      key: 'attendance.record',
+      allowed: false,
+    });
+    expect(getRejectReasons(await uploadEventsAroundCutoff())).toEqual(Array(3).fill('account_not_active'));
+  });
+
   it('returns 401 on every other route', async () => {
     expect(await createSyncClient().get('/me')).toMatchObject({ status: 401 });
   });

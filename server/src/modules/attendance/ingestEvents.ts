@@ -15,7 +15,7 @@ import { lockUsers } from '../timesheets/recalculateTimesheets.js';
 import { saveDerivedAttendance } from '../timesheets/saveDerivedAttendance.js';
 import { buildEventResult } from './buildEventResult.js';
 import { evaluateEvent, requiresScan } from './evaluateEvent.js';
-import type { EventBatch, EventInput } from './schemas.js';
+import type { EventBatch } from './schemas.js';
 
 const selectCheckpoints = definePreparedQuery('select_checkpoints', (db) =>
   db
@@ -73,6 +73,7 @@ async function storeNewEvents(
       recordedEvents,
       clockOffsetMs,
       authSessionEndedAt,
+      hasRecordPermission: currentUser.permissions.has('attendance.record'),
       now,
     });
     if (
