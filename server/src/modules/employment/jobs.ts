@@ -4,6 +4,7 @@ import { runInTransaction, type Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { hrRecords } from '../../db/schema/hr.js';
 import { shifts } from '../../db/schema/shifts.js';
+import { workSessions } from '../../db/schema/timesheets.js';
 import { ApiError } from '../../http/errors.js';
 import { defineJob } from '../../jobs/defineJob.js';
 import { listOrganizationDates } from '../../jobs/listOrganizationDates.js';
@@ -35,6 +36,16 @@ async function hasUnfinishedShift({ db, now }: Context, userId: string, dayStart
   return (await db.$count(shifts, and(eq(shifts.userId, userId), isUnfinished))) > 0;
 }
 
+/** True until the deadline of an open work session, scheduled or not, that is dated before `today`. */
+async function hasOpenSession({ db, now }: Context, userId: string, today: LocalDate): Promise<boolean> {
+  const isOpen = and(
+    eq(workSessions.status, 'open'),
+    lt(workSessions.date, today),
+    gt(workSessions.deadline, now),
+  );
+  return (await db.$count(workSessions, and(eq(workSessions.userId, userId), isOpen))) > 0;
+}
+
 function deactivateDueUser(
   context: Context,
   userId: string,
@@ -47,6 +58,7 @@ function deactivateDueUser(
     const [user] = await listDueUsers(context, eq(users.id, userId), today);
     // A check-out after deactivation is rejected, so the last day's night shift must end first.
     if (!user || (await hasUnfinishedShift(context, userId, getStartOfDate(today, timezone)))) return;
+    if (await hasOpenSession(context, userId, today)) return;
     await deactivateAccount(context, user);
     await unassignOpenTickets(context, user);
     await cancelShiftsAfter(context, user, context.now);

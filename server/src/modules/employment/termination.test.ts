@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { recordEvents } from '../../../test/attendanceFactories.js';
 import { createTestUser, expectSuccess } from '../../../test/factories.js';
 import { sendRawRequest } from '../../../test/fileFactories.js';
 import { createHrWorkplace, getTestRecord, updateTestRecord } from '../../../test/hrFactories.js';
@@ -120,6 +121,14 @@ describe('scheduled deactivation', () => {
     expect((await employee.get('/me')).status).toBe(200);
     await runJobsAt('2026-06-03T09:00:00Z');
     expect((await employee.get('/me')).status).toBe(403);
+  });
+
+  it('waits while an unscheduled work session is open', async () => {
+    await terminateEmployee({ lastWorkingDate: '2026-06-05' });
+    await runJobsAt('2026-06-05T20:00:00Z');
+    await recordEvents(workplace, ['check_in', '2026-06-05T20:00:00Z']);
+    await runJobsAt('2026-06-05T22:00:00Z');
+    expect((await employee.get('/me')).status).toBe(200);
   });
 
   it('does not deactivate after the departure is withdrawn', async () => {
