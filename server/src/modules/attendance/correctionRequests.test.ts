@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
-import { getTimesheets, publishTestShift, recordEvents } from '../../../test/attendanceFactories.js';
+import {
+  getTimesheets,
+  parseTime,
+  publishTestShift,
+  recordEvents,
+  recordSession,
+} from '../../../test/attendanceFactories.js';
 import { buildChange } from '../../../test/correctionFactories.js';
 import { createTestUser, createTestWorkplace } from '../../../test/factories.js';
+import { setTime } from '../../../test/testServer.js';
 
 const PATH = '/attendance/correction-requests';
 let workplace;
@@ -47,4 +54,18 @@ it('returns 409 for a second decision', async () => {
 it("is not listed for another team's manager", async () => {
   const otherManager = await createTestUser(workplace, { roles: ['manager'] });
   expect((await otherManager.get(PATH)).body.items).toEqual([]);
+});
+
+it("dates a request about a night shift's check-out by the shift's start", async () => {
+  setTime(parseTime('06-03 09:00'));
+  await publishTestShift(workplace, '06-02 22:00', '06-03 06:00');
+  const [, checkOut] = await recordSession(workplace, '06-02 22:00', '06-03 06:00');
+  const change = buildChange('check_out', '06-03 06:10', checkOut.id);
+  const { body } = await workplace.employee.post(PATH, {
+    ...request,
+    ...change,
+    id: randomUUID(),
+    date: '2026-06-03',
+  });
+  expect(body.date).toBe('2026-06-02');
 });

@@ -4,7 +4,11 @@ import { users } from '../../db/schema/accounts.js';
 import { correctionRequests } from '../../db/schema/attendance.js';
 import { ApiError, requireFound } from '../../http/errors.js';
 import { buildCursorCondition, buildPage } from '../../http/pagination.js';
+import { type LocalDate } from '../../utils/time.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
+import { deriveAttendance } from '../timesheets/deriveAttendance.js';
+import { findEventDate } from '../timesheets/eventDates.js';
+import { loadAttendanceWindow } from '../timesheets/loadAttendanceWindow.js';
 import { lockUsers } from '../timesheets/recalculateTimesheets.js';
 import { buildReviewCondition, listReviewChanges, requireReviewableUser } from '../timesheets/reviewScope.js';
 import { saveCorrections } from './corrections.js';
@@ -53,12 +57,21 @@ export async function countPendingRequests(context: UserContext): Promise<number
   return context.db.$count(correctionRequests, await buildPendingCondition(context));
 }
 
+/** The phone knows only an event's calendar date, which for a night shift is not the day that it counts on. */
+async function findRequestDate(context: UserContext, input: CorrectionRequestInput): Promise<LocalDate> {
+  if (!input.eventId) return input.date;
+  const window = await loadAttendanceWindow(context, context.currentUser, new Date(input.date));
+  const event = window.events.find((candidate) => candidate.id === input.eventId);
+  return event ? findEventDate(window, deriveAttendance(window).workSessions, event) : input.date;
+}
+
 /** Idempotent, because the phone generates the id and retries. */
 export async function createCorrectionRequest(context: UserContext, input: CorrectionRequestInput) {
   const { db, now, currentUser } = context;
+  const requestDate = await findRequestDate(context, input);
   await db
     .insert(correctionRequests)
-    .values({ ...input, orgId: currentUser.orgId, userId: currentUser.id, createdAt: now })
+    .values({ ...input, date: requestDate, orgId: currentUser.orgId, userId: currentUser.id, createdAt: now })
     .onConflictDoNothing();
   const [request] = await selectCorrectionRequests(
     context,

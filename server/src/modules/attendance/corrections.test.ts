@@ -1,11 +1,13 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
+  buildEvent,
   getTimesheets,
   parseTime,
   publishTestShift,
   recordEvents,
   recordSession,
+  uploadEvents,
 } from '../../../test/attendanceFactories.js';
 import {
   buildChange,
@@ -13,7 +15,7 @@ import {
   getAttendanceDay,
   postCorrection,
 } from '../../../test/correctionFactories.js';
-import { createTestUser, createTestWorkplace } from '../../../test/factories.js';
+import { createTestUser, createTestWorkplace, listTestNotifications } from '../../../test/factories.js';
 import { db, setTime } from '../../../test/testServer.js';
 import { auditEntries } from '../../db/schema/audit.js';
 
@@ -165,4 +167,11 @@ describe('authorization', () => {
       status: 403,
     });
   });
+});
+
+it('notifies the employee when a rejected event is voided', async () => {
+  const event = { ...buildEvent(workplace, 'check_in', '08:00'), secret: 'unknown' };
+  await uploadEvents(workplace.employee, [event]);
+  await postCorrection(workplace, buildChange('check_in', null, event.id));
+  expect((await listTestNotifications(workplace.employee))[0].title).toBe('Hours corrected for Mon 1 Jun');
 });

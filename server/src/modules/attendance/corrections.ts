@@ -4,6 +4,7 @@ import { users } from '../../db/schema/accounts.js';
 import { attendanceCorrections } from '../../db/schema/attendance.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import type { EventChange } from '../timesheets/applyCorrections.js';
+import { findEventDate } from '../timesheets/eventDates.js';
 import type { UserReference } from '../timesheets/loadAttendanceWindow.js';
 import { lockUsers } from '../timesheets/recalculateTimesheets.js';
 import { listReviewChanges, requireReviewableUser } from '../timesheets/reviewScope.js';
@@ -21,19 +22,18 @@ export async function saveCorrections(
 ) {
   const { db, currentUser } = context;
   const { window, corrections, derived, days } = await planCorrections(context, user, changes);
-  if (corrections.length === 0) return { days };
+  const [firstCorrection] = corrections;
+  if (!firstCorrection) return { days };
 
-  await db
-    .insert(attendanceCorrections)
-    .values(
-      corrections.map((correction) => ({
-        ...correction,
-        orgId: user.orgId,
-        userId: user.id,
-        reason,
-        byUserId: currentUser.id,
-      })),
-    );
+  await db.insert(attendanceCorrections).values(
+    corrections.map((correction) => ({
+      ...correction,
+      orgId: user.orgId,
+      userId: user.id,
+      reason,
+      byUserId: currentUser.id,
+    })),
+  );
   await saveDerivedAttendance(context, window, derived);
   const dates = days.map((day) => day.date);
   await recordAuditEntry(context, {
@@ -41,7 +41,11 @@ export async function saveCorrections(
     subjectId: user.id,
     changes: listReviewChanges(context, user.id, { dates, reason }),
   });
-  if (dates[0]) await notifyAboutDay(context, { userId: user.id, date: dates[0] }, 'Hours corrected', reason);
+  // Voiding an event that never counted changes no day.
+  const { eventId, type, previousTime } = firstCorrection;
+  const date =
+    dates[0] ?? findEventDate(window, [], { id: eventId, type, occurredAt: previousTime ?? context.now });
+  await notifyAboutDay(context, { userId: user.id, date }, 'Hours corrected', reason);
   return { days };
 }
 
