@@ -28,6 +28,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     email: null,
     roles: ['employee'],
     permissions: ['attendance.record', 'ticket.create'],
+    organizationWidePermissions: [],
     teamIds: [],
     teamNames: [],
     active: true,

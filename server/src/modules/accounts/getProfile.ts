@@ -27,10 +27,14 @@ export async function getProfile(context: UserContext) {
   const session = getSingleRow(
     await db.select().from(authSessions).where(eq(authSessions.id, currentUser.authSessionId)),
   );
+  const permissions = [...currentUser.permissions.keys()];
   return {
     ...user,
     teamNames: userTeams.map((team) => team.name),
-    permissions: [...currentUser.permissions.keys()],
+    permissions,
+    organizationWidePermissions: permissions.filter(
+      (key) => currentUser.permissions.get(key) === 'organization',
+    ),
     mustChoosePassword: session.mustChoosePassword,
     organization: await getOrganization(context),
   };

@@ -71,6 +71,7 @@ export const ProfileSchema = z
     ...UserSchema.shape,
     teamNames: z.array(z.string()),
     permissions: z.array(PermissionKeySchema),
+    organizationWidePermissions: z.array(PermissionKeySchema),
     mustChoosePassword: z.boolean(),
     organization: z
       .object({

@@ -39,7 +39,11 @@ let phone;
 beforeEach(async () => {
   const learnerCounts = { pendingCount: 0, overdueCount: 0, completedCount: 0 };
   phone = await startTestPhone();
-  phone.api.state.profile = buildProfile({ roles: ['hr'], permissions: ['training.manage'] });
+  phone.api.state.profile = buildProfile({
+    roles: ['hr'],
+    permissions: ['training.manage'],
+    organizationWidePermissions: ['training.manage'],
+  });
   phone.api.setResponse('GET /courses', {
     items: [{ ...COURSE, moduleCount: 2, learnerCounts }],
     nextCursor: null,

@@ -81,7 +81,7 @@ export function CoursesScreen({ navigation }: ScreenProps<'Courses'>) {
         query={useCourses({ status, search })}
         header={
           <>
-            <SegmentedControl options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+            {canWrite && <SegmentedControl options={STATUS_OPTIONS} value={status} onChange={setStatus} />}
             <SearchField placeholder="Search by title" onSearch={setSearch} />
           </>
         }

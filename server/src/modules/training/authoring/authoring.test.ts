@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { expectSuccess } from '../../../../test/factories.js';
 import { createHrWorkplace } from '../../../../test/hrFactories.js';
 import { dependencies, runPendingJobs } from '../../../../test/testServer.js';
@@ -23,12 +23,35 @@ it('returns 403 without training.manage', async () => {
   expect((await employee.post('/courses', buildCourseInput())).status).toBe(403);
 });
 
-it('returns 403 when training.manage is limited to teams', async () => {
-  const { admin, manager } = await createHrWorkplace();
-  await expectSuccess(
-    admin.patch('/permissions', { role: 'manager', key: 'training.manage', allowed: true }),
-  );
-  expect((await manager.post('/courses', buildCourseInput())).status).toBe(403);
+describe('with training.manage limited to teams', () => {
+  let manager;
+
+  beforeEach(async () => {
+    const workplace = await createHrWorkplace();
+    ({ hr, manager } = workplace);
+    await expectSuccess(
+      workplace.admin.patch('/permissions', { role: 'manager', key: 'training.manage', allowed: true }),
+    );
+  });
+
+  it('returns 403 for a new course', async () => {
+    expect((await manager.post('/courses', buildCourseInput())).status).toBe(403);
+  });
+
+  it('omits the modules, which contain the quiz answers', async () => {
+    const { id } = await publishTestCourse(hr, { modules: [QUIZ_MODULE] });
+    expect((await manager.get(`/courses/${id}/definition`)).body.modules).toEqual([]);
+  });
+
+  it('lists no draft', async () => {
+    await createTestCourse(hr);
+    expect((await manager.get('/courses')).body.items).toEqual([]);
+  });
+
+  it('returns 403 for the content of a draft', async () => {
+    const { id } = await createTestCourse(hr);
+    expect((await manager.get(`/courses/${id}`)).status).toBe(403);
+  });
 });
 
 it.each([

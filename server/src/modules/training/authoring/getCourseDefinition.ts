@@ -3,11 +3,16 @@ import { pick } from 'es-toolkit';
 import type { UserContext } from '../../../context.js';
 import { users } from '../../../db/schema/accounts.js';
 import { jobTitles } from '../../../db/schema/hr.js';
+import { ApiError } from '../../../http/errors.js';
 import { buildScopeCondition } from '../../../http/scope.js';
 import { listModules, loadCourse } from '../courseQueries.js';
+import { isCourseAuthor } from '../isCourseAuthor.js';
 
 export async function getCourseDefinition(context: UserContext, id: string) {
   const course = await loadCourse(context, id);
+  const isAuthor = isCourseAuthor(context.currentUser);
+  if (!isAuthor && course.status !== 'published')
+    throw new ApiError('not_found', `No published course has id=${id}`);
   const jobTitleRows = await context.db
     .select({ id: jobTitles.id })
     .from(jobTitles)
@@ -26,6 +31,7 @@ export async function getCourseDefinition(context: UserContext, id: string) {
     ...pick(course, ['id', 'version', 'status', 'title', 'description', 'roles', 'daysToComplete']),
     jobTitleIds: jobTitleRows.map((row) => row.id),
     assignees,
-    modules: await listModules(context, id),
+    // Modules contain the quiz answers.
+    modules: isAuthor ? await listModules(context, id) : [],
   };
 }

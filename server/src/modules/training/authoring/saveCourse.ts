@@ -8,6 +8,7 @@ import { courseModules, courses, type Course } from '../../../db/schema/training
 import { ApiError, createFieldError } from '../../../http/errors.js';
 import { listFieldChanges, recordAuditEntry } from '../../audit/recordAuditEntry.js';
 import { loadCourse } from '../courseQueries.js';
+import { isCourseAuthor } from '../isCourseAuthor.js';
 import { recordAssignments } from '../recordAssignments.js';
 import { recordCompletions } from '../recordCompletions.js';
 import { syncOnboardingSteps } from '../syncOnboardingSteps.js';
@@ -20,12 +21,11 @@ const AUDIENCE_REFERENCES = [
   { field: 'userIds', table: users },
 ] as const;
 
-/** A course reaches the whole organization, so a permission that is limited to teams cannot change one. */
 function runAsAuthor<Result>(
   context: UserContext,
   callback: (context: UserContext) => Promise<Result>,
 ): Promise<Result> {
-  if (context.currentUser.permissions.get('training.manage') !== 'organization')
+  if (!isCourseAuthor(context.currentUser))
     throw new ApiError('forbidden', 'Missing permission: organization-wide training.manage');
   return runInTransaction(context, callback);
 }

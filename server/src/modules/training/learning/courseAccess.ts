@@ -4,6 +4,7 @@ import { users } from '../../../db/schema/accounts.js';
 import { courses } from '../../../db/schema/training.js';
 import { ApiError } from '../../../http/errors.js';
 import { buildAssignmentQuery, getProgressColumns } from '../assignmentQueries.js';
+import { isCourseAuthor } from '../isCourseAuthor.js';
 
 export function createNotAssignedError(courseId: string): ApiError {
   return new ApiError('course_not_assigned', `Course id=${courseId} is not assigned to the current user`);
@@ -19,6 +20,6 @@ export async function requireCourseAccess(context: UserContext, courseId: string
     eq(users.id, currentUser.id),
   );
   const [progress] = await db.select(getProgressColumns(assignments)).from(assignments);
-  if (!progress && !currentUser.permissions.has('training.manage')) throw createNotAssignedError(courseId);
+  if (!progress && !isCourseAuthor(currentUser)) throw createNotAssignedError(courseId);
   return progress ?? null;
 }

@@ -4,6 +4,7 @@ import type { UserContext } from '../../../context.js';
 import { buildSearchCondition } from '../../../db/queries.js';
 import { courseModules, courses } from '../../../db/schema/training.js';
 import { buildCursorCondition, buildPage } from '../../../http/pagination.js';
+import { isCourseAuthor } from '../isCourseAuthor.js';
 import { loadLearnerCounts } from './learnerCounts.js';
 import type { CourseQuery } from './schemas.js';
 
@@ -16,6 +17,7 @@ export async function listCourses(context: UserContext, { status, search, cursor
     .where(
       and(
         eq(courses.orgId, context.currentUser.orgId),
+        isCourseAuthor(context.currentUser) ? undefined : eq(courses.status, 'published'),
         status && eq(courses.status, status),
         buildSearchCondition(normalizedTitle, search),
         buildCursorCondition([normalizedTitle, id], cursor),
