@@ -3,6 +3,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { AppState, Platform } from 'react-native';
 import { deleteTemporaryFiles, nativeFileAccess } from './fileAccess';
 
 const mockContentByUri = new Map();
@@ -101,10 +102,30 @@ it.each([
   expect(mockContentByUri.size).toBe(0);
 });
 
-it('opens a PDF from memory, and ignores the iOS cancellation error', async () => {
+it('opens a PDF from memory on iOS, and ignores the cancellation error', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   printAsync.mockRejectedValue(Object.assign(new Error('Incomplete'), { code: 'ERR_PRINT_INCOMPLETE' }));
   await nativeFileAccess.openPdf(PDF);
   expect(printAsync).toHaveBeenCalledWith({ uri: `data:application/pdf;base64,${PDF.base64}` });
+});
+
+describe('a PDF on Android', () => {
+  beforeEach(async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    printAsync.mockResolvedValue();
+    await nativeFileAccess.openPdf(PDF);
+  });
+
+  it('opens from a file', () => {
+    const [{ uri }] = printAsync.mock.lastCall;
+    expect(mockContentByUri.get(uri)).toBe('%PDF');
+  });
+
+  it('is deleted when the app becomes active again', () => {
+    const [, listener] = AppState.addEventListener.mock.lastCall;
+    listener('active');
+    expect(mockContentByUri.size).toBe(0);
+  });
 });
 
 it('shares decoded content under a name without path separators', async () => {

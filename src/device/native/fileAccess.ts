@@ -5,8 +5,9 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { AppState, Platform } from 'react-native';
 import { MINUTE_MS } from '../../utils/duration';
-import { buildDataUri, type FileAccess, type PickedFile } from '../FileAccess';
+import { buildDataUri, type DownloadedFile, type FileAccess, type PickedFile } from '../FileAccess';
 import { ignorePrintCancellation } from './ignorePrintCancellation';
 
 const TEMPORARY_DIRECTORY_NAME = 'temporary-files';
@@ -56,6 +57,22 @@ async function shareContent(name: string, mimeType: string, content: string, enc
   }
 }
 
+/** The print dialog previews every page on both platforms. */
+async function openPdf(pdf: DownloadedFile): Promise<void> {
+  if (Platform.OS === 'ios') return printAsync({ uri: buildDataUri(pdf) }).catch(ignorePrintCancellation);
+
+  // Android would use a data URI as the job name, which exceeds the Binder transaction limit.
+  const file = createTemporaryFile(pdf.name);
+  file.write(pdf.base64, { encoding: 'base64' });
+  await printAsync({ uri: file.uri });
+  // `printAsync` resolves immediately, and the dialog reads `file` until it closes.
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    subscription.remove();
+    deleteDirectory(file.parentDirectory);
+  });
+}
+
 function deleteDirectory(directory: Directory): void {
   if (directory.exists) directory.delete();
 }
@@ -77,8 +94,7 @@ export const nativeFileAccess: FileAccess = {
   },
 
   releaseFile: ({ uri }) => deleteDirectory(new File(uri).parentDirectory),
-  // The print dialog previews every page on both platforms, and needs no file on disk.
-  openPdf: (file) => printAsync({ uri: buildDataUri(file) }).catch(ignorePrintCancellation),
+  openPdf,
   shareFile: ({ name, mime, base64 }) => shareContent(name, mime, base64, 'base64'),
   shareText: ({ name, mime, text }) => shareContent(name, mime, text, 'utf8'),
 };
