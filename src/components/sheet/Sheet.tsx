@@ -1,12 +1,14 @@
 import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, useId, type ReactNode } from 'react';
-import { BackHandler, Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { use, useEffect, useId, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { SheetOverlay } from './SheetOverlay';
+import { SheetScrollView } from './SheetScrollView';
 import { registerSheet, useSheetStack } from './sheetStack';
 
 export interface SheetProps {
@@ -37,17 +39,10 @@ export function Sheet({
   const sheetId = useId();
   const navigation = use(NavigationContext);
   const isTopmost = useSheetStack((state) => state.sheetIds.at(-1) === sheetId);
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
 
+  useBackHandler(onClose);
   useEffect(() => registerSheet(sheetId), [sheetId]);
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
 
   const header = hasHeader && (
     <Row gap="md" style={styles.header}>
@@ -75,17 +70,7 @@ export function Sheet({
           header={header}
           onClose={onClose}
         >
-          {hasList ? (
-            children
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
+          {hasList ? children : <SheetScrollView>{children}</SheetScrollView>}
           {footer ? (
             <Column gap="sm" style={styles.footer}>
               {footer}
@@ -99,6 +84,5 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
 });

@@ -5,6 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { PasswordField, TextField, VERBATIM_INPUT } from '../../components/form/TextField';
 import { Column } from '../../components/Layout';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { getErrorResponse } from '../../services/apiErrors';
 import { requestSignInCode } from '../../services/generated/api';
 import { SIGN_IN_SCHEMAS } from '../../validators/auth';
@@ -59,6 +60,7 @@ export function SignInScreen() {
     form.clearAllErrors();
     setMode(nextMode);
   };
+  useBackHandler(() => switchMode('password'), mode !== 'password');
 
   return (
     <AuthLayout {...MODE_TEXTS[mode]}>
