@@ -14,7 +14,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   validation_failed: 'Something here is not valid. Check it and try again.',
   unauthorized: 'You have been signed out. Sign in again.',
   forbidden: 'You do not have permission to do this.',
-  not_found: 'This no longer exists.',
+  not_found: 'This no longer exists, or you no longer have access to it.',
   name_taken: 'This name is already in use.',
   payload_too_large: 'This is too large to send.',
   unsupported_media_type: 'This kind of file cannot be used here.',

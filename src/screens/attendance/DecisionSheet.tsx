@@ -35,7 +35,7 @@ interface DecisionSheetProps {
 export function DecisionSheet({ exceptions, alternative, onDecided, onClose }: DecisionSheetProps) {
   const { formatTime } = useTimeFormat();
   const decideExceptions = useDecideExceptions();
-  const single = exceptions.length === 1 ? exceptions[0] : undefined;
+  const singleException = exceptions.length === 1 ? exceptions[0] : undefined;
   const form = useApiForm({
     schema: decisionFormSchema,
     defaultValues: { decision: '' },
@@ -62,10 +62,14 @@ export function DecisionSheet({ exceptions, alternative, onDecided, onClose }: D
 
   return (
     <Sheet
-      title={single ? EXCEPTION_KINDS[single.kind].title : formatCount(exceptions.length, 'exception')}
+      title={
+        singleException
+          ? EXCEPTION_KINDS[singleException.kind].title
+          : formatCount(exceptions.length, 'exception')
+      }
       subtitle={
-        single
-          ? joinDetails(single.displayName, formatDate(single.date))
+        singleException
+          ? joinDetails(singleException.displayName, formatDate(singleException.date))
           : 'One decision applies to all selected'
       }
       onClose={onClose}
@@ -78,7 +82,7 @@ export function DecisionSheet({ exceptions, alternative, onDecided, onClose }: D
         </>
       }
     >
-      {single && <Text>{describeException(single, formatTime)}</Text>}
+      {singleException && <Text>{describeException(singleException, formatTime)}</Text>}
       <FieldFrame label="Decision" errorMessage={fieldState.error?.message}>
         <ListCard>
           {listSharedDecisions(exceptions).map((decision) => (

@@ -13,3 +13,7 @@ export function useOwnRequests(): OwnRequest[] {
   const { requests } = useStore(requestQueue.store);
   return uniqBy([...(snapshot?.correctionRequests ?? []), ...requests], (request) => request.id);
 }
+
+export function useQueuedRequests(): OwnRequest[] {
+  return useOwnRequests().filter((request) => request.status === 'queued');
+}

@@ -3,10 +3,12 @@ import { formatDistance } from 'date-fns/formatDistance';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { isConnectionError } from '../../services/apiErrors';
+import { getErrorResponse, isConnectionError } from '../../services/apiErrors';
 import { describeError } from '../../services/errorMessages';
 
 export function LoadError({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  if (getErrorResponse(error)?.code === 'not_found')
+    return <EmptyState icon="eye-off-outline" title="No longer available" message={describeError(error)} />;
   return (
     <EmptyState
       icon={isConnectionError(error) ? 'cloud-offline-outline' : 'alert-circle-outline'}

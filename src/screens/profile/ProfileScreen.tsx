@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { setThemePreference, useThemePreference, type ThemePreference } from '../../theme/themePreference';
 import { formatCount } from '../../utils/text';
+import { useQueuedRequests } from '../attendance/useOwnRequests';
 import { ROLES } from '../common/roles';
 import { useAction } from '../common/useAction';
 import { ReminderSection } from '../roster/notifications/ReminderSection';
@@ -30,6 +31,7 @@ export function ProfileScreen() {
   const user = useCurrentUser();
   const hasRoster = useHasPermission('attendance.record');
   const { preference } = useThemePreference();
+  const hasQueuedRequests = useQueuedRequests().length > 0;
   const passwordSheet = useDisclosure();
 
   const signOutAction = useAction(async () => {
@@ -38,7 +40,10 @@ export function ProfileScreen() {
       pendingCount > 0
         ? ` ${formatCount(pendingCount, 'entry', 'entries')} will stay on this phone and sync when it is online.`
         : '';
-    const message = `You will need a connection to sign in again.${pendingNote}`;
+    const requestNote = hasQueuedRequests
+      ? ' Your correction requests will be sent when you next sign in on this phone.'
+      : '';
+    const message = `You will need a connection to sign in again.${pendingNote}${requestNote}`;
     if (await confirmAction({ title: 'Sign out?', message, confirmLabel: 'Sign out', isDestructive: true }))
       await auth.signOut();
   });

@@ -5,6 +5,8 @@ import { IconBox } from '../../components/IconBox';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { formatCount } from '../../utils/text';
+import { CorrectionRequestRow } from '../attendance/CorrectionRequestRow';
+import { useQueuedRequests } from '../attendance/useOwnRequests';
 import { convertToEntry } from '../clock/clockEntries';
 import { ClockEntryRow } from '../clock/ClockEntryRow';
 import { SyncBanner } from '../clock/SyncBanner';
@@ -16,13 +18,15 @@ export function SyncSection() {
   const today = useToday();
   const canRecord = useHasPermission('attendance.record');
   const pendingEvents = useQueuedEvents().filter((event) => event.syncState === 'pending');
+  const queuedRequests = useQueuedRequests();
+  const isSynced = pendingEvents.length + queuedRequests.length === 0;
   const hiddenCount = pendingEvents.length - MAX_ROW_COUNT;
-  if (!canRecord && pendingEvents.length === 0) return null;
+  if (!canRecord && isSynced) return null;
   return (
     <Section label="Sync">
       <SyncBanner />
       <ListCard>
-        {pendingEvents.length === 0 && (
+        {isSynced && (
           <ListRow
             title="Everything is synced"
             detail="No entries are waiting on this phone"
@@ -38,6 +42,9 @@ export function SyncSection() {
         {hiddenCount > 0 && (
           <ListRow title={`And ${formatCount(hiddenCount, 'earlier entry', 'earlier entries')}`} />
         )}
+        {queuedRequests.map((request) => (
+          <CorrectionRequestRow key={request.id} request={request} />
+        ))}
       </ListCard>
     </Section>
   );

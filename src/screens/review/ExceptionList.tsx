@@ -68,7 +68,7 @@ export function ExceptionList({ header }: { header: ReactNode }) {
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [sheetExceptions, setSheetExceptions] = useState<AttendanceException[] | null>(null);
   const selection = query.data?.filter(({ id }) => selectedIds.includes(id)) ?? [];
-  const single = sheetExceptions?.length === 1 ? sheetExceptions[0] : undefined;
+  const singleException = sheetExceptions?.length === 1 ? sheetExceptions[0] : undefined;
   const clearSelection = () => setSelectedIds([]);
 
   return (
@@ -111,10 +111,13 @@ export function ExceptionList({ header }: { header: ReactNode }) {
         <DecisionSheet
           exceptions={sheetExceptions}
           alternative={
-            single && {
+            singleException && {
               label: 'Open the day to correct it',
               onPress: () =>
-                navigation.navigate('AttendanceDay', { userId: single.userId, date: single.date }),
+                navigation.navigate('AttendanceDay', {
+                  userId: singleException.userId,
+                  date: singleException.date,
+                }),
             }
           }
           onDecided={clearSelection}
