@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { ServerResponse } from 'node:http';
 import { serve } from '@hono/node-server';
 import { createApp } from './app.js';
 import { runCommand } from './cli/runCommand.js';
@@ -27,5 +28,9 @@ await runCommand(async ({ config, pool, dependencies }) => {
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   dependencies.logger.info('Server stopping');
   setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+  // `close` ends idle connections only, and a proxy would keep sending requests on a busy one.
+  server.prependListener('request', (_request, response: ServerResponse) =>
+    response.setHeader('Connection', 'close'),
+  );
   await Promise.all([once(server.close(), 'close'), worker.stop()]);
 });

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { Agent, get } from 'node:http';
 import { sql } from 'drizzle-orm';
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 import { files } from '../../src/db/schema/files.js';
@@ -52,6 +53,28 @@ it('finishes a running request before exiting on SIGTERM', async () => {
   });
 
   expect((await response).status).toBe(204);
+  expect(await exit).toEqual([0, null]);
+});
+
+it('exits on SIGTERM while clients keep their connections busy', async () => {
+  const { url, child } = await startServerProcess();
+  const exit = once(child, 'exit');
+  let responseCount = 0;
+  const sendUntilRefused = async () => {
+    // Unlike fetch, this agent always reuses its one connection.
+    const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+    while (true) {
+      const [response] = await once(get(`${url}/health`, { agent }), 'response');
+      await once(response.resume(), 'end');
+      responseCount += 1;
+    }
+  };
+  const clients = Promise.allSettled(Array.from({ length: 8 }, sendUntilRefused));
+  await vi.waitUntil(() => responseCount > 50, 30_000);
+
+  child.kill('SIGTERM');
+
+  await clients;
   expect(await exit).toEqual([0, null]);
 });
 
