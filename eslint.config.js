@@ -97,6 +97,10 @@ module.exports = defineConfig(
       'no-restricted-imports': [
         'error',
         { name: 'date-fns', message: 'Import date-fns/<function>; Metro bundles the whole index.' },
+        {
+          name: 'es-toolkit',
+          message: 'Import es-toolkit/<category>/<function>; Metro bundles the whole index.',
+        },
       ],
       'no-restricted-syntax': [
         'error',

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
 import { View } from 'react-native';
 import { createStyles } from '../theme/ThemeContext';
 import { SPACING } from '../theme/tokens';

@@ -1,4 +1,5 @@
-import { delay, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { delay } from 'es-toolkit/promise/delay';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { readCache, writeCache } from '../services/cacheStorage';
 import { listCachedCheckpoints, type CachedCheckpoint, type CheckpointKind } from '../services/generated/api';

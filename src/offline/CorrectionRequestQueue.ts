@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { createStore } from 'zustand/vanilla';
 import { getErrorResponse } from '../services/apiErrors';
 import { createCorrectionRequest, type CorrectionRequestInput } from '../services/generated/api';

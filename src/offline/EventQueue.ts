@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { createStore } from 'zustand/vanilla';
 import type { EventInput, RejectReason, SyncState } from '../services/generated/api';
 

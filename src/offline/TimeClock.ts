@@ -1,4 +1,5 @@
-import { clamp, Mutex } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
 import { readCache, writeCache } from '../services/cacheStorage';

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import type { ClockShift, ClockSnapshot, EventType, OpenSession } from '../services/generated/api';
 import { MINUTE_MS } from '../utils/duration';
 import type { QueuedEvent } from './EventQueue';

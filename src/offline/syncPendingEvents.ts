@@ -1,4 +1,5 @@
-import { chunk, pick } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { pick } from 'es-toolkit/object/pick';
 import { getErrorResponse, getErrorStatus } from '../services/apiErrors';
 import { SyncState, uploadEvents } from '../services/generated/api';
 import type { TokenStore } from '../services/TokenStore';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { useEffect, useRef, useState } from 'react';
 import type { DownloadedFile, PickedFile } from '../device/FileAccess';
 import { MINUTE_MS } from '../utils/duration';

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useMutation, useQuery, type QueryKey } from '@tanstack/react-query';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { MINUTE_MS } from '../utils/duration';
 import {
   getLockChecklist,

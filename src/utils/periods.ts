@@ -1,6 +1,6 @@
 import { utc } from '@date-fns/utc';
 import { addMonths } from 'date-fns/addMonths';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { addDaysToDate, getWeekStart, type LocalDate } from './dates';
 
 export type PeriodUnit = 'week' | 'month';

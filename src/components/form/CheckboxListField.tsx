@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { useController, type FieldValues } from 'react-hook-form';
 import { ListCard } from '../Card';
 import { OptionRow, type Option } from '../OptionRow';

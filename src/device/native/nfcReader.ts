@@ -1,4 +1,6 @@
-import { Mutex, TimeoutError, withTimeout } from 'es-toolkit';
+import { TimeoutError } from 'es-toolkit/error/TimeoutError';
+import { Mutex } from 'es-toolkit/promise/mutex';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 import NfcManager, { NfcError, NfcTech } from 'react-native-nfc-manager';

@@ -1,4 +1,4 @@
-import { xorBy } from 'es-toolkit';
+import { xorBy } from 'es-toolkit/array/xorBy';
 import { useController } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FormSheet } from '../../components/form/FormSheet';

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { useCurrentUser } from '../../auth/AuthContext';
 import { ListCard } from '../../components/Card';
 import { IconBox } from '../../components/IconBox';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { StyleSheet } from 'react-native';
 import { Card, Divider } from '../../components/Card';
 import { Row } from '../../components/Layout';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 import { useWatch } from 'react-hook-form';
 import { useToday } from '../../auth/useToday';
 import { FieldRow } from '../../components/form/FieldRow';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import type { Option } from '../../components/OptionRow';
 import type { OvertimePolicy } from '../../services/generated/api';
 import { addDaysToDate, formatDate, getWeekStart, type LocalDate } from '../../utils/dates';

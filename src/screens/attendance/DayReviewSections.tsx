@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useState } from 'react';
 import { useCurrentUser } from '../../auth/AuthContext';
 import { useTimeFormat } from '../../auth/useTimeFormat';

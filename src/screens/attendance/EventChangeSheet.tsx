@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTimeFormat } from '../../auth/useTimeFormat';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useStore } from 'zustand';
 import { useUserSession } from '../../auth/AuthContext';
 import type { QueuedRequest } from '../../offline/CorrectionRequestQueue';

@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { RecordChange } from '../../services/generated/api';
 import { formatFullDate } from '../../utils/dates';
 import { formatDuration } from '../../utils/duration';

@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit';
+import { escape } from 'es-toolkit/string/escape';
 import { toString as renderQrCode } from 'qrcode';
 import { buildQrPayload } from '../../offline/qrPayload';
 import type { Checkpoint } from '../../services/generated/api';

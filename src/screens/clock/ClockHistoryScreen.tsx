@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { useUserSession } from '../../auth/AuthContext';
 import { useTimeFormat } from '../../auth/useTimeFormat';
 import { useToday } from '../../auth/useToday';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useTimeFormat } from '../../auth/useTimeFormat';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';

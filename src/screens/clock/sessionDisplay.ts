@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { findMatchingShift } from '../../offline/clockState';
 import type { ClockShift, ClockSnapshot, OpenSession } from '../../services/generated/api';
 

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useHasPermission } from '../../auth/AuthContext';
 import { MenuSheet, type MenuItem } from '../../components/sheet/MenuSheet';
 import type { DocumentType, EmployeeDocument } from '../../services/generated/api';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { ListCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconBox } from '../../components/IconBox';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';

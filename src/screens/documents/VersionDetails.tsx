@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useCurrentUser } from '../../auth/AuthContext';
 import { useTimeFormat } from '../../auth/useTimeFormat';
 import { Banner } from '../../components/Banner';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useEffect, useState } from 'react';
 import { useCurrentUser, useUserSession } from '../../auth/AuthContext';
 import { useToday } from '../../auth/useToday';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { PeopleStatusFilter } from '../../services/generated/api';
 import { formatCount } from '../../utils/text';
 import type { TodoContext, TodoItem } from '../home/todoItem';

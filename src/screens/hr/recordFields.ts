@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { EmploymentType, HrRecord, ImportField, RecordChange } from '../../services/generated/api';
 import { formatFullDate } from '../../utils/dates';
 import { formatDuration } from '../../utils/duration';

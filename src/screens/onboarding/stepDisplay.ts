@@ -1,4 +1,5 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { IconName } from '../../components/Icon';
 import type { OnboardingStepKind, OnboardingStepOwner } from '../../services/generated/api';
 import type { Tone } from '../../theme/colors';

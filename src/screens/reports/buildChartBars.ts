@@ -1,4 +1,5 @@
-import { sumBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ChartBar } from '../../components/StackedBarChart';
 import type { ReportDay } from '../../services/generated/api';
 import { formatDate, getWeekStart, type LocalDate } from '../../utils/dates';

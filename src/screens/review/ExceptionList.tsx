@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTimeFormat } from '../../auth/useTimeFormat';

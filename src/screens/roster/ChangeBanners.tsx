@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { useUserSession } from '../../auth/AuthContext';
 import { Banner } from '../../components/Banner';
 import type { IconName } from '../../components/Icon';

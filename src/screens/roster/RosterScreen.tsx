@@ -1,4 +1,5 @@
-import { groupBy, mapValues } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../auth/AuthContext';

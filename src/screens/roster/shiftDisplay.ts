@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Shift } from '../../services/generated/api';
 import type { Tone } from '../../theme/colors';
 import { countMinutes, formatDuration } from '../../utils/duration';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ShiftCounts } from '../../services/generated/api';
 import { formatDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';

@@ -1,4 +1,5 @@
-import { compact, sumBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { TrainingSummary } from '../../services/generated/api';
 import { formatCount, joinDetails } from '../../utils/text';
 import type { TodoContext, TodoItem } from '../home/todoItem';

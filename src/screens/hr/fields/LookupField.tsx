@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr } from 'es-toolkit/string/deburr';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Button } from '../../../components/Button';

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { useState } from 'react';
 import { useHasPermission } from '../../../auth/AuthContext';
 import { useToday } from '../../../auth/useToday';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { useHasPermission } from '../../../auth/AuthContext';
 import { SelectField } from '../../../components/form/SelectField';
 import { TextField, VERBATIM_INPUT } from '../../../components/form/TextField';

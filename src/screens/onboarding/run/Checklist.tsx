@@ -1,4 +1,5 @@
-import { partition, sortBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useState } from 'react';
 import { ListCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';

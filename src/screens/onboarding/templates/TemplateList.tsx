@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useCurrentUser } from '../../../auth/AuthContext';
 import { useDevice } from '../../../device/DeviceContext';
 import type { ReportGrouping } from '../../../services/generated/api';

@@ -1,4 +1,5 @@
-import { findKey, isEqual } from 'es-toolkit';
+import { findKey } from 'es-toolkit/object/findKey';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useCurrentUser } from '../../../auth/AuthContext';
 import { useToday } from '../../../auth/useToday';
 import { Button } from '../../../components/Button';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { confirmAction } from '../../../components/sheet/confirmAction';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { AuthController } from '../../../auth/AuthController';
 import type { Notifier } from '../../../device/Notifier';
 import { deriveOpenSession } from '../../../offline/clockState';

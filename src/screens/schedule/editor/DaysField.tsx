@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { FieldFrame } from '../../../components/form/FieldFrame';

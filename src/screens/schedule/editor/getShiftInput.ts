@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import type { Shift, ShiftInput } from '../../../services/generated/api';
 
 export function getShiftInput(shift: Shift): ShiftInput {

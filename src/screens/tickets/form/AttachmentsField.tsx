@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import type { PickedFile } from '../../../device/FileAccess';
 import { createTicketBodyAttachmentKeysMax as MAX_FILE_COUNT } from '../../../services/generated/bodySchemas';

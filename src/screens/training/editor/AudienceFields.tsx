@@ -1,4 +1,4 @@
-import { xorBy } from 'es-toolkit';
+import { xorBy } from 'es-toolkit/array/xorBy';
 import { useState } from 'react';
 import { useController, type Control, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';

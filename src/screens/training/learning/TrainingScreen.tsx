@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { useCurrentUser } from '../../../auth/AuthContext';
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
