@@ -10,33 +10,48 @@ function buildCellHtml(cell: TableCell): string {
   return `<td>${escape(cell.text)}<small>${escape(cell.detail ?? '')}</small></td>`;
 }
 
-export function buildTableHtml(headings: string[], rows: TableCell[][]): string {
-  const headingsHtml = headings.map((heading) => `<th>${escape(heading)}</th>`).join('');
-  const rowsHtml = rows.map((cells) => `<tr>${cells.map(buildCellHtml).join('')}</tr>`).join('');
-  return `<table><thead><tr>${headingsHtml}</tr></thead><tbody>${rowsHtml}</tbody></table>`;
+export function buildCellsHtml(cells: TableCell[]): string {
+  return cells.map(buildCellHtml).join('');
 }
 
-interface DocumentHeader {
+export function buildTableHeadHtml(headings: string[]): string {
+  return `<thead><tr>${headings.map((heading) => `<th>${escape(heading)}</th>`).join('')}</tr></thead>`;
+}
+
+export function buildTableHtml(headings: string[], rows: TableCell[][]): string {
+  const rowsHtml = rows.map((cells) => `<tr>${buildCellsHtml(cells)}</tr>`).join('');
+  return `<table>${buildTableHeadHtml(headings)}<tbody>${rowsHtml}</tbody></table>`;
+}
+
+interface DocumentTexts {
   title: string;
   subtitle: string;
-  organizationName: string;
-  /** At the top right, such as when the document was made. */
-  note: string;
+  status: string;
+  footnote: string;
 }
 
-/** An A4 document under the logo and a title. The caller escapes `bodyHtml`. */
+/** An A4 document. Each of `pagesHtml`, which the caller escapes, starts a page with the header and the footer. */
 export function buildDocumentHtml(
-  { title, subtitle, organizationName, note }: DocumentHeader,
-  bodyHtml: string,
+  { title, subtitle, status, footnote }: DocumentTexts,
+  pagesHtml: string[],
 ): string {
+  const sections = pagesHtml.map(
+    (pageHtml, index) => `<section>
+      <header>
+        ${LOGO_SVG}
+        <div><h1>${escape(title)}</h1><p>${escape(subtitle)}</p></div>
+        <strong>${escape(status)}</strong>
+      </header>
+      ${pageHtml}
+      <footer>
+        <p>${escape(footnote)}</p>
+        ${pagesHtml.length > 1 ? `<span>Page ${index + 1} of ${pagesHtml.length}</span>` : ''}
+      </footer>
+    </section>`,
+  );
   return `<!doctype html>
 <html lang="en">
   <head><meta charset="utf-8"><title>${escape(title)}</title><style>${PRINTED_DOCUMENT_CSS}</style></head>
-  <body>
-    <header>${LOGO_SVG}${escape(organizationName)}<small>${escape(note)}</small></header>
-    <h1>${escape(title)}</h1>
-    <p class="subtitle">${escape(subtitle)}</p>
-    ${bodyHtml}
-  </body>
+  <body>${sections.join('')}</body>
 </html>`;
 }

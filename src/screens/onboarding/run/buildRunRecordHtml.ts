@@ -31,7 +31,7 @@ function buildAcceptanceHtml(step: OnboardingRunStep, formatTimestamp: Timestamp
       ],
     ],
   );
-  return `<h2>Acceptance: ${escape(step.title)}</h2>${table}<br><p>${escape(step.contentText ?? '')}</p>`;
+  return `<h2>Acceptance: ${escape(step.title)}</h2>${table}<p>${escape(step.contentText ?? '')}</p>`;
 }
 
 export function buildRunRecordHtml(
@@ -41,13 +41,13 @@ export function buildRunRecordHtml(
 ): string {
   const status = joinDetails(...listRunPills(run).map((pill) => pill.label));
   const summaryTable = buildTableHtml(
-    ['Template', 'First day', 'Steps done', 'Status'],
+    ['Template', 'First day', 'Steps done', 'Closed'],
     [
       [
         run.templateName,
         formatFullDate(run.startDate),
         formatProgress(run),
-        { text: status, detail: run.closedAt ? formatTimestamp(run.closedAt) : 'In progress' },
+        run.closedAt ? formatTimestamp(run.closedAt) : 'Not yet',
       ],
     ],
   );
@@ -78,10 +78,10 @@ export function buildRunRecordHtml(
   return buildDocumentHtml(
     {
       title: 'Onboarding record',
-      subtitle: joinDetails(run.displayName, run.jobTitle),
-      organizationName,
-      note: `Exported ${formatTimestamp(Date.now())}`,
+      subtitle: joinDetails(run.displayName, run.jobTitle, organizationName),
+      status,
+      footnote: `Exported from Shiftmark on ${formatTimestamp(Date.now())}.`,
     },
-    `${summaryTable}<h2>Steps</h2>${stepTable}${acceptances}<h2>History</h2>${historyTable}`,
+    [`${summaryTable}<h2>Steps</h2>${stepTable}${acceptances}<h2>History</h2>${historyTable}`],
   );
 }

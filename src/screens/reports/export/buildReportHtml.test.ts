@@ -17,6 +17,11 @@ it('repeats the column titles on every page', () => {
   expect(html.match(/<th>Worked<\/th>/g)).toHaveLength(3);
 });
 
+it('puts fewer rows on a page when the names wrap', () => {
+  const text = 'María de los Ángeles Fernández de Córdoba';
+  expect(buildHtml({ rowCount: 30, text })).toContain('Page 2 of 2');
+});
+
 it('writes the totals once', () => {
   expect(buildHtml({ rowCount: 70 }).match(/<td>Total<\/td>/g)).toHaveLength(1);
 });

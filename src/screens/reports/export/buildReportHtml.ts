@@ -1,15 +1,15 @@
-import { chunk, escape } from 'es-toolkit';
 import type { ReportExport, ReportExportRow, ReportFigures } from '../../../services/generated/api';
-import { LOGO_SVG } from '../../../theme/logo';
-import { REPORT_CSS } from '../../../theme/reportStyles';
 import { formatDate } from '../../../utils/dates';
 import { formatCount, joinDetails } from '../../../utils/text';
+import { buildCellsHtml, buildDocumentHtml, buildTableHeadHtml } from '../../common/printedDocument';
 import { formatFigure, REPORT_DEFINITIONS, type ReportColumn } from '../reportDefinitions';
 import type { ReportFilters } from '../reportFilters';
 import { describeLockState, formatPeriod } from '../reportPeriod';
 
 /** Each page is a table of its own, so titles and page numbers do not depend on the phone's print engine. */
-const ROWS_PER_PAGE = 31;
+const LINES_PER_PAGE = 31;
+/** The name column's capacity in the report with the most columns. */
+const NAME_CHARACTERS_PER_LINE = 32;
 
 interface ExportDetails {
   organizationName: string;
@@ -17,18 +17,31 @@ interface ExportDetails {
   exportTime: string;
 }
 
-function buildCells(tag: 'th' | 'td', texts: string[]): string {
-  return texts.map((text) => `<${tag}>${escape(text)}</${tag}>`).join('');
-}
-
 function buildRow(labels: string[], figures: ReportFigures, columns: ReportColumn[]): string {
-  const cells = buildCells('td', [...labels, ...columns.map(({ key }) => formatFigure(figures, key))]);
+  const cells = buildCellsHtml([...labels, ...columns.map(({ key }) => formatFigure(figures, key))]);
   return `<tr${figures.unresolvedDayCount > 0 ? ' class="unresolved"' : ''}>${cells}</tr>`;
 }
 
-function listRowLabels({ employee, date }: ReportExportRow): string[] {
+function listRowLabels({ employee, date }: ReportExportRow): [string, string] {
   const name = employee.active ? employee.displayName : `${employee.displayName} (has left)`;
   return [employee.employeeNumber ?? '', date ? formatDate(date, 'EEE d MMM yyyy') : name];
+}
+
+/** Returns at least one page. */
+function paginateRows(rows: ReportExportRow[]): ReportExportRow[][] {
+  const pages: ReportExportRow[][] = [[]];
+  let pageLineCount = 0;
+  for (const row of rows) {
+    const [, name] = listRowLabels(row);
+    const rowLineCount = Math.ceil(name.length / NAME_CHARACTERS_PER_LINE);
+    if (pageLineCount + rowLineCount > LINES_PER_PAGE) {
+      pages.push([]);
+      pageLineCount = 0;
+    }
+    pages.at(-1)?.push(row);
+    pageLineCount += rowLineCount;
+  }
+  return pages;
 }
 
 export function buildReportHtml(
@@ -45,31 +58,19 @@ export function buildReportHtml(
     employee?.name ?? formatCount(rows.length, 'employee'),
   );
   const headers = ['No.', employee ? 'Day' : 'Employee', ...columns.map((column) => column.label)];
-  const pages = chunk(rows, ROWS_PER_PAGE);
-  if (pages.length === 0) pages.push([]);
+  const pages = paginateRows(rows);
 
-  const sections = pages.map(
-    (pageRows, index) => `<section>
-      <header>
-        ${LOGO_SVG}
-        <div><h1>${title}</h1><p>${escape(subtitle)}</p></div>
-        <strong>${describeLockState(period, lockedDates)}</strong>
-      </header>
-      <table>
-        <thead><tr>${buildCells('th', headers)}</tr></thead>
-        <tbody>${pageRows.map((row) => buildRow(listRowLabels(row), row.figures, columns)).join('')}</tbody>
-        ${index === pages.length - 1 ? `<tfoot>${buildRow(['Total', ''], totals, columns)}</tfoot>` : ''}
-      </table>
-      <footer>
-        <span>Unresolved counts the days that are not approved or have an open exception.<br>
-          Exported from Shiftmark by ${escape(authorName)} on ${exportTime}.</span>
-        <span>Page ${index + 1} of ${pages.length}</span>
-      </footer>
-    </section>`,
+  const tables = pages.map(
+    (pageRows, index) => `<table class="figures">
+      ${buildTableHeadHtml(headers)}
+      <tbody>${pageRows.map((row) => buildRow(listRowLabels(row), row.figures, columns)).join('')}</tbody>
+      ${index === pages.length - 1 ? `<tfoot>${buildRow(['Total', ''], totals, columns)}</tfoot>` : ''}
+    </table>`,
   );
-  return `<!doctype html>
-<html lang="en">
-  <head><meta charset="utf-8"><title>${title}</title><style>${REPORT_CSS}</style></head>
-  <body>${sections.join('')}</body>
-</html>`;
+  const footnote = `Unresolved counts the days that are not approved or have an open exception.
+Exported from Shiftmark by ${authorName} on ${exportTime}.`;
+  return buildDocumentHtml(
+    { title, subtitle, status: describeLockState(period, lockedDates), footnote },
+    tables,
+  );
 }
