@@ -1,7 +1,8 @@
 import { networkInterfaces } from 'node:os';
 import { concurrently } from 'concurrently';
 import { StartupError } from '../server/src/config';
-import { seedDemo } from './seed/seedDemo';
+import { MINUTE_MS } from '../src/utils/duration';
+import { advanceDemoAttendance, seedDemo } from './seed/seedDemo';
 import { DEMO_ORG_CODE, DEMO_PASSWORD, TEST_LOGINS } from './seed/testLogins';
 import { DEV_ENVIRONMENT } from './server/devEnvironment';
 import { prepareDatabase } from './server/localDatabase';
@@ -9,6 +10,7 @@ import { startMailInbox } from './server/mailInbox';
 
 const METRO_PORT = process.env.METRO_PORT ?? '8081';
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
+const DEMO_ATTENDANCE_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** The address at which a phone on the same network reaches this machine. */
 function findLanAddress(): string {
@@ -18,14 +20,19 @@ function findLanAddress(): string {
 
 async function startDevelopment(): Promise<void> {
   console.log('Migrating and seeding the development database…');
-  const { dependencies, pool } = await prepareDatabase(DEV_ENVIRONMENT);
+  const { dependencies } = await prepareDatabase(DEV_ENVIRONMENT);
   const demoCodes = await seedDemo(dependencies).catch((error: unknown) => {
     console.warn(
       `Seeding stopped: ${String(error)}. Drop the development database to start from fresh demo data.`,
     );
     return [];
   });
-  await pool.end();
+  // Otherwise the monitor fills with absences while the server runs.
+  setInterval(() => {
+    advanceDemoAttendance().catch((error: unknown) =>
+      console.warn(`Demo attendance failed: ${String(error)}`),
+    );
+  }, DEMO_ATTENDANCE_INTERVAL_MS);
 
   const apiUrl = `http://localhost:${DEV_ENVIRONMENT.PORT}`;
   const phoneApiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${findLanAddress()}:${DEV_ENVIRONMENT.PORT}`;
@@ -70,6 +77,8 @@ Organization ${DEMO_ORG_CODE}, password ${DEMO_PASSWORD}`);
     { killOthersOn: ['failure', 'success'] },
   );
   await result.catch(() => process.exit(1));
+  // The interval and the database pool would keep the process alive.
+  process.exit(0);
 }
 
 startDevelopment().catch((error: unknown) => {

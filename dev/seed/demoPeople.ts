@@ -43,6 +43,8 @@ const SHIFT_WORKERS: [
   ['Ivo Lang', 'employee', 'Cook', 'Kitchen', 14, [2]],
   ['Nina Roth', 'employee', 'Cook', 'Kitchen', 6, [4, 5]],
   ['Theodore Oyelaran-Whitfield', 'employee', 'Kitchen assistant', 'Kitchen', 14, [0, 1, 2, 3]],
+  ['Marek Kowal', 'employee', 'Room attendant', 'Housekeeping', 21, [1, 2]],
+  ['Yara Haddad', 'employee', 'Baker', 'Café', 0, [4, 5]],
 ];
 
 export const DEMO_PEOPLE: DemoPerson[] = [

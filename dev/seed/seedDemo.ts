@@ -68,3 +68,11 @@ export async function seedDemo(dependencies: Dependencies): Promise<DemoCode[]> 
   );
   return [...codes, ...FOREIGN_CODES].sort((a, b) => a.label.localeCompare(b.label));
 }
+
+/** Clocks the colleagues up to now. The test logins are left to the developer. Call it after `seedDemo`. */
+export async function advanceDemoAttendance(): Promise<void> {
+  const demo = await loadDemoOrganization();
+  const testUsernames = Object.values(TEST_LOGINS);
+  for (const user of demo.users)
+    if (user.pattern && !testUsernames.includes(user.username)) await seedAttendance(demo, user);
+}

@@ -5,6 +5,7 @@ import {
   getHrRecord,
   hireEmployee,
   listJobTitles,
+  listPeople,
   listSites,
   listTeams,
   setPassword,
@@ -59,10 +60,23 @@ async function chooseDemoPassword(identifier: string, code: string): Promise<voi
   await setPassword({ newPassword: DEMO_PASSWORD }, { bearerToken: accessToken });
 }
 
+function getStartDate({ today }: DemoOrganization, startOffset: number) {
+  return addDaysToDate(getWeekStart(today, 1), 7 + startOffset);
+}
+
+/** Moves the start dates that have passed, so that onboarding always has people who start next week. */
+async function postponeNewHires(demo: DemoOrganization, auth: RequestOptions): Promise<void> {
+  for (const { employeeNumber, startOffset } of ADDED_PEOPLE.filter((person) => person.startOffset >= 0)) {
+    const [person] = (await listPeople({ search: employeeNumber }, auth)).items;
+    if (!person?.startDate || person.startDate > demo.today || person.lastWorkingDate) continue;
+    await updateDemoRecord(person.userId, buildEmploymentDates(getStartDate(demo, startOffset)), auth);
+  }
+}
+
 export async function seedHr(demo: DemoOrganization): Promise<void> {
   const { today } = demo;
   const { auth } = demo.getUser(TEST_LOGINS.hr);
-  if ((await listJobTitles(auth)).items.length > 0) return;
+  if ((await listJobTitles(auth)).items.length > 0) return postponeNewHires(demo, auth);
 
   const { items: sites } = await listSites(auth);
   const { items: teams } = await listTeams(auth);
@@ -97,13 +111,12 @@ export async function seedHr(demo: DemoOrganization): Promise<void> {
   const notes = 'Promotion agreed at the annual review. Speaks Mandarin and German.';
   await updateDemoRecord(demo.getUser(TEST_LOGINS.employee).id, { term: plannedTerm, notes }, auth);
 
-  const nextMonday = addDaysToDate(getWeekStart(today, 1), 7);
   for (const { jobTitle, teamName, startOffset, ...person } of ADDED_PEOPLE) {
     const username = buildUsername(person.displayName);
     const { user, signInCode } = await hireEmployee(
       {
         ...person,
-        ...buildEmploymentDates(addDaysToDate(nextMonday, startOffset)),
+        ...buildEmploymentDates(getStartDate(demo, startOffset)),
         ...(await buildJob(jobTitle, teamName)),
         email: buildEmail(username),
         roles: ['employee'],

@@ -1,12 +1,14 @@
+import { maxBy } from 'es-toolkit';
 import { END_OF_DAY_TIME } from '../../src/screens/tickets/ticketDisplay';
 import {
   createTicket,
   createTicketComment,
+  getTicket,
   listTickets,
   setTicketStatus,
 } from '../../src/services/generated/api';
 import { addDaysToDate, buildInstant } from '../../src/utils/dates';
-import { HOUR_MS, MINUTE_MS } from '../../src/utils/duration';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/duration';
 import { uploadDemoFile } from './demoFiles';
 import type { DemoOrganization } from './demoOrganization';
 import { DEMO_TICKETS, type DemoActivity, type DemoTicket } from './demoTickets';
@@ -14,6 +16,7 @@ import { runAtTime } from './seedServer';
 import { TEST_LOGINS } from './testLogins';
 
 const ACTIVITY_INTERVAL_MS = 23 * MINUTE_MS;
+const MAX_TICKET_SET_AGE_MS = 3 * DAY_MS;
 
 async function seedActivity(
   demo: DemoOrganization,
@@ -57,9 +60,17 @@ async function seedTicket(
   }
 }
 
-/** Runs once, so that tickets edited in the app are not added again. */
+/** Replaces the demo tickets once they are stale, so that they are not all overdue. Other tickets stay. */
 export async function seedTickets(demo: DemoOrganization): Promise<void> {
-  const { items } = await listTickets({ limit: 1 }, demo.getUser(TEST_LOGINS.admin).auth);
-  if (items.length > 0) return;
+  const { auth } = demo.getUser(TEST_LOGINS.admin);
+  const { items } = await listTickets({ limit: 500 }, auth);
+  const seededTickets = items.filter(({ title }) => DEMO_TICKETS.some((ticket) => ticket.title === title));
+  const newestTicket = maxBy(seededTickets, (ticket) => ticket.number);
+  if (newestTicket) {
+    const { createdAt } = await getTicket(newestTicket.id, auth);
+    if (Date.now() - Date.parse(createdAt) < MAX_TICKET_SET_AGE_MS) return;
+  }
+  for (const { id, status } of seededTickets)
+    if (status !== 'closed') await setTicketStatus(id, { status: 'closed' }, auth);
   for (const ticket of DEMO_TICKETS) await seedTicket(demo, ticket);
 }
