@@ -1,6 +1,12 @@
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import { test } from '../support/AppDriver';
-import { buildDemoAccount, captureQueryStates, captureScreen } from '../support/screenshots';
+import {
+  buildDemoAccount,
+  captureQueryStates,
+  captureScreen,
+  captureSheet,
+  savePrintPreview,
+} from '../support/screenshots';
 import { createEmptyOrganization, TEST_PASSWORD } from '../support/testData';
 
 test('sign-in and a new organization', async ({ app }) => {
@@ -22,36 +28,58 @@ test('sign-in and a new organization', async ({ app }) => {
   await captureScreen(app, 'admin-codes-empty');
   await app.pressButton('New QR code');
   await captureScreen(app, 'admin-code-no-site');
+  await captureSheet(app, 'New site', 'admin-site-new');
+  await app.pressButton('Close');
+  await app.returnToTabs();
+  await app.openTab('Admin');
+  await app.pressButton(/^Sites/);
+  await captureScreen(app, 'admin-sites-empty');
+  await app.pressButton('Back');
+  await app.pressButton(/^Teams/);
+  await captureScreen(app, 'teams-empty');
+  await app.pressButton('New team');
+  await app.fillField('Name', 'Bakers');
+  await captureScreen(app, 'teams-new');
 });
 
-test('sites and checkpoints', async ({ app, page }) => {
+test('sites and checkpoints', async ({ app }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS.admin));
   await captureScreen(app, 'home-admin');
   await app.openTab('Admin');
   await captureScreen(app, 'admin');
-  await captureQueryStates(app, 'admin-sites', '**/sites', () => app.pressButton(/^Sites/));
+  await captureQueryStates(app, 'admin-sites', () => app.pressButton(/^Sites/));
   await app.pressButton(/^Pier Café/);
   await captureScreen(app, 'admin-site-edit');
   await app.pressButton('Close');
   await app.returnToTabs();
-  await captureQueryStates(app, 'admin-codes', '**/checkpoints', () => app.pressButton(/^QR codes/));
+  await captureQueryStates(app, 'admin-codes', () => app.pressButton(/^QR codes/));
   await app.pressButton('Add QR code');
   await captureScreen(app, 'admin-code-new');
   await app.pressButton('Close');
+  await app.pressByRole('radio', 'NFC tags');
+  await captureScreen(app, 'admin-tags');
+  await captureSheet(app, /^Locker room/, 'admin-tag');
+  await captureSheet(app, 'Add NFC tag', 'admin-tag-new');
+  await app.pressByRole('radio', 'QR codes');
   await app.pressButton(/^Staff entrance/);
   await captureScreen(app, 'admin-code');
   await app.pressButton('Revoke QR code');
   await captureScreen(app, 'admin-code-revoke');
   await app.pressButton('Cancel');
   await app.pressButton('Print poster');
-  await page.setContent(await page.getByTitle('Print preview').getAttribute('srcdoc'));
-  await page.pdf({ path: 'screenshots/poster.pdf', preferCSSPageSize: true });
+  await savePrintPreview(app, 'poster');
 });
 
 test('accounts and teams', async ({ app }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS.admin));
   await app.openTab('Admin');
-  await captureQueryStates(app, 'accounts', '**/users?*', () => app.pressButton(/^Accounts/));
+  await captureQueryStates(app, 'accounts', () => app.pressButton(/^Accounts/));
+  await captureQueryStates(app, 'accounts-active', () => app.pressButton(/^Amara Obi/));
+  await captureSheet(app, 'Deactivate account', 'accounts-deactivation');
+  await app.pressButton('Edit account');
+  await captureScreen(app, 'accounts-form');
+  await app.pressButton('Back');
+  await app.pressButton('Back');
   await app.pressButton('Add account');
   await app.fillField('Full name', 'Rosa Lindqvist');
   await app.pressButton('Create account');
@@ -64,10 +92,8 @@ test('accounts and teams', async ({ app }) => {
   await app.pressButton('Done');
   await captureScreen(app, 'accounts-detail');
   await app.returnToTabs();
-  await app.pressButton(/^Teams/);
-  await captureScreen(app, 'teams');
-  await app.pressButton(/^Kitchen/);
-  await captureScreen(app, 'teams-detail');
+  await captureQueryStates(app, 'teams', () => app.pressButton(/^Teams/));
+  await captureQueryStates(app, 'teams-detail', () => app.pressButton(/^Kitchen/));
   await app.pressButton('Choose members');
   await captureScreen(app, 'teams-members');
   await app.pressButton('Done');

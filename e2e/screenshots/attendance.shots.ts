@@ -7,10 +7,9 @@ import { buildDemoAccount, captureQueryStates, captureScreen } from '../support/
 import { createTestWorkplace, publishTestShift } from '../support/testData';
 
 test('employee screens', async ({ app }) => {
-  await captureQueryStates(app, 'home-employee', '**/dashboard', () =>
-    app.signIn(buildDemoAccount(TEST_LOGINS.employee)),
-  );
-  await captureQueryStates(app, 'hours', '**/timesheets?*', () => app.pressButton('My hours'));
+  const signIn = () => app.signIn(buildDemoAccount(TEST_LOGINS.employee));
+  await captureQueryStates(app, 'home-employee', signIn, '**/dashboard');
+  await captureQueryStates(app, 'hours', () => app.pressButton('My hours'));
   await app.returnToTabs();
   await app.openTab('Profile');
   await captureScreen(app, 'profile');
@@ -48,6 +47,9 @@ test('an offline shift', async ({ app, page }) => {
   await publishTestShift(workplace, nowMs - 5.7 * HOUR_MS, 8.5 * HOUR_MS);
   await app.signIn(workplace.employee);
   await app.openTab('Clock');
+  await app.pressButton('Recent entries');
+  await captureScreen(app, 'clock-history-empty');
+  await app.pressButton('Back');
   await app.setDeviceState({ isOffline: true });
 
   await page.clock.setFixedTime(nowMs - 7 * HOUR_MS);
@@ -82,4 +84,36 @@ test('an offline shift', async ({ app, page }) => {
   await page.clock.setFixedTime(nowMs + 20 * HOUR_MS);
   await app.expectText('Forgot to check out?');
   await captureScreen(app, 'clock-forgotten');
+  await app.setDeviceState({ isOffline: true });
+  await app.pressButton('Add time');
+  await app.fillField('Reason', 'Phone battery was flat');
+  await captureScreen(app, 'clock-forgotten-request');
+  await app.pressButton('Send request');
+  await app.openTab('Profile');
+  await captureScreen(app, 'profile-unsent-request');
+  await app.pressButton('Sign out');
+  await captureScreen(app, 'profile-sign-out');
+});
+
+test('a completed shift', async ({ app, page }) => {
+  const workplace = await createTestWorkplace();
+  const nowMs = Date.now();
+  await app.signIn(workplace.employee);
+  await captureScreen(app, 'home-empty');
+  await app.pressButton('My hours');
+  await captureScreen(app, 'hours-empty');
+  await app.returnToTabs();
+  await publishTestShift(workplace, nowMs - 8 * HOUR_MS);
+  await page.reload();
+  await app.openTab('Clock');
+  await app.expectText('Scan QR');
+  await app.setDeviceState({ isOffline: true });
+  await page.clock.setFixedTime(nowMs - 8 * HOUR_MS);
+  await app.pressButton('Scan QR');
+  await app.simulateScan(buildQrPayload(workplace.checkpoint));
+  await app.pressButton('Done');
+  await page.clock.setFixedTime(nowMs);
+  await app.pressButton('Scan QR');
+  await app.simulateScan(buildQrPayload(workplace.checkpoint));
+  await captureScreen(app, 'clock-checked-out');
 });

@@ -2,18 +2,16 @@ import { buildDemoCardImage } from '../../dev/seed/demoFiles';
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import { test } from '../support/AppDriver';
 import { chooseFile } from '../support/files';
-import { buildDemoAccount, captureQueryStates, captureScreen } from '../support/screenshots';
+import { buildDemoAccount, captureQueryStates, captureScreen, captureSheet } from '../support/screenshots';
 import { createTestUser, createTestWorkplace } from '../support/testData';
 
 test('document lists and review', async ({ app }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS.hr));
-  await captureScreen(app, 'documents-home-hr');
-  await captureQueryStates(app, 'documents-to-review', /\/document-problems\?/, () =>
-    app.pressButton('Staff documents'),
-  );
+  await captureQueryStates(app, 'documents-to-review', () => app.pressButton('Staff documents'));
   await app.pressButton(/Maya Chen/);
   await app.expectText('Verify');
   await captureScreen(app, 'documents-review');
+  await captureSheet(app, /^Version 1/, 'documents-earlier-version');
   await app.pressButton(/^View /);
   await captureScreen(app, 'documents-image-viewer');
   await app.pressButton('Close');
@@ -31,22 +29,20 @@ test('document lists and review', async ({ app }) => {
   await app.pressButton(/Maya Chen/);
   await captureScreen(app, 'documents-pdf');
   await app.pressButton('Close');
-  await app.pressButton('Document types');
-  await captureScreen(app, 'documents-types');
+  await captureQueryStates(app, 'documents-types', () => app.pressButton('Document types'));
   await app.pressButton(/^First aid/);
   await captureScreen(app, 'documents-type-form');
 });
 
 test('own documents', async ({ app }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS.employee));
-  await captureQueryStates(app, 'documents-own', '**/hr/*/documents', () => app.pressButton('My documents'));
+  await captureQueryStates(app, 'documents-own', () => app.pressButton('My documents'));
 });
 
 test('inbox and upload', async ({ app, page }) => {
   await app.signIn(buildDemoAccount('omar.said'));
   await captureScreen(app, 'documents-home-employee');
-  await app.pressButton(/^Inbox/);
-  await captureScreen(app, 'inbox');
+  await captureQueryStates(app, 'inbox', () => app.pressButton(/^Inbox/));
   await app.pressButton(/was returned/);
   await captureScreen(app, 'documents-own-returned');
   await app.pressButton(/^ID or work permit/);

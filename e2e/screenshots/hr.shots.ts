@@ -2,7 +2,13 @@ import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import * as api from '../../src/services/generated/api';
 import { test } from '../support/AppDriver';
 import { chooseFile } from '../support/files';
-import { buildDemoAccount, captureQueryStates, captureScreen } from '../support/screenshots';
+import {
+  buildDemoAccount,
+  captureQueryStates,
+  captureScreen,
+  captureSheet,
+  savePrintPreview,
+} from '../support/screenshots';
 import { createTestUser, createTestWorkplace } from '../support/testData';
 
 const STAFF_CSV = `Staff no.;Name;Position;Dept;Start;E-mail;Locker
@@ -17,12 +23,6 @@ async function openPeople(app, account = buildDemoAccount(TEST_LOGINS.hr)) {
   await app.openTab('People');
 }
 
-async function captureSheet(app, buttonName, name) {
-  await app.pressButton(buttonName);
-  await captureScreen(app, name);
-  await app.pressButton('Close');
-}
-
 async function createHrAccount() {
   const { admin } = await createTestWorkplace();
   return createTestUser(admin, 'Hana Sato', 'hr');
@@ -30,8 +30,8 @@ async function createHrAccount() {
 
 test('people list', async ({ app, page }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS.hr));
-  await captureScreen(app, 'hr-home');
-  await captureQueryStates(app, 'hr-people', /\/people\?/, () => app.openTab('People'));
+  await captureScreen(app, 'home-hr');
+  await captureQueryStates(app, 'hr-people', () => app.openTab('People'));
   await app.pressButton('Filters');
   await app.selectOption('Department', 'Front office');
   await app.selectOption('Status', 'Contract ending');
@@ -44,25 +44,27 @@ test('people list', async ({ app, page }) => {
   await captureScreen(app, 'hr-people-no-matches');
   await app.pressButton('Import, export and more');
   await captureScreen(app, 'hr-people-menu');
-  await app.pressButton('Departments');
-  await captureScreen(app, 'hr-departments');
+  await captureSheet(app, /^Invite everyone/, 'hr-invitation');
+  await app.pressButton('Import, export and more');
+  await captureQueryStates(app, 'hr-departments', () => app.pressButton('Departments'));
   await captureSheet(app, 'Kitchen', 'hr-department-edit');
 });
 
 test('record', async ({ app }) => {
   await openPeople(app);
-  await captureQueryStates(app, 'hr-record', /\/hr\/[\w-]+$/, () => app.pressButton(/^Maya Chen/));
+  await captureQueryStates(app, 'hr-record', () => app.pressButton(/^Maya Chen/));
   await captureSheet(app, 'Edit: Job', 'hr-record-job');
   await captureSheet(app, 'Edit: Employment', 'hr-record-employment');
+  await captureSheet(app, 'Edit: HR notes', 'hr-record-notes');
   await captureScreen(app, 'hr-record-work');
   await app.pressByRole('radio', 'Personal');
   await captureSheet(app, 'Edit: Personal details', 'hr-record-identity');
   await captureSheet(app, /^Edit \w+ Chen/, 'hr-record-emergency-contact');
+  await captureSheet(app, 'Edit: Contact', 'hr-record-contact');
   await captureScreen(app, 'hr-record-personal');
   await app.pressByRole('radio', 'Documents');
   await captureScreen(app, 'hr-record-documents');
-  await app.pressByRole('radio', 'History');
-  await captureScreen(app, 'hr-record-history');
+  await captureQueryStates(app, 'hr-record-history', () => app.pressByRole('radio', 'History'));
 });
 
 test('departure and rehire', async ({ app }) => {
@@ -93,6 +95,9 @@ test('hiring and a save conflict', async ({ app }) => {
   await app.fillField('Full name', 'Ben Novak');
   await captureScreen(app, 'hr-hire');
   await captureSheet(app, 'Job title: Choose', 'hr-hire-job-title');
+  await captureSheet(app, 'Teams: Choose', 'hr-hire-teams');
+  await captureSheet(app, /^Start date: /, 'hr-hire-date');
+  await captureSheet(app, /^Onboarding: /, 'hr-hire-template');
   await app.pressByRole('switch', 'Invite now');
   await captureScreen(app, 'hr-hire-account');
   await app.pressButton('Add person');
@@ -113,7 +118,7 @@ test('hiring and a save conflict', async ({ app }) => {
   await captureScreen(app, 'hr-record-conflict');
 });
 
-test('import', async ({ app, page }) => {
+test('import', async ({ app }) => {
   await openPeople(app, await createHrAccount());
   await app.pressButton('Import, export and more');
   await app.pressButton(/^Import people/);
@@ -132,8 +137,7 @@ test('import', async ({ app, page }) => {
   await app.expectText('2 people to invite');
   await captureScreen(app, 'hr-import-finished');
   await app.pressButton('Print codes for 2 people');
-  await page.setContent(await page.getByTitle('Print preview').getAttribute('srcdoc'));
-  await page.pdf({ path: 'screenshots/code-sheet.pdf', preferCSSPageSize: true });
+  await savePrintPreview(app, 'code-sheet');
 });
 
 test("a manager's own record and team contacts", async ({ app }) => {
@@ -141,7 +145,6 @@ test("a manager's own record and team contacts", async ({ app }) => {
   await app.pressButton('My record');
   await captureScreen(app, 'hr-own-record');
   await app.returnToTabs();
-  await app.pressButton('Team contacts');
-  await captureScreen(app, 'hr-team-contacts');
+  await captureQueryStates(app, 'hr-team-contacts', () => app.pressButton('Team contacts'));
   await captureSheet(app, /^Carla Ruiz/, 'hr-team-contact');
 });

@@ -1,25 +1,27 @@
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import { test } from '../support/AppDriver';
-import { buildDemoAccount, captureQueryStates, captureScreen } from '../support/screenshots';
+import { buildDemoAccount, captureQueryStates, captureScreen, captureSheet } from '../support/screenshots';
 import { createTestWorkplace } from '../support/testData';
 
 test('monitor and review', async ({ app, page }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS.manager));
   await captureScreen(app, 'home-manager');
-  await captureQueryStates(app, 'monitor', '**/attendance/monitor?*', () => app.openTab('Monitor'));
+  await captureQueryStates(app, 'monitor', () => app.openTab('Monitor'));
   await app.pressButton('Filter');
   await captureScreen(app, 'monitor-filter');
   await app.pressButton('Done');
 
+  await captureSheet(app, 'Choose day', 'monitor-day');
   await app.pressButton('Review');
   await page.getByRole('checkbox').first().click();
   await captureScreen(app, 'review-exceptions');
-  await app.pressByRole('radio', 'Timesheets');
-  await captureScreen(app, 'review-timesheets');
+  await captureQueryStates(app, 'review-timesheets', () => app.pressByRole('radio', 'Timesheets'));
   await app.pressByRole('radio', 'Requests');
+  await captureScreen(app, 'review-requests');
   await app.pressButton(/^Carla Ruiz/);
   await app.expectText(/^Worked becomes/);
   await captureScreen(app, 'review-request');
+  await captureSheet(app, 'Decline', 'review-request-decline');
   await app.pressButton('Close');
 
   await app.pressByRole('radio', 'Exceptions');
@@ -47,7 +49,7 @@ test("an employee's day", async ({ app, page }) => {
   await app.pressButton('My hours');
   await app.pressButton('Previous month');
   await captureScreen(app, 'hours-last-month');
-  await captureQueryStates(app, 'day-own', '**/attendance/days/**', () =>
+  await captureQueryStates(app, 'day-own', () =>
     page
       .getByRole('button', { name: /Approved$/ })
       .first()
@@ -62,7 +64,9 @@ test('empty monitor and review', async ({ app }) => {
   await app.openTab('Monitor');
   await captureScreen(app, 'monitor-empty');
   await app.openTab('Home');
-  await captureQueryStates(app, 'review-empty', '**/attendance/exceptions*', () =>
-    app.pressButton('Review hours'),
-  );
+  await captureQueryStates(app, 'review-empty', () => app.pressButton('Review hours'));
+  await app.pressByRole('radio', 'Requests');
+  await captureScreen(app, 'review-requests-empty');
+  await app.pressByRole('radio', 'Timesheets');
+  await captureScreen(app, 'review-timesheets-empty');
 });

@@ -1,12 +1,18 @@
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import * as api from '../../src/services/generated/api';
 import { test } from '../support/AppDriver';
-import { buildDemoAccount, captureQueryStates, captureScreen } from '../support/screenshots';
+import {
+  buildDemoAccount,
+  captureQueryStates,
+  captureScreen,
+  captureSheet,
+  savePrintPreview,
+} from '../support/screenshots';
 import { createTestUser, createTestWorkplace } from '../support/testData';
 
-test('overview and run for HR', async ({ app, page }) => {
+test('overview and run for HR', async ({ app }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS.hr));
-  await captureQueryStates(app, 'onboarding-runs', /\/onboarding\/runs\?/, () => app.openTab('Onboarding'));
+  await captureQueryStates(app, 'onboarding-runs', () => app.openTab('Onboarding'));
   await app.pressButton(/^Ben Novak/);
   await captureScreen(app, 'onboarding-run');
   await app.pressButton(/^Upload your work permit/);
@@ -18,8 +24,7 @@ test('overview and run for HR', async ({ app, page }) => {
   await app.pressByRole('radio', 'History');
   await captureScreen(app, 'onboarding-history');
   await app.pressButton('Back');
-  await app.pressButton(/^Completed/);
-  await captureScreen(app, 'onboarding-closed-runs');
+  await captureQueryStates(app, 'onboarding-closed-runs', () => app.pressButton(/^Completed/));
   await app.pressButton('Back');
   await app.pressByRole('radio', /^My steps/);
   await captureScreen(app, 'onboarding-hr-steps');
@@ -32,17 +37,16 @@ test('overview and run for HR', async ({ app, page }) => {
   await app.pressButton(/^Sofia Marin/);
   await app.pressButton('More actions');
   await captureScreen(app, 'onboarding-run-menu');
+  await captureSheet(app, /^Cancel onboarding/, 'onboarding-cancel');
+  await app.pressButton('More actions');
   await app.pressButton(/^Export as PDF/);
-  const printPage = await page.context().newPage();
-  await printPage.setContent(await page.getByTitle('Print preview').getAttribute('srcdoc'));
-  await printPage.pdf({ path: 'screenshots/onboarding-record.pdf', preferCSSPageSize: true });
+  await savePrintPreview(app, 'onboarding-record');
 });
 
 test('templates', async ({ app }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS.hr));
   await app.openTab('Onboarding');
-  await app.pressByRole('radio', 'Templates');
-  await captureScreen(app, 'onboarding-templates');
+  await captureQueryStates(app, 'onboarding-templates', () => app.pressByRole('radio', 'Templates'));
   await app.pressButton(/^Front office starter/);
   await captureScreen(app, 'onboarding-template-menu');
   await app.pressButton(/^Edit/);
@@ -53,6 +57,7 @@ test('templates', async ({ app }) => {
   await app.pressButton('Add a step');
   await captureScreen(app, 'onboarding-step-kinds');
   await app.pressButton('Close');
+  await captureSheet(app, /^Departments: /, 'onboarding-template-departments');
   await app.pressButton('Reorder');
   await app.getText('Everyone else').scrollIntoViewIfNeeded();
   await captureScreen(app, 'onboarding-template-reorder');
@@ -63,17 +68,14 @@ test('templates', async ({ app }) => {
 test('checklist of a new hire', async ({ app }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS['new hire']));
   await captureScreen(app, 'onboarding-home');
-  await captureQueryStates(app, 'onboarding-checklist', '**/onboarding/runs/*', () =>
-    app.pressButton('Open your checklist'),
-  );
+  await captureQueryStates(app, 'onboarding-checklist', () => app.pressButton('Open your checklist'));
   await app.pressButton(/^Read and accept the handbook/);
   await captureScreen(app, 'onboarding-acknowledgement');
 });
 
 test('readiness for a manager', async ({ app }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS.manager));
-  await app.pressButton('New starters');
-  await captureScreen(app, 'onboarding-readiness');
+  await captureQueryStates(app, 'onboarding-readiness', () => app.pressButton('New starters'));
 });
 
 test('empty overview, forms and completion', async ({ app }) => {
@@ -82,6 +84,8 @@ test('empty overview, forms and completion', async ({ app }) => {
   await app.signIn(hr);
   await app.openTab('Onboarding');
   await captureScreen(app, 'onboarding-runs-empty');
+  await app.pressByRole('radio', /^My steps/);
+  await captureScreen(app, 'onboarding-hr-steps-empty');
   await app.signOut();
 
   const formStep = { owner: 'self', kind: 'profile_form' };

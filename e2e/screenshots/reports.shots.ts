@@ -2,7 +2,12 @@ import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import { getMonthStart } from '../../src/utils/periods';
 import { test } from '../support/AppDriver';
 import { getPastDate, recordTestDay } from '../support/attendanceData';
-import { buildDemoAccount, captureQueryStates, captureScreen } from '../support/screenshots';
+import {
+  buildDemoAccount,
+  captureQueryStates,
+  captureScreen,
+  savePrintPreview,
+} from '../support/screenshots';
 import { createTestUser, createTestWorkplace } from '../support/testData';
 
 const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
@@ -16,7 +21,7 @@ async function captureTable(app, name) {
 test('reports', async ({ app }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS.finance));
   await captureScreen(app, 'home-finance');
-  await captureQueryStates(app, 'reports', '**/reports?*', () => app.pressButton('Open report'));
+  await captureQueryStates(app, 'reports', () => app.pressButton('Open report'));
   await captureTable(app, 'reports');
   for (const type of ['Overtime', 'Attendance']) {
     await app.pressByRole('radio', type);
@@ -27,6 +32,9 @@ test('reports', async ({ app }) => {
   await captureScreen(app, 'reports-unresolved');
   await app.pressButton('Sort by Absent');
   await captureTable(app, 'reports-unresolved');
+  await app.pressButton('Export');
+  await app.pressButton(/^PDF/);
+  await savePrintPreview(app, 'report');
 });
 
 test('report filters and export', async ({ app, page }) => {
@@ -52,15 +60,15 @@ test('report filters and export', async ({ app, page }) => {
   await captureScreen(app, 'reports-employee');
   await app.pressButton('Export');
   await captureScreen(app, 'reports-export');
+  await app.pressButton(/^PDF/);
+  await savePrintPreview(app, 'report-employee');
 });
 
 test('lock and unlock', async ({ app }) => {
   const workplace = await createTestWorkplace();
   await recordTestDay(workplace, getMonthStart(getPastDate(workplace, 0), -1), { check_in: '08:00' });
   await app.signIn(await createTestUser(workplace.admin, 'Fay Lund', 'finance'));
-  await captureQueryStates(app, 'lock-checklist', '**/periods/checklist?*', () =>
-    app.pressButton('Close month'),
-  );
+  await captureQueryStates(app, 'lock-checklist', () => app.pressButton('Close month'));
   await app.pressButton(/^Lock /);
   await captureScreen(app, 'lock-confirmation');
   await app.pressButton('Lock anyway');

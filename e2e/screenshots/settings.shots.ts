@@ -5,9 +5,7 @@ import { buildDemoAccount, captureQueryStates, captureScreen } from '../support/
 test('organization, permissions and audit log', async ({ app }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS.admin));
   await app.openTab('Admin');
-  await captureQueryStates(app, 'settings-organization', '**/overtime-policies', () =>
-    app.pressButton(/^Organization/),
-  );
+  await captureQueryStates(app, 'settings-organization', () => app.pressButton(/^Organization/));
   await app.pressButton(/^Time zone and week/);
   await captureScreen(app, 'settings-calendar');
   await app.pressButton(/^Time zone: /);
@@ -18,11 +16,9 @@ test('organization, permissions and audit log', async ({ app }) => {
   await captureScreen(app, 'settings-overtime');
 
   await app.returnToTabs();
-  await captureQueryStates(app, 'settings-permissions', '**/permissions', () =>
-    app.pressButton(/^Permissions/),
-  );
+  await captureQueryStates(app, 'settings-permissions', () => app.pressButton(/^Permissions/));
   await app.returnToTabs();
-  await captureQueryStates(app, 'settings-audit', '**/audit-entries?*', () => app.pressButton(/^Audit log/));
+  await captureQueryStates(app, 'settings-audit', () => app.pressButton(/^Audit log/));
   await app.pressByRole('radio', 'Settings');
   await app.pressButton('Filter by date');
   await app.expectText(/^Code or tag revoked/);

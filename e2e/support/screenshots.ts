@@ -46,17 +46,57 @@ export async function captureScreen({ page }, name, { isLoading = false } = {}) 
   await expectNoSeriousViolations(page, name);
 }
 
-/** Captures the loading, failed and filled states of the screen that `openScreen` opens and `urlPattern` feeds. */
-export async function captureQueryStates(app, name, urlPattern, openScreen) {
-  const { page } = app;
-  const pendingRoutes = [];
-  await page.route(urlPattern, (route) => pendingRoutes.push(route));
-  await openScreen();
-  await captureScreen(app, `${name}-loading`, { isLoading: true });
-  for (const route of pendingRoutes) await route.abort();
-  await captureScreen(app, `${name}-failed`);
-  await page.unroute(urlPattern);
-  await app.pressButton('Retry');
-  await expect(app.getText('Could not load this')).toHaveCount(0);
+/** Opens a sheet with the button `buttonName`, captures it and closes it. */
+export async function captureSheet(app, buttonName, name) {
+  await app.pressButton(buttonName);
   await captureScreen(app, name);
+  await app.pressButton('Close');
+}
+
+/** Regaining the connection refetches every visible query. */
+async function refetchQueries(app) {
+  await app.setDeviceState({ isOffline: true });
+  await app.setDeviceState({ isOffline: false });
+}
+
+/** Handles the GET requests that match `urlPattern` with `handleRoute` while `callback` runs. */
+async function interceptQueries(app, urlPattern, handleRoute, callback) {
+  await app.page.route(urlPattern, (route) =>
+    route.request().method() === 'GET' ? handleRoute(route) : route.fallback(),
+  );
+  await callback();
+  await app.page.unroute(urlPattern);
+  await refetchQueries(app);
+  await expect(app.getText(/^(Could not (load|refresh)|Offline)/)).toHaveCount(0);
+}
+
+/**
+ * Captures the loading, failed, filled and offline states of the screen that `openScreen` opens.
+ * `urlPattern` narrows the affected requests, for when `openScreen` itself needs the server.
+ */
+export async function captureQueryStates(app, name, openScreen, urlPattern = `${process.env.API_URL}/**`) {
+  let releaseRequests;
+  const release = new Promise((resolve) => (releaseRequests = resolve));
+  const failAfterRelease = (route) => release.then(() => route.fulfill({ status: 500 }));
+  await interceptQueries(app, urlPattern, failAfterRelease, async () => {
+    await openScreen();
+    await captureScreen(app, `${name}-loading`, { isLoading: true });
+    releaseRequests();
+    await captureScreen(app, `${name}-failed`);
+  });
+  await captureScreen(app, name);
+
+  const abortRequest = (route) => route.abort();
+  await interceptQueries(app, urlPattern, abortRequest, async () => {
+    await refetchQueries(app);
+    await expect.soft(app.getText(/^Offline/).first(), name).toBeVisible();
+    await captureScreen(app, `${name}-offline`);
+  });
+}
+
+/** Writes the document in the open print preview to screenshots/<name>.pdf. */
+export async function savePrintPreview({ page }, name) {
+  const printPage = await page.context().newPage();
+  await printPage.setContent(await page.getByTitle('Print preview').getAttribute('srcdoc'));
+  await printPage.pdf({ path: `screenshots/${name}.pdf`, preferCSSPageSize: true });
 }
