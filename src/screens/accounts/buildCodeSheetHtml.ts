@@ -1,4 +1,5 @@
-import { chunk, escape } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { escape } from 'es-toolkit/string/escape';
 import type { InvitationCode, Organization } from '../../services/generated/api';
 import { CODE_SHEET_CSS } from '../../theme/codeSheetStyles';
 import { formatSignInCode } from './formatSignInCode';

@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit';
+import { escape } from 'es-toolkit/string/escape';
 import { LOGO_SVG } from '../../theme/logo';
 import { PRINTED_DOCUMENT_CSS } from '../../theme/printedDocumentStyles';
 

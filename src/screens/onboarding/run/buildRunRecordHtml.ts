@@ -1,4 +1,5 @@
-import { escape, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { escape } from 'es-toolkit/string/escape';
 import type { OnboardingRun, OnboardingRunStep, OnboardingStepStatus } from '../../../services/generated/api';
 import { formatFullDate, type Instant } from '../../../utils/dates';
 import { describeFile } from '../../../utils/files';
