@@ -2,6 +2,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 function defineProject(platform, testMatch) {
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
     roots: ['<rootDir>/src'],
@@ -22,7 +23,7 @@ function defineProject(platform, testMatch) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    defineProject('ios', ['**/*.test.{ts,tsx}']),
-    defineProject('android', ['**/{device,navigation}/**/*.test.{ts,tsx}']),
+    defineProject('ios', ['**/*.test.{ts,tsx}', '!**/*.android.test.*']),
+    defineProject('android', ['**/{device,navigation}/**/*.test.{ts,tsx}', '**/*.android.test.{ts,tsx}']),
   ],
 };
