@@ -24,6 +24,13 @@ beforeEach(async () => {
 });
 
 describe('loading', () => {
+  it('offers no Retry when the server returns not_found', async () => {
+    phone.api.queueFaults('GET /sites', buildErrorFault(404, 'not_found'));
+    await pressButton(/^Sites/);
+    await expectText('No longer available');
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   it('shows a skeleton while the response is pending', async () => {
     phone.api.queueFaults('GET /sites', { delayMs: 14_000 });
     await pressButton(/Sites/);
