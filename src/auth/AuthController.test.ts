@@ -4,6 +4,7 @@ import { fakeDeviceStore } from '../../dev/device/fakeDeviceStore';
 import { buildErrorFault } from '../../dev/fake-api/FakeApi';
 import { buildProfile } from '../../dev/fake-api/fixtures';
 import { startTestPhone } from '../../test/testPhone';
+import { removeUploadedData } from '../offline/syncSignedOutUsers';
 import { clearCaches } from '../services/cacheStorage';
 import { getDashboard } from '../services/generated/api';
 
@@ -69,7 +70,23 @@ describe('sign-out with a pending event', () => {
     await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
   });
 
+  it("does not refresh the next user's tokens when the sync token has expired", async () => {
+    phone.api.state.validTokens.clear();
+    phone.api.state.profile = buildProfile({ id: 'other-user' });
+    await phone.signIn();
+    await phone.auth.syncAllUsers();
+    expect(phone.api.listRequestBodies('POST /auth/refresh')).toEqual([]);
+  });
+
+  it('keeps the sync token when the user signs in again during the upload', async () => {
+    await phone.signIn();
+    const { queue, tokenStore } = phone.auth;
+    await removeUploadedData(queue, tokenStore, phone.session.userId);
+    expect(await tokenStore.getEventSyncToken(phone.session.userId)).not.toBeNull();
+  });
+
   it("does not count the event toward the next user's clock", async () => {
+    phone.api.queueFaults('POST /attendance/events', buildErrorFault(503, 'internal_error'));
     phone.api.state.profile = buildProfile({ id: 'other-user' });
     await phone.signIn();
     expect(await phone.recordEvent('check_out')).toEqual({ error: 'not_checked_in' });

@@ -20,12 +20,52 @@ it('retries until a run succeeds', async () => {
 });
 
 it('merges the requests made during a run into one further run', async () => {
+  jest.useFakeTimers();
   const runSync = jest.fn().mockImplementationOnce(async () => {
     scheduler.requestSync();
     scheduler.requestSync();
   });
   const scheduler = new SyncScheduler(runSync);
   await scheduler.requestSync();
-  await new Promise((resolve) => setTimeout(resolve));
+  await jest.runAllTimersAsync();
   expect(runSync).toHaveBeenCalledTimes(2);
+});
+
+describe('after two failed runs', () => {
+  let runSync;
+  let scheduler;
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    jest.spyOn(Math, 'random').mockReturnValue(1);
+    runSync = jest.fn().mockRejectedValue(new Error());
+    scheduler = new SyncScheduler(runSync);
+    await scheduler.requestSync();
+    await scheduler.requestSync();
+  });
+
+  afterEach(() => jest.mocked(Math.random).mockRestore());
+
+  async function measureRetryDelayMs() {
+    const startMs = Date.now();
+    await jest.advanceTimersToNextTimerAsync();
+    return Date.now() - startMs;
+  }
+
+  it('doubles the retry delay', async () => {
+    expect(await measureRetryDelayMs()).toBe(4000);
+  });
+
+  it('resets the retry delay after a success', async () => {
+    runSync.mockResolvedValueOnce();
+    await scheduler.requestSync();
+    await scheduler.requestSync();
+    expect(await measureRetryDelayMs()).toBe(2000);
+  });
+
+  it('starts no run after stop', async () => {
+    await scheduler.stop();
+    await scheduler.requestSync();
+    expect(runSync).toHaveBeenCalledTimes(2);
+  });
 });

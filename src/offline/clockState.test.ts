@@ -66,6 +66,10 @@ describe('deriveOpenSession', () => {
     expect(deriveOpenSession({ ...snapshot, events: [checkIn] }, [checkIn])).toBeNull();
   });
 
+  it.each(['duplicate', 'invalid_event'])('skips an event rejected as %s', (rejectReason) => {
+    expect(deriveOpenSession(snapshot, [{ ...checkIn, rejectReason }])).toBeNull();
+  });
+
   it('counts a rejected check-in that awaits a decision', () => {
     expect(getClockStatus(deriveOpenSession(snapshot, [{ ...checkIn, rejectReason: 'clock_skew' }]))).toBe(
       'on_shift',
@@ -88,6 +92,15 @@ describe('canStartNewSession', () => {
     expect(
       canStartNewSession({ ...snapshot, shifts: [morningShift] }, SESSIONS.on_shift, parseTime(time)),
     ).toBe(expected);
+  });
+
+  it.each([
+    ['12:50', false],
+    ['12:51', true],
+  ])('waits an hour after the check-in, although the next shift has opened (%s)', (time, expected) => {
+    const shifts = [morningShift, buildClockShift(parseTime('13:00'))];
+    const session = deriveOpenSession(snapshot, [buildEvent('check_in', '11:50')]);
+    expect(canStartNewSession({ ...snapshot, shifts }, session, parseTime(time))).toBe(expected);
   });
 
   it('is false when an early check-in continues into its shift', () => {

@@ -30,11 +30,24 @@ it.each([
   ['a captive portal page', { response: { status: 200, body: '<html>Log in</html>' } }],
   ['a 400 from a proxy', { response: { status: 400, body: '<html>Bad request</html>' } }],
   ['a response without results', { response: { status: 200, body: '{"results":[]}' } }],
-])('keeps the batch pending after %s', async (_description, fault) => {
+  [
+    "another event's result",
+    { response: { status: 200, body: '{"results":[{"id":"other","syncState":"synced"}]}' } },
+  ],
+  ['a 400 for sentAt', buildErrorFault(400, 'validation_failed', { sentAt: 'Unsupported year' })],
+])('fails the sync and keeps the batch pending after %s', async (_description, fault) => {
   await recordOffline('check_in');
   phone.api.queueFaults(UPLOAD_ROUTE, fault);
   await phone.auth.syncAllUsers();
   expect(phone.listPendingEvents()).toHaveLength(1);
+  expect(phone.session.sync.store.getState().error).not.toBeNull();
+});
+
+it('refreshes the tokens and resends the batch after a 401', async () => {
+  await recordOffline('check_in');
+  phone.api.state.validTokens.clear();
+  await phone.auth.syncAllUsers();
+  expect(listStoredTypes()).toEqual(['check_in']);
 });
 
 it.each([400, 413, 422])('resends singly after a %i and rejects only the invalid event', async (status) => {
@@ -139,6 +152,18 @@ describe('a correction request', () => {
     await phone.auth.syncAllUsers();
     const [firstBody, secondBody] = phone.api.listRequestBodies(REQUEST_ROUTE);
     expect(secondBody).toEqual({ ...request, id: firstBody.id });
+  });
+
+  it('leaves the queue after its upload', async () => {
+    await phone.auth.syncAllUsers();
+    expect(phone.session.requestQueue.store.getState().requests).toEqual([]);
+  });
+
+  it('is not resent after the server refused it as invalid', async () => {
+    phone.api.queueFaults(REQUEST_ROUTE, buildErrorFault(400, 'validation_failed'));
+    await phone.auth.syncAllUsers();
+    await phone.auth.syncAllUsers();
+    expect(phone.api.listRequestBodies(REQUEST_ROUTE)).toHaveLength(1);
   });
 
   it('uploads at the next sign-in after a sign-out', async () => {
