@@ -1,4 +1,4 @@
-import { Hono } from 'hono';
+import { Hono, type Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { except } from 'hono/combine';
 import { cors } from 'hono/cors';
@@ -19,8 +19,14 @@ const limitJsonBody = bodyLimit({
   },
 });
 
-function isMultipart(contentType = ''): boolean {
-  return /^multipart\/form-data\s*;/i.test(contentType);
+/** Only `readUpload` reads a multipart body, and it enforces its route's own limit. */
+function isMultipart({ req }: Context): boolean {
+  return /^multipart\/form-data\s*;/i.test(req.header('content-type') ?? '');
+}
+
+/** `bodyLimit` would admit these too, but only after wrapping the request in a slow web stream. */
+function isKnownToBeSmall({ req }: Context): boolean {
+  return req.method === 'GET' || Number(req.header('content-length')) <= MAX_JSON_BODY_BYTES;
 }
 
 export function createApp(dependencies: Dependencies) {
@@ -29,8 +35,7 @@ export function createApp(dependencies: Dependencies) {
   // Requests carry bearer tokens and no cookies, so an origin grants nothing.
   app.use(cors({ maxAge: 7200 }));
   app.use(secureHeaders({ crossOriginResourcePolicy: 'cross-origin' }));
-  // Only `readUpload` reads a multipart body, and it enforces its route's own limit.
-  app.use(except((c) => isMultipart(c.req.header('content-type')), limitJsonBody));
+  app.use(except((c) => isMultipart(c) || isKnownToBeSmall(c), limitJsonBody));
   app.route('/', apiRoutes);
   app.notFound((c) =>
     handleError(new ApiError('not_found', `No route for ${c.req.method} ${c.req.path}`), c),

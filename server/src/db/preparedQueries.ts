@@ -1,6 +1,4 @@
-import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { PgInsertValue, PgTable } from 'drizzle-orm/pg-core';
-import { mapValues } from 'es-toolkit';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from './connection.js';
 
 type Values = Record<string, unknown>;
@@ -25,25 +23,7 @@ export function definePreparedQuery<Result>(
   };
 }
 
-export function definePreparedInsert<Table extends PgTable>(table: Table) {
-  const columns = getTableColumns<PgTable>(table);
-  // Drizzle would also encode a null placeholder value, so the values are encoded here.
-  const placeholders = mapValues(
-    columns,
-    (_column, key) => sql`${sql.placeholder(key)}`,
-  ) as PgInsertValue<Table>;
-  const runInsert = definePreparedQuery(`insert_${getTableName(table)}`, (db) =>
-    db.insert(table).values(placeholders),
-  );
-  return async (db: Database, row: Table['$inferSelect'] & Values): Promise<void> => {
-    await runInsert(
-      db,
-      mapValues(columns, (column, key) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
-    );
-  };
-}
-
-/** `inArray` for a placeholder whose value is an array. */
-export function matchAnyPlaceholder(column: SQLWrapper, placeholderName: string): SQL {
-  return sql`${column} = any(${sql.placeholder(placeholderName)})`;
+/** `inArray` for an array that is a single SQL value, such as a placeholder. */
+export function matchAny(column: SQLWrapper, array: SQLWrapper): SQL {
+  return sql`${column} = any(${array})`;
 }

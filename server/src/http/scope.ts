@@ -1,6 +1,7 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { alias, QueryBuilder, type PgColumn } from 'drizzle-orm/pg-core';
+import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 import type { CurrentUser, UserContext } from '../context.js';
+import { queryBuilder } from '../db/connection.js';
 import { teamMembers, users, type PermissionKey } from '../db/schema/accounts.js';
 import { ApiError, requireFound } from './errors.js';
 
@@ -15,12 +16,22 @@ export function buildScopeCondition(
   const scope = currentUser.permissions.get(key);
   if (!scope) return sql`false`;
   if (scope === 'organization') return sql`true`;
-  const managedUserIds = new QueryBuilder()
+  const managedUserIds = queryBuilder
     .select({ userId: teamMembers.userId })
     .from(teamMembers)
     .innerJoin(managerMemberships, eq(managerMemberships.teamId, teamMembers.teamId))
     .where(and(eq(managerMemberships.userId, currentUser.id), eq(managerMemberships.isManager, true)));
   return inArray(userIdColumn, managedUserIds);
+}
+
+export function buildTeamCondition(teamId: string, userIdColumn: PgColumn): SQL {
+  return inArray(
+    userIdColumn,
+    queryBuilder
+      .select({ userId: teamMembers.userId })
+      .from(teamMembers)
+      .where(eq(teamMembers.teamId, teamId)),
+  );
 }
 
 /** Throws 404 for a user of another organization, and 403 for one that `key` does not reach. */

@@ -15,8 +15,17 @@ export function addMs(instant: Date, durationMs: number): Date {
   return new Date(instant.getTime() + durationMs);
 }
 
+function getWallClockMs(instant: Date, timezone: string): number {
+  return instant.getTime() + tzOffset(timezone, instant) * MINUTE_MS;
+}
+
 export function getLocalDate(instant: Date, timezone: string): LocalDate {
-  return formatUtcDate(instant.getTime() + tzOffset(timezone, instant) * MINUTE_MS);
+  return formatUtcDate(getWallClockMs(instant, timezone));
+}
+
+/** The time of day as `HH:mm`. */
+export function getLocalTime(instant: Date, timezone: string): string {
+  return new Date(getWallClockMs(instant, timezone)).toISOString().slice(11, 16);
 }
 
 export function getStartOfDate(date: LocalDate, timezone: string): Date {

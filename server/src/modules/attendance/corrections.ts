@@ -34,7 +34,7 @@ export async function saveCorrections(
       byUserId: currentUser.id,
     })),
   );
-  await saveDerivedAttendance(context, window, derived);
+  await saveDerivedAttendance(context, [{ window, derived }]);
   const dates = days.map((day) => day.date);
   await recordAuditEntry(context, {
     action: 'attendance.corrected',

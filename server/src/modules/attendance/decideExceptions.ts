@@ -5,7 +5,7 @@ import { attendanceExceptions, type ExceptionDecision } from '../../db/schema/ti
 import { ApiError, createFieldError, requireFound } from '../../http/errors.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { deriveAttendance } from '../timesheets/deriveAttendance.js';
-import { saveDecision } from '../timesheets/exceptions/saveExceptions.js';
+import { saveDecision } from '../timesheets/exceptions/saveDecision.js';
 import { loadAttendanceWindow } from '../timesheets/loadAttendanceWindow.js';
 import { assertDatesUnlocked } from '../timesheets/periodLocks.js';
 import { lockUsers } from '../timesheets/recalculateTimesheets.js';

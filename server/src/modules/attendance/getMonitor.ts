@@ -73,7 +73,10 @@ export async function getMonitor(
   context: UserContext,
   { date, status, teamId, siteId, cursor, limit }: MonitorQuery,
 ) {
-  const allRows = await loadMonitorRows(context, date ?? getToday(context), teamId);
+  const [allRows, openExceptionCount] = await Promise.all([
+    loadMonitorRows(context, date ?? getToday(context), teamId),
+    countOpenExceptions(context),
+  ]);
   const siteRows = allRows.filter((row) => !siteId || row.source.siteId === siteId);
   const entries = siteRows
     .filter((row) => !status || matchesStatus(row, status))
@@ -83,7 +86,7 @@ export async function getMonitor(
   const { items, nextCursor } = buildPage(entries, limit, ({ sortKey }) => [sortKey]);
   return {
     counts: countMonitorRows(siteRows),
-    openExceptionCount: await countOpenExceptions(context),
+    openExceptionCount,
     items: await describeRows(
       context,
       items.map(({ row }) => row),

@@ -1,11 +1,11 @@
-import { and, eq, gt, gte, inArray, lt, or } from 'drizzle-orm';
+import { and, eq, gt, gte, lt, or } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { groupBy } from 'es-toolkit';
 import type { UserContext } from '../../context.js';
-import { teamMembers, users } from '../../db/schema/accounts.js';
+import { users } from '../../db/schema/accounts.js';
 import { shifts } from '../../db/schema/shifts.js';
 import { workSessions } from '../../db/schema/timesheets.js';
-import { buildScopeCondition } from '../../http/scope.js';
+import { buildScopeCondition, buildTeamCondition } from '../../http/scope.js';
 import {
   addDaysToDate,
   addMs,
@@ -20,19 +20,14 @@ import { getSessionStatus, getShiftAttendance } from './getShiftAttendance.js';
 const nameColumns = { displayName: users.displayName, normalizedName: users.normalizedName };
 
 function buildUserCondition(
-  { db, currentUser }: UserContext,
+  { currentUser }: UserContext,
   table: { orgId: PgColumn; userId: PgColumn },
   teamId: string | undefined,
 ) {
   return and(
     eq(table.orgId, currentUser.orgId),
     buildScopeCondition(currentUser, 'attendance.view', table.userId),
-    teamId
-      ? inArray(
-          table.userId,
-          db.select({ id: teamMembers.userId }).from(teamMembers).where(eq(teamMembers.teamId, teamId)),
-        )
-      : undefined,
+    teamId ? buildTeamCondition(teamId, table.userId) : undefined,
   );
 }
 

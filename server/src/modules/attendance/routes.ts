@@ -5,9 +5,9 @@ import { AttendanceDaySchema, DayParamsSchema } from './correctionSchemas.js';
 import { getAttendanceDay } from './getAttendanceDay.js';
 import { getClockSnapshot } from './getClockSnapshot.js';
 import { getMonitor, listMonitorTeams } from './getMonitor.js';
-import { ingestEvents } from './ingestEvents.js';
 import { MonitorPageSchema, MonitorQuerySchema, MonitorTeamPageSchema } from './monitorSchemas.js';
 import { ClockResponseSchema, EventBatchResultSchema, EventBatchSchema } from './schemas.js';
+import { submitUpload } from './uploadQueue.js';
 
 export const attendanceRoutes = createRouter();
 
@@ -20,7 +20,10 @@ attendanceRoutes.openapi(
     request: { body: describeBody(EventBatchSchema) },
     responses: describeResponses(EventBatchResultSchema),
   }),
-  async (c) => c.json(await ingestEvents(c.var.context, c.req.valid('json'), c.var.authSessionEndedAt), 200),
+  async (c) => {
+    const { context, authSessionEndedAt } = c.var;
+    return c.json(await submitUpload({ ...c.req.valid('json'), context, authSessionEndedAt }), 200);
+  },
 );
 
 attendanceRoutes.openapi(

@@ -1,5 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 import { runInTransaction, type Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { notifications } from '../../db/schema/notifications.js';
@@ -13,25 +13,47 @@ export type NotificationContent = Pick<
   'title' | 'body' | 'subjectType' | 'subjectId' | 'subjectDate' | 'deduplicationKey'
 >;
 
+export type UserNotification = NotificationContent & { userId: string };
+
 /** Adds an inbox item for each active user, and mails it after the caller's transaction commits. */
-export function notifyUsers(
-  context: Context,
-  userIds: string[],
-  content: NotificationContent,
-): Promise<void> {
+export function sendNotifications(context: Context, items: UserNotification[]): Promise<void> {
   return runInTransaction(context, async (context) => {
-    for (const batchIds of chunk([...new Set(userIds)], INSERT_BATCH_SIZE)) {
-      const recipients = await context.db
-        .select({ userId: users.id, orgId: users.orgId })
+    for (const batch of chunk(items, INSERT_BATCH_SIZE)) {
+      const activeUsers = await context.db
+        .select({ id: users.id, orgId: users.orgId })
         .from(users)
-        .where(and(inArray(users.id, batchIds), eq(users.active, true)));
-      if (recipients.length === 0) continue;
+        .where(
+          and(
+            inArray(
+              users.id,
+              batch.map((item) => item.userId),
+            ),
+            eq(users.active, true),
+          ),
+        );
+      const orgIdsByUserId = new Map(activeUsers.map(({ id, orgId }) => [id, orgId]));
+      const rows = batch.flatMap((item) => {
+        const orgId = orgIdsByUserId.get(item.userId);
+        return orgId ? [{ ...item, orgId, createdAt: context.now }] : [];
+      });
+      if (rows.length === 0) continue;
       const payloads = await context.db
         .insert(notifications)
-        .values(recipients.map((recipient) => ({ ...recipient, ...content, createdAt: context.now })))
+        .values(rows)
         .onConflictDoNothing()
         .returning({ notificationId: notifications.id });
       if (context.mailer) await mailNotificationJob.enqueue(context, ...payloads);
     }
   });
+}
+
+export function notifyUsers(
+  context: Context,
+  userIds: string[],
+  content: NotificationContent,
+): Promise<void> {
+  return sendNotifications(
+    context,
+    uniq(userIds).map((userId) => ({ ...content, userId })),
+  );
 }

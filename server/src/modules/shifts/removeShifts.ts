@@ -30,7 +30,7 @@ export async function removeShifts(context: Context, userShifts: Shift[]): Promi
   await propagateRosterChange(
     context,
     [first, ...rest],
-    buildCancellationNotification([first, ...rest], timezone),
+    [buildCancellationNotification([first, ...rest], timezone)],
   );
 }
 

@@ -54,7 +54,7 @@ export function updateShift(
     const newShift = await getShift(context, id);
     if (isPublished) {
       const notification = buildEditNotification(oldShift, newShift, context.currentUser.timezone);
-      await propagateRosterChange(context, [oldShift, newShift], notification);
+      await propagateRosterChange(context, [oldShift, newShift], [notification]);
     }
     return newShift;
   });

@@ -1,17 +1,13 @@
 import { min } from 'date-fns/min';
 import type { Context } from '../../context.js';
+import { getSingleRow } from '../../db/queries.js';
 import { addMs, DAY_MS, type LocalDate } from '../../utils/time.js';
 import { CONFLICT_WINDOW_MS, type Correction } from './applyCorrections.js';
 import type { AttendanceInput } from './deriveAttendance.js';
 import { loadLockedDates } from './periodLocks.js';
 import { getPolicyDate, getWeekStart, type PolicyHistory } from './policyCalendar.js';
 import { loadPolicies } from './policyQueries.js';
-import {
-  selectCorrections,
-  selectEvents,
-  selectLastSession,
-  selectPublishedShifts,
-} from './windowQueries.js';
+import { selectAttendanceInputs, selectLastSessions } from './windowQueries.js';
 
 /** Exceeds the distance between an event and its shift's start: a 24-hour shift plus the deadline. */
 export const MARGIN_MS = 2 * DAY_MS;
@@ -24,6 +20,12 @@ export interface UserReference {
   orgId: string;
 }
 
+/** The earliest instant at which one of a user's events, corrections or shifts changed. */
+export interface AttendanceChange {
+  userId: string;
+  changedAt: Date;
+}
+
 /** Input that yields exact results for `fromDate` and later. Results for earlier dates are partial. */
 export interface AttendanceWindow extends AttendanceInput {
   user: UserReference;
@@ -31,18 +33,37 @@ export interface AttendanceWindow extends AttendanceInput {
   lockedDates: Set<LocalDate>;
 }
 
-async function findFirstAffectedWeek(
+async function findFirstAffectedWeeks(
   { db, now }: Context,
-  userId: string,
   policies: PolicyHistory,
-  changedAt: Date,
-): Promise<LocalDate> {
+  changes: AttendanceChange[],
+) {
   // A change can start or end a conflict with a slightly earlier event.
-  const earliestChange = addMs(changedAt, -CONFLICT_WINDOW_MS);
-  const [session] = await selectLastSession(db, { userId, end: earliestChange });
-  const wasOpen = session && (session.checkOutAt === null || session.checkOutAt >= earliestChange);
-  const affectedFrom = min([wasOpen ? session.checkInAt : earliestChange, now]);
-  return getWeekStart(policies, getPolicyDate(policies, addMs(affectedFrom, -MARGIN_MS)));
+  const rows = await selectLastSessions(
+    db,
+    changes.map(({ userId, changedAt }) => ({ userId, end: addMs(changedAt, -CONFLICT_WINDOW_MS) })),
+  );
+  return rows.map(({ userId, end, sessions: [session] }) => {
+    const wasOpen = session && (session.checkOutAt === null || session.checkOutAt >= end);
+    const affectedFrom = min([wasOpen ? session.checkInAt : end, now]);
+    return {
+      userId,
+      fromDate: getWeekStart(policies, getPolicyDate(policies, addMs(affectedFrom, -MARGIN_MS))),
+    };
+  });
+}
+
+/** Pairing is stateful, so it restarts at a stored check-in that precedes the first week. */
+async function findWindowBounds({ db, now }: Context, weeks: { userId: string; fromDate: LocalDate }[]) {
+  const rows = await selectLastSessions(
+    db,
+    weeks.map((week) => ({ ...week, end: addMs(new Date(week.fromDate), -MARGIN_MS) })),
+  );
+  return rows.map(({ userId, fromDate, sessions: [session] }) => {
+    const { checkInAt: start = EARLIEST_TIME, eventIds = [] } = session ?? {};
+    const shiftsStart = addMs(start, -MARGIN_MS);
+    return { userId, fromDate, start, eventIds, shiftsStart, shiftsEnd: addMs(now, MARGIN_MS) };
+  });
 }
 
 /** An event that was moved to before the window is absent from it, like a voided one. */
@@ -52,26 +73,34 @@ function clipCorrection(correction: Correction, start: Date, firstEventIds: stri
   return precedesWindow ? { ...correction, newTime: null, previousTime: newTime } : correction;
 }
 
-/** Loads the whole weeks that a change at `changedAt` can affect. */
-export async function loadAttendanceWindow(
+/** Loads the whole weeks that each change can affect, in the order of `changes`, which has one element per user. */
+export async function loadAttendanceWindows(
   context: Context,
-  user: UserReference,
-  changedAt: Date,
-): Promise<AttendanceWindow> {
-  const { db, now } = context;
-  const userId = user.id;
-  const policies = await loadPolicies(context, user.orgId);
-  const fromDate = await findFirstAffectedWeek(context, userId, policies, changedAt);
+  orgId: string,
+  changes: AttendanceChange[],
+): Promise<AttendanceWindow[]> {
+  const policies = await loadPolicies(context, orgId);
+  const weeks = await findFirstAffectedWeeks(context, policies, changes);
+  const [earliestDate] = weeks.map((week) => week.fromDate).sort();
+  if (!earliestDate) return [];
 
-  // Pairing is stateful, so it restarts at a stored check-in that precedes the window.
-  const [firstSession] = await selectLastSession(db, { userId, end: addMs(new Date(fromDate), -MARGIN_MS) });
-  const { checkInAt: start = EARLIEST_TIME, eventIds = [] } = firstSession ?? {};
-  const [events, storedCorrections, shifts, lockedDates] = await Promise.all([
-    selectEvents(db, { userId, start, eventIds }),
-    selectCorrections(db, { userId, start }),
-    selectPublishedShifts(db, { userId, start: addMs(start, -MARGIN_MS), end: addMs(now, MARGIN_MS) }),
-    loadLockedDates(context, user.orgId, fromDate),
+  const [bounds, lockedDates] = await Promise.all([
+    findWindowBounds(context, weeks),
+    loadLockedDates(context, orgId, earliestDate),
   ]);
-  const corrections = storedCorrections.map((correction) => clipCorrection(correction, start, eventIds));
-  return { user, fromDate, policies, now, events, corrections, shifts, lockedDates };
+  const rows = await selectAttendanceInputs(context.db, bounds);
+  return rows.map(({ userId, fromDate, start, eventIds, events, corrections, shifts }) => ({
+    user: { id: userId, orgId },
+    fromDate,
+    policies,
+    now: context.now,
+    events,
+    corrections: corrections.map((correction) => clipCorrection(correction, start, eventIds)),
+    shifts,
+    lockedDates: new Set([...lockedDates].filter((date) => date >= fromDate)),
+  }));
+}
+
+export async function loadAttendanceWindow(context: Context, user: UserReference, changedAt: Date) {
+  return getSingleRow(await loadAttendanceWindows(context, user.orgId, [{ userId: user.id, changedAt }]));
 }

@@ -1,6 +1,7 @@
 import { sql, and, eq, exists, gte, inArray, type SQL } from 'drizzle-orm';
-import { QueryBuilder, type PgColumn } from 'drizzle-orm/pg-core';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
+import { queryBuilder } from '../../db/connection.js';
 import { definePreparedQuery } from '../../db/preparedQueries.js';
 import { periodLocks } from '../../db/schema/timesheets.js';
 import { ApiError } from '../../http/errors.js';
@@ -14,7 +15,7 @@ export function createPeriodLockedError(date: LocalDate): ApiError {
 
 export function buildLockedCondition(table: { orgId: PgColumn; date: PgColumn }): SQL {
   return exists(
-    new QueryBuilder()
+    queryBuilder
       .select({ date: periodLocks.date })
       .from(periodLocks)
       .where(and(eq(periodLocks.orgId, table.orgId), eq(periodLocks.date, table.date))),

@@ -56,7 +56,11 @@ export function createPolicyVersion(context: UserContext, input: OvertimePolicyI
       .values({ ...policy, orgId })
       .onConflictDoUpdate({ target: [overtimePolicies.orgId, overtimePolicies.effectiveFrom], set: policy });
     if (hasStarted(policies, policy, context.now)) {
-      for (const user of lockedUsers) await recalculateTimesheets(context, user, policy.effectiveAt);
+      await recalculateTimesheets(
+        context,
+        orgId,
+        lockedUsers.map(({ id }) => ({ userId: id, changedAt: policy.effectiveAt })),
+      );
     }
 
     const changes = listFieldChanges(

@@ -1,5 +1,4 @@
-import { and, between, eq, gt, lt, lte, ne, notExists, sql } from 'drizzle-orm';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { and, between, eq, gt, inArray, lt, lte, ne, notExists, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { runInTransaction, type Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
@@ -8,10 +7,7 @@ import { shifts } from '../../db/schema/shifts.js';
 import { attendanceExceptions, workSessions } from '../../db/schema/timesheets.js';
 import { defineJob } from '../../jobs/defineJob.js';
 import { addMs, DAY_MS } from '../../utils/time.js';
-import { deriveAttendance } from './deriveAttendance.js';
-import { loadAttendanceWindow } from './loadAttendanceWindow.js';
-import { lockUsers } from './recalculateTimesheets.js';
-import { saveDerivedAttendance } from './saveDerivedAttendance.js';
+import { lockUsers, recalculateBatch, splitIntoBatches } from './recalculateTimesheets.js';
 
 /** The longest server outage after which the job still finds every absence. */
 const LOOKBACK_MS = 14 * DAY_MS;
@@ -66,14 +62,16 @@ export async function raiseOverdueExceptions(context: Context, orgId: string): P
     ...(await listExpiredSessions(context, orgId)),
     ...(await listUnreportedAbsences(context, orgId)),
   ];
-  for (const { userId, changedAt } of uniqBy(
-    sortBy(candidates, ['changedAt']),
-    (candidate) => candidate.userId,
-  )) {
+  for (const batch of splitIntoBatches(candidates)) {
     await runInTransaction(context, async (context) => {
-      await lockUsers(context, eq(users.id, userId));
-      const window = await loadAttendanceWindow(context, { id: userId, orgId }, changedAt);
-      await saveDerivedAttendance(context, window, deriveAttendance(window));
+      await lockUsers(
+        context,
+        inArray(
+          users.id,
+          batch.map((change) => change.userId),
+        ),
+      );
+      await recalculateBatch(context, orgId, batch);
     });
   }
 }

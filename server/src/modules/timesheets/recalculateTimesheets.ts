@@ -1,11 +1,20 @@
 import type { SQL } from 'drizzle-orm';
+import { chunk, sortBy, uniqBy } from 'es-toolkit';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { addMs } from '../../utils/time.js';
 import { deriveAttendance } from './deriveAttendance.js';
-import { MARGIN_MS, loadAttendanceWindow, type UserReference } from './loadAttendanceWindow.js';
+import {
+  MARGIN_MS,
+  loadAttendanceWindows,
+  type AttendanceChange,
+  type UserReference,
+} from './loadAttendanceWindow.js';
 import { createPeriodLockedError } from './periodLocks.js';
 import { saveDerivedAttendance } from './saveDerivedAttendance.js';
+
+/** Bounds the memory of a recalculation, and the time for which it blocks other requests. */
+const USER_BATCH_SIZE = 50;
 
 /** Serializes changes to each user's attendance inputs. The fixed order prevents deadlocks. */
 export function lockUsers({ db }: Context, condition: SQL): Promise<UserReference[]> {
@@ -17,15 +26,30 @@ export function lockUsers({ db }: Context, condition: SQL): Promise<UserReferenc
     .for('no key update');
 }
 
-/** Call after `lockUsers`, in the transaction that changed an input at `changedAt`. */
+/** Keeps the earliest change of each user. */
+export function splitIntoBatches(changes: AttendanceChange[]): AttendanceChange[][] {
+  const earliestChanges = uniqBy(sortBy(changes, ['changedAt']), (change) => change.userId);
+  return chunk(earliestChanges, USER_BATCH_SIZE);
+}
+
+export async function recalculateBatch(context: Context, orgId: string, batch: AttendanceChange[]) {
+  const windows = await loadAttendanceWindows(context, orgId, batch);
+  return saveDerivedAttendance(
+    context,
+    windows.map((window) => ({ window, derived: deriveAttendance(window) })),
+  );
+}
+
+/** Call after `lockUsers`, in the transaction that made `changes`. Throws if a locked day would change. */
 export async function recalculateTimesheets(
   context: Context,
-  user: UserReference,
-  changedAt: Date,
+  orgId: string,
+  changes: AttendanceChange[],
 ): Promise<void> {
   // A window never includes shifts this far ahead.
-  if (changedAt >= addMs(context.now, MARGIN_MS)) return;
-  const window = await loadAttendanceWindow(context, user, changedAt);
-  const { blockedDate } = await saveDerivedAttendance(context, window, deriveAttendance(window));
-  if (blockedDate) throw createPeriodLockedError(blockedDate);
+  const effectiveChanges = changes.filter(({ changedAt }) => changedAt < addMs(context.now, MARGIN_MS));
+  for (const batch of splitIntoBatches(effectiveChanges)) {
+    const { blockedDate } = await recalculateBatch(context, orgId, batch);
+    if (blockedDate) throw createPeriodLockedError(blockedDate);
+  }
 }

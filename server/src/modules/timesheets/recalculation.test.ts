@@ -116,11 +116,9 @@ it(
   () =>
     assertForRandomHistories(5, async (workplace) => {
       const expectedTimesheets = await getTimesheets(workplace);
-      await recalculateTimesheets(
-        createContext(dependencies),
-        { id: workplace.employee.id, orgId: workplace.checkpoint.orgId },
-        new Date('2026-01-01'),
-      );
+      await recalculateTimesheets(createContext(dependencies), workplace.checkpoint.orgId, [
+        { userId: workplace.employee.id, changedAt: new Date('2026-01-01') },
+      ]);
       expect(await getTimesheets(workplace)).toEqual(expectedTimesheets);
     }),
   300_000,

@@ -1,100 +1,56 @@
-import { differenceWith, isEqual } from 'es-toolkit';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import type { LocalDate } from '../../utils/time.js';
-import type { WorkSession } from './buildWorkSessions.js';
-import type { TimesheetFigures } from './calculateTimesheets.js';
-import type { DerivedAttendance } from './deriveAttendance.js';
-import {
-  deleteSessions,
-  deleteTimesheets,
-  insertSession,
-  insertTimesheet,
-  selectStoredSessions,
-  selectStoredTimesheets,
-} from './derivedRowQueries.js';
-import { saveExceptions } from './exceptions/saveExceptions.js';
-import type { AttendanceWindow } from './loadAttendanceWindow.js';
+import type { Database } from '../../db/connection.js';
+import { definePreparedInsert } from '../../db/insertRows.js';
+import { attendanceExceptions, timesheets, workSessions } from '../../db/schema/timesheets.js';
+import { selectStoredRows } from './derivedRowQueries.js';
+import { planRowChanges, type Derivation, type RowChanges } from './planRowChanges.js';
 
-/** Compares the derived fields only, so an unchanged row keeps its other columns. */
-function diffRows<Derived extends { date: LocalDate }, Stored extends Derived>(
-  storedRows: Stored[],
-  derivedRows: Derived[],
-) {
-  const isUnchanged = (stored: Stored, derived: Derived) =>
-    stored.date === derived.date && isEqual(stored, { ...stored, ...derived });
-  return {
-    staleRows: differenceWith(storedRows, derivedRows, isUnchanged),
-    newRows: differenceWith(derivedRows, storedRows, (derived, stored) => isUnchanged(stored, derived)),
-  };
+const upsertSessions = definePreparedInsert(workSessions, ['userId', 'id']);
+const upsertTimesheets = definePreparedInsert(timesheets, ['userId', 'date']);
+const upsertExceptions = definePreparedInsert(attendanceExceptions, ['userId', 'kind', 'subjectId']);
+
+async function removeRows(db: Database, { owner: { userId }, ...changes }: RowChanges): Promise<void> {
+  for (const { id } of changes.sessions.removedRows)
+    await db.delete(workSessions).where(and(eq(workSessions.userId, userId), eq(workSessions.id, id)));
+  for (const { date } of changes.timesheets.removedRows)
+    await db.delete(timesheets).where(and(eq(timesheets.userId, userId), eq(timesheets.date, date)));
+  for (const { id } of changes.exceptions.removedRows)
+    await db.update(attendanceExceptions).set({ status: 'resolved' }).where(eq(attendanceExceptions.id, id));
 }
 
-function convertToRow({
-  id,
-  date,
-  status,
-  checkIn,
-  checkInAt,
-  checkOutAt,
-  deadline,
-  shift,
-  events,
-  breaks,
-}: WorkSession) {
-  return {
-    id,
-    date,
-    status,
-    checkInAt,
-    checkOutAt,
-    deadline,
-    shiftId: shift?.id ?? null,
-    siteId: checkIn.siteId,
-    eventIds: events.map((event) => event.id),
-    breaks: breaks.map(({ start, end }) => ({ start: start.toISOString(), end: end?.toISOString() ?? null })),
-  };
-}
-
-async function saveWorkSessions(
-  { db }: Context,
-  { user, fromDate }: AttendanceWindow,
-  sessions: WorkSession[],
-) {
-  const userId = user.id;
-  const { staleRows, newRows } = diffRows(
-    await selectStoredSessions(db, { userId, fromDate }),
-    sessions.map(convertToRow),
+/**
+ * Saves one derivation per user. A changed day loses its approval. A locked timesheet is never written,
+ * and `blockedDate` is a locked date whose figures would have changed.
+ */
+export async function saveDerivedAttendance({ db }: Context, derivations: Derivation[]) {
+  const rows = await selectStoredRows(
+    db,
+    derivations.map(({ window, derived }) => ({
+      userId: window.user.id,
+      fromDate: window.fromDate,
+      window,
+      derived,
+    })),
   );
-  if (staleRows.length > 0) await deleteSessions(db, { userId, ids: staleRows.map((row) => row.id) });
-  for (const row of newRows) await insertSession(db, { ...row, orgId: user.orgId, userId });
-}
+  const plans = rows.map(planRowChanges);
+  const listChangedRows = <Row>(getRows: (plan: RowChanges) => { changedRows: Row[] }) =>
+    plans.flatMap((plan) => getRows(plan).changedRows.map((row) => ({ ...row, ...plan.owner })));
 
-/** A changed day is inserted anew, which withdraws its approval. */
-async function saveTimesheets(
-  { db }: Context,
-  { user, fromDate, lockedDates }: AttendanceWindow,
-  derivedRows: TimesheetFigures[],
-) {
-  const userId = user.id;
-  const isUnlocked = (row: TimesheetFigures) => !lockedDates.has(row.date);
-  const { staleRows, newRows } = diffRows(
-    await selectStoredTimesheets(db, { userId, fromDate }),
-    derivedRows,
-  );
-  const dates = staleRows.filter(isUnlocked).map((row) => row.date);
-  if (dates.length > 0) await deleteTimesheets(db, { userId, dates });
-  for (const row of newRows.filter(isUnlocked))
-    await insertTimesheet(db, { ...row, orgId: user.orgId, userId, isApproved: false });
-  return { blockedDate: [...staleRows, ...newRows].find((row) => !isUnlocked(row))?.date };
-}
-
-/** Never writes a locked timesheet. `blockedDate` is a locked date whose figures would have changed. */
-export async function saveDerivedAttendance(
-  context: Context,
-  window: AttendanceWindow,
-  derived: DerivedAttendance,
-) {
-  const isInWindow = (row: { date: LocalDate }) => row.date >= window.fromDate;
-  await saveWorkSessions(context, window, derived.workSessions.filter(isInWindow));
-  await saveExceptions(context, window, derived.exceptions.filter(isInWindow));
-  return saveTimesheets(context, window, derived.timesheets.filter(isInWindow));
+  for (const plan of plans) await removeRows(db, plan);
+  await Promise.all([
+    upsertSessions(
+      db,
+      listChangedRows((plan) => plan.sessions),
+    ),
+    upsertExceptions(
+      db,
+      listChangedRows((plan) => plan.exceptions),
+    ),
+    upsertTimesheets(
+      db,
+      listChangedRows((plan) => plan.timesheets).map((row) => ({ ...row, isApproved: false })),
+    ),
+  ]);
+  return { blockedDate: plans.find((plan) => plan.blockedDate)?.blockedDate };
 }

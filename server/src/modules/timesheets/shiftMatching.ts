@@ -11,13 +11,13 @@ export interface PublishedShift {
   unpaidBreakMin: number;
 }
 
-function getCheckInOpening(shift: PublishedShift): Date {
-  return addMs(shift.start, -ATTENDANCE_LIMITS.earlyCheckInMin * MINUTE_MS);
-}
-
 export function findMatchingShift(shifts: PublishedShift[], checkInAt: Date): PublishedShift | null {
-  const candidates = shifts.filter((shift) => checkInAt >= getCheckInOpening(shift) && checkInAt < shift.end);
-  return minBy(candidates, (shift) => Math.abs(shift.start.getTime() - checkInAt.getTime())) ?? null;
+  const checkInMs = checkInAt.getTime();
+  const latestStartMs = checkInMs + ATTENDANCE_LIMITS.earlyCheckInMin * MINUTE_MS;
+  const candidates = shifts.filter(
+    ({ start, end }) => start.getTime() <= latestStartMs && checkInMs < end.getTime(),
+  );
+  return minBy(candidates, (shift) => Math.abs(shift.start.getTime() - checkInMs)) ?? null;
 }
 
 /** The shift for an event that has no check-in. */

@@ -1,4 +1,3 @@
-import { groupBy, sortBy } from 'es-toolkit';
 import type { EventType } from '../../db/schema/attendance.js';
 
 type ClockState = 'off' | 'on_shift' | 'on_break';
@@ -22,13 +21,21 @@ function getNextState(state: ClockState, type: EventType): ClockState {
   return type === 'break_start' ? 'on_break' : 'on_shift';
 }
 
+/** Returns the groups in chronological order. */
+function groupByInstant<Event extends SortableEvent>(events: Event[]): Iterable<Event[]> {
+  const groups = new Map<number, Event[]>();
+  for (const event of events.toSorted((a, b) => a.occurredAt.getTime() - b.occurredAt.getTime())) {
+    const epochMs = event.occurredAt.getTime();
+    groups.set(epochMs, [...(groups.get(epochMs) ?? []), event]);
+  }
+  return groups.values();
+}
+
 /** Sorts by time, then by validity in the current state, then by id, so arrival order never matters. */
 export function sortEvents<Event extends SortableEvent>(events: Event[]): Event[] {
-  const chronologicalEvents = sortBy(events, [(event) => event.occurredAt.getTime()]);
-  const groups = Object.values(groupBy(chronologicalEvents, (event) => `${event.occurredAt.getTime()} ms`));
   const sortedEvents: Event[] = [];
   let state: ClockState = 'off';
-  for (const group of groups) {
+  for (const group of groupByInstant(events)) {
     while (group.length > 0) {
       const priorities = TYPE_PRIORITIES[state];
       group.sort(

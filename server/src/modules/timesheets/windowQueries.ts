@@ -1,14 +1,12 @@
-import { and, desc, eq, gt, gte, lt, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, lt, or } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
-import { definePreparedQuery, matchAnyPlaceholder } from '../../db/preparedQueries.js';
+import { selectNestedRows } from '../../db/nestedRows.js';
+import { definePerUserQuery } from '../../db/perUserQueries.js';
+import { matchAny } from '../../db/preparedQueries.js';
 import { attendanceCorrections, attendanceEvents } from '../../db/schema/attendance.js';
 import { checkpoints } from '../../db/schema/organization.js';
 import { shifts } from '../../db/schema/shifts.js';
 import { workSessions } from '../../db/schema/timesheets.js';
-
-const userId = sql.placeholder('userId');
-const start = sql.placeholder('start');
-const end = sql.placeholder('end');
 
 const sessionColumns = pick(workSessions, ['checkInAt', 'checkOutAt', 'eventIds']);
 const eventColumns = pick(attendanceEvents, ['id', 'type', 'occurredAt', 'serverTime', 'rejectReason']);
@@ -22,54 +20,61 @@ const correctionColumns = pick(attendanceCorrections, [
 ]);
 const shiftColumns = pick(shifts, ['id', 'siteId', 'start', 'end', 'unpaidBreakMin']);
 
-export const selectLastSession = definePreparedQuery('select_last_session', (db) =>
-  db
-    .select(sessionColumns)
-    .from(workSessions)
-    .where(and(eq(workSessions.userId, userId), lt(workSessions.checkInAt, end)))
-    .orderBy(desc(workSessions.checkInAt), desc(workSessions.checkOutAt))
-    .limit(1),
+/** The last work session that began before `end`. */
+export const selectLastSessions = definePerUserQuery(
+  'select_last_sessions',
+  { end: 'timestamptz' },
+  ({ userId, end }) => ({
+    sessions: selectNestedRows(sessionColumns, (select) =>
+      select
+        .from(workSessions)
+        .where(and(eq(workSessions.userId, userId), lt(workSessions.checkInAt, end)))
+        .orderBy(desc(workSessions.checkInAt), desc(workSessions.checkOutAt))
+        .limit(1),
+    ),
+  }),
 );
 
 /** At `start` itself only `eventIds` match, because the previous session's check-out can share that instant. */
-export const selectEvents = definePreparedQuery('select_events', (db) =>
-  db
-    .select({ ...eventColumns, siteId: checkpoints.siteId })
-    .from(attendanceEvents)
-    .leftJoin(checkpoints, eq(checkpoints.id, attendanceEvents.checkpointId))
-    .where(
-      and(
-        eq(attendanceEvents.userId, userId),
-        gte(attendanceEvents.occurredAt, start),
-        or(gt(attendanceEvents.occurredAt, start), matchAnyPlaceholder(attendanceEvents.id, 'eventIds')),
-      ),
+export const selectAttendanceInputs = definePerUserQuery(
+  'select_attendance_inputs',
+  { start: 'timestamptz', eventIds: 'uuid[]', shiftsStart: 'timestamptz', shiftsEnd: 'timestamptz' },
+  ({ userId, start, eventIds, shiftsStart, shiftsEnd }) => ({
+    events: selectNestedRows({ ...eventColumns, siteId: checkpoints.siteId }, (select) =>
+      select
+        .from(attendanceEvents)
+        .leftJoin(checkpoints, eq(checkpoints.id, attendanceEvents.checkpointId))
+        .where(
+          and(
+            eq(attendanceEvents.userId, userId),
+            gte(attendanceEvents.occurredAt, start),
+            or(gt(attendanceEvents.occurredAt, start), matchAny(attendanceEvents.id, eventIds)),
+          ),
+        ),
     ),
-);
-
-export const selectCorrections = definePreparedQuery('select_corrections', (db) =>
-  db
-    .select(correctionColumns)
-    .from(attendanceCorrections)
-    .where(
-      and(
-        eq(attendanceCorrections.userId, userId),
-        or(gte(attendanceCorrections.previousTime, start), gte(attendanceCorrections.newTime, start)),
-      ),
-    )
-    .orderBy(attendanceCorrections.id),
-);
-
-export const selectPublishedShifts = definePreparedQuery('select_published_shifts', (db) =>
-  db
-    .select(shiftColumns)
-    .from(shifts)
-    .where(
-      and(
-        eq(shifts.userId, userId),
-        eq(shifts.status, 'published'),
-        gt(shifts.start, start),
-        lt(shifts.start, end),
-      ),
-    )
-    .orderBy(shifts.start),
+    corrections: selectNestedRows(correctionColumns, (select) =>
+      select
+        .from(attendanceCorrections)
+        .where(
+          and(
+            eq(attendanceCorrections.userId, userId),
+            or(gte(attendanceCorrections.previousTime, start), gte(attendanceCorrections.newTime, start)),
+          ),
+        )
+        .orderBy(attendanceCorrections.id),
+    ),
+    shifts: selectNestedRows(shiftColumns, (select) =>
+      select
+        .from(shifts)
+        .where(
+          and(
+            eq(shifts.userId, userId),
+            eq(shifts.status, 'published'),
+            gt(shifts.start, shiftsStart),
+            lt(shifts.start, shiftsEnd),
+          ),
+        )
+        .orderBy(shifts.start),
+    ),
+  }),
 );

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { beforeEach, expect, it } from 'vitest';
+import { buildEvent, getTimesheets } from '../../../test/attendanceFactories.js';
+import { createTestUser, createTestWorkplace } from '../../../test/factories.js';
+import { dependencies } from '../../../test/testServer.js';
+import { createContext, runInTransaction } from '../../context.js';
+import { users } from '../../db/schema/accounts.js';
+import { authenticateRequest } from '../../http/authentication.js';
+import { lockUsers } from '../timesheets/recalculateTimesheets.js';
+import { submitUpload } from './uploadQueue.js';
+
+let workplace;
+let colleague;
+
+beforeEach(async () => {
+  workplace = await createTestWorkplace();
+  colleague = await createTestUser(workplace);
+});
+
+async function buildUpload(client, events) {
+  const context = createContext(dependencies);
+  const { currentUser } = await authenticateRequest(context, ['access'], await client.getToken());
+  return { context: { ...context, currentUser }, authSessionEndedAt: null, sentAt: context.now, events };
+}
+
+const buildSession = (checkInTime, checkOutTime) => [
+  buildEvent(workplace, 'check_in', checkInTime),
+  buildEvent(workplace, 'check_out', checkOutTime),
+];
+
+/** An empty upload starts a transaction, so that `uploads` wait and share the next one. */
+function submitAsGroup(...uploads) {
+  const submissions = [{ ...uploads[0], events: [] }, ...uploads].map(submitUpload);
+  return Promise.allSettled(submissions).then((outcomes) => outcomes.slice(1));
+}
+
+it("calculates each user's timesheet from that user's events", async () => {
+  await submitAsGroup(
+    await buildUpload(workplace.employee, buildSession('08:00', '12:00')),
+    await buildUpload(colleague, buildSession('09:00', '10:00')),
+  );
+  expect(await getTimesheets(workplace)).toMatchObject([{ workedMin: 240 }]);
+  expect(await getTimesheets({ ...workplace, employee: colleague })).toMatchObject([{ workedMin: 60 }]);
+});
+
+it('returns separate results when two users send the same event id', async () => {
+  const event = buildEvent(workplace, 'check_in', '22:00');
+  const outcomes = await submitAsGroup(
+    await buildUpload(workplace.employee, [event]),
+    await buildUpload(colleague, [{ ...event, secret: 'wrong' }]),
+  );
+  expect(outcomes.map(({ value }) => value.results)).toMatchObject([
+    [{ syncState: 'synced' }],
+    [{ syncState: 'rejected' }],
+  ]);
+});
+
+it('applies two waiting uploads of one user in sequence', async () => {
+  const [checkIn, checkOut] = buildSession('08:00', '12:00');
+  await submitAsGroup(
+    await buildUpload(workplace.employee, [checkIn]),
+    await buildUpload(workplace.employee, [checkOut]),
+  );
+  expect(await getTimesheets(workplace)).toMatchObject([{ workedMin: 240 }]);
+});
+
+it('stores the other uploads when one fails', async () => {
+  const invalidUpload = await buildUpload(colleague, buildSession('08:00', '12:00'));
+  invalidUpload.context.currentUser.id = randomUUID();
+  const outcomes = await submitAsGroup(
+    await buildUpload(workplace.employee, buildSession('08:00', '12:00')),
+    invalidUpload,
+  );
+  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);
+});
+
+it('stores a later upload while an earlier one waits for a lock', async () => {
+  const blockedUpload = await buildUpload(colleague, buildSession('08:00', '12:00'));
+  const laterUpload = await buildUpload(workplace.employee, [buildEvent(workplace, 'check_in', '22:00')]);
+  let blockedSubmission;
+  const { results } = await runInTransaction(createContext(dependencies), async (context) => {
+    await lockUsers(context, eq(users.id, colleague.id));
+    blockedSubmission = submitUpload(blockedUpload);
+    return submitUpload(laterUpload);
+  });
+  await blockedSubmission;
+  expect(results).toMatchObject([{ syncState: 'synced' }]);
+});

@@ -1,0 +1,55 @@
+import { setTimeout } from 'node:timers/promises';
+import { pull, uniqBy } from 'es-toolkit';
+import type { EventUpload } from './evaluateUpload.js';
+import { getUserId, ingestUploads } from './ingestUploads.js';
+
+const MAX_GROUP_SIZE = 50;
+
+/** A group that waits for a lock or a dead connection delays the next one by no more than this. */
+const GROUP_WAIT_TIMEOUT_MS = 100;
+
+type UploadResult = Awaited<ReturnType<typeof ingestUploads>>[number];
+
+interface QueuedUpload extends EventUpload {
+  resolve: (result: UploadResult) => void;
+  reject: (error: unknown) => void;
+}
+
+const queuesByOrgId = new Map<string, QueuedUpload[]>();
+
+/** Repeats a failed group singly, so that one upload cannot fail the others. */
+async function commitGroup(group: QueuedUpload[]): Promise<void> {
+  const latestUpload = group.at(-1);
+  if (!latestUpload) return;
+  try {
+    const results = await ingestUploads(latestUpload.context, group);
+    results.forEach((result, index) => group[index]?.resolve(result));
+  } catch (error) {
+    if (group.length === 1) latestUpload.reject(error);
+    else await Promise.all(group.map((upload) => commitGroup([upload])));
+  }
+}
+
+async function drainQueue(orgId: string, queue: QueuedUpload[]): Promise<void> {
+  queuesByOrgId.set(orgId, queue);
+  while (queue.length > 0) {
+    const group = uniqBy(queue, getUserId).slice(0, MAX_GROUP_SIZE);
+    pull(queue, group);
+    await Promise.race([commitGroup(group), setTimeout(GROUP_WAIT_TIMEOUT_MS)]);
+  }
+  queuesByOrgId.delete(orgId);
+}
+
+/**
+ * Group commit: the uploads that arrive during an organization's transaction share the next one.
+ * Resolves only after the commit, so the queue never holds an acknowledged event.
+ */
+export function submitUpload(upload: EventUpload): Promise<UploadResult> {
+  const { orgId } = upload.context.currentUser;
+  return new Promise((resolve, reject) => {
+    const queuedUpload = { ...upload, resolve, reject };
+    const queue = queuesByOrgId.get(orgId);
+    if (queue) queue.push(queuedUpload);
+    else void drainQueue(orgId, [queuedUpload]);
+  });
+}
