@@ -1,3 +1,4 @@
+import { allKeyed } from 'es-toolkit';
 import type { UserContext } from '../../context.js';
 import { countUnreadNotifications } from '../notifications/inbox.js';
 import { getMonitorCounts, getReviewSummary } from './getAttendanceSummary.js';
@@ -11,20 +12,20 @@ import { getTicketsSummary } from './getTicketsSummary.js';
 import { getTrainingSummary } from './getTrainingSummary.js';
 import { getWeekSummary } from './getWeekSummary.js';
 
-export async function getDashboard(context: UserContext) {
+export function getDashboard(context: UserContext) {
   const { permissions } = context.currentUser;
-  return {
-    unreadNotificationCount: await countUnreadNotifications(context),
-    monitor: permissions.has('attendance.view') ? await getMonitorCounts(context) : null,
-    review: permissions.has('attendance.correct') ? await getReviewSummary(context) : null,
-    week: permissions.has('attendance.record') ? await getWeekSummary(context) : null,
-    hr: await getHrSummary(context),
-    documents: await getDocumentsSummary(context),
-    schedule: await getScheduleSummary(context),
-    onboarding: await getOnboardingSummary(context),
-    reports: await getReportsSummary(context),
-    tickets: await getTicketsSummary(context),
-    training: await getTrainingSummary(context),
-    setup: permissions.has('organization.manage') ? await getSetupSummary(context) : null,
-  };
+  return allKeyed({
+    unreadNotificationCount: countUnreadNotifications(context),
+    monitor: permissions.has('attendance.view') ? getMonitorCounts(context) : null,
+    review: permissions.has('attendance.correct') ? getReviewSummary(context) : null,
+    week: permissions.has('attendance.record') ? getWeekSummary(context) : null,
+    hr: getHrSummary(context),
+    documents: getDocumentsSummary(context),
+    schedule: getScheduleSummary(context),
+    onboarding: getOnboardingSummary(context),
+    reports: getReportsSummary(context),
+    tickets: getTicketsSummary(context),
+    training: getTrainingSummary(context),
+    setup: permissions.has('organization.manage') ? getSetupSummary(context) : null,
+  });
 }

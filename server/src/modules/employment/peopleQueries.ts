@@ -1,11 +1,11 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { mapValues } from 'es-toolkit';
 import { getToday, type UserContext } from '../../context.js';
 import { buildSearchCondition, getSingleRow } from '../../db/queries.js';
-import { teamMembers, users } from '../../db/schema/accounts.js';
+import { users } from '../../db/schema/accounts.js';
 import { departments, hrRecords, jobTitles } from '../../db/schema/hr.js';
 import { buildCursorCondition, buildPage } from '../../http/pagination.js';
-import { buildScopeCondition } from '../../http/scope.js';
+import { buildScopeCondition, buildTeamCondition } from '../../http/scope.js';
 import { addDaysToDate, type LocalDate } from '../../utils/time.js';
 import { countDocumentProblemsByUser } from '../documents/countDocumentProblems.js';
 import { buildEffectiveTermQuery } from '../hr/buildEffectiveTermQuery.js';
@@ -39,7 +39,7 @@ function buildQueryParts(
   context: UserContext,
   { status, search, departmentId, teamId, siteId }: PeopleFilter,
 ) {
-  const { db, currentUser } = context;
+  const { currentUser } = context;
   const today = getToday(context);
   const term = buildEffectiveTermQuery(users.id, today);
   const statusConditions = buildStatusConditions(term, today);
@@ -51,12 +51,7 @@ function buildQueryParts(
     buildSearchCondition(searchText, search),
     departmentId ? eq(term.departmentId, departmentId) : undefined,
     siteId ? eq(hrRecords.mainSiteId, siteId) : undefined,
-    teamId
-      ? inArray(
-          users.id,
-          db.select({ id: teamMembers.userId }).from(teamMembers).where(eq(teamMembers.teamId, teamId)),
-        )
-      : undefined,
+    teamId ? buildTeamCondition(teamId, users.id) : undefined,
   );
   return { term, statusConditions, condition };
 }

@@ -1,9 +1,9 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { UserContext } from '../../context.js';
-import { teamMembers, teams } from '../../db/schema/accounts.js';
+import { teams } from '../../db/schema/accounts.js';
 import { requireFound } from '../../http/errors.js';
-import { buildScopeCondition, requireUserInScope } from '../../http/scope.js';
+import { buildScopeCondition, buildTeamCondition, requireUserInScope } from '../../http/scope.js';
 import type { ReportFilter } from './schemas.js';
 
 type UserFilter = Pick<ReportFilter, 'teamId' | 'userId'>;
@@ -23,7 +23,7 @@ export async function requireFilterInScope(
 
 /** Limits `table` to the users whom the caller may see and the filter selects. */
 export function buildUserCondition(
-  { db, currentUser }: UserContext,
+  { currentUser }: UserContext,
   table: { orgId: PgColumn; userId: PgColumn },
   { teamId, userId }: UserFilter = {},
 ) {
@@ -31,11 +31,6 @@ export function buildUserCondition(
     eq(table.orgId, currentUser.orgId),
     buildScopeCondition(currentUser, 'report.view', table.userId),
     userId ? eq(table.userId, userId) : undefined,
-    teamId
-      ? inArray(
-          table.userId,
-          db.select({ id: teamMembers.userId }).from(teamMembers).where(eq(teamMembers.teamId, teamId)),
-        )
-      : undefined,
+    teamId ? buildTeamCondition(teamId, table.userId) : undefined,
   );
 }

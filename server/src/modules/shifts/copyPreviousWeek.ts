@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { tz } from '@date-fns/tz';
 import { addWeeks } from 'date-fns/addWeeks';
 import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
 import { inArray } from 'drizzle-orm';
-import { chunk, keyBy, pick } from 'es-toolkit';
+import { keyBy, pick } from 'es-toolkit';
 import { runInTransaction, type UserContext } from '../../context.js';
+import { insertRows } from '../../db/insertRows.js';
 import { users } from '../../db/schema/accounts.js';
 import { shifts } from '../../db/schema/shifts.js';
 import { addDaysToDate, getLocalDate } from '../../utils/time.js';
@@ -16,10 +18,16 @@ import type { ShiftInput } from './schemas.js';
 import type { Shift } from './shiftQueries.js';
 import { findDurationError, isOutsideEmployment } from './shiftRules.js';
 
-const INSERT_BATCH_SIZE = 1000;
+const NEW_DRAFT_VALUES = {
+  status: 'draft',
+  version: 1,
+  pendingChange: null,
+  previousStart: null,
+  previousEnd: null,
+} as const;
 
 /** Adds calendar days in `timezone`, so the wall-clock times survive a clock change. */
-function buildCopy(shift: Shift, timezone: string): ShiftInput {
+function buildCopy(shift: Shift, timezone: string) {
   const addWeek = (instant: Date) => new Date(addWeeks(instant, 1, { in: tz(timezone) }).getTime());
   return {
     ...pick(shift, ['userId', 'siteId', 'unpaidBreakMin', 'jobRole', 'note']),
@@ -42,7 +50,7 @@ function findSkipReason(
 }
 
 function planMemberCopies(targetWeek: MemberWeek, sourceShifts: Shift[], timezone: string) {
-  const copies: ShiftInput[] = [];
+  const copies: ReturnType<typeof buildCopy>[] = [];
   const skippedShifts = [];
   for (const shift of sourceShifts) {
     const copy = buildCopy(shift, timezone);
@@ -78,8 +86,8 @@ export function copyPreviousWeek(context: UserContext, { siteId, ...filter }: We
     });
     const rows = plans
       .flatMap((plan) => plan.copies)
-      .map((copy) => ({ ...copy, orgId, updatedAt: context.now }));
-    for (const batch of chunk(rows, INSERT_BATCH_SIZE)) await context.db.insert(shifts).values(batch);
+      .map((copy) => ({ ...copy, ...NEW_DRAFT_VALUES, id: randomUUID(), orgId, updatedAt: context.now }));
+    await insertRows(context.db, shifts, rows);
     return { createdCount: rows.length, skippedShifts: plans.flatMap((plan) => plan.skippedShifts) };
   });
 }

@@ -1,5 +1,18 @@
-import { and, count, desc, eq, gte, inArray, isNotNull, max, ne, sql, type SQL } from 'drizzle-orm';
-import { compact, isEqual, sortBy, uniqWith } from 'es-toolkit';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  gte,
+  inArray,
+  isNotNull,
+  max,
+  ne,
+  sql,
+  sum,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { allKeyed, compact, orderBy, uniq } from 'es-toolkit';
 import type { UserContext } from '../../context.js';
 import { teamMembers, teams } from '../../db/schema/accounts.js';
 import { shifts } from '../../db/schema/shifts.js';
@@ -35,26 +48,45 @@ function buildRecentShiftCondition({ now, currentUser }: UserContext) {
   );
 }
 
-function selectShiftTimes(context: UserContext, rank: SQL) {
-  const { timezone } = context.currentUser;
-  return context.db
+/** Groups equal instants first, because converting every shift to local time is slow. */
+function selectShiftTimes(context: UserContext) {
+  const { start, end, unpaidBreakMin } = shifts;
+  const slots = context.db
     .select({
-      startTime: sql<string>`to_char(${shifts.start} at time zone ${timezone}, 'HH24:MI')`.as('start_time'),
-      endTime: sql<string>`to_char(${shifts.end} at time zone ${timezone}, 'HH24:MI')`.as('end_time'),
-      unpaidBreakMin: shifts.unpaidBreakMin,
+      start,
+      end,
+      unpaidBreakMin,
+      shiftCount: count().as('shift_count'),
+      updatedAt: max(shifts.updatedAt).as('updated_at'),
     })
     .from(shifts)
     .where(buildRecentShiftCondition(context))
-    .groupBy(({ startTime, endTime, unpaidBreakMin }) => [startTime, endTime, unpaidBreakMin])
-    .orderBy(({ startTime, endTime }) => [desc(rank), startTime, endTime]);
+    .groupBy(start, end, unpaidBreakMin)
+    .as('slots');
+  const formatTime = (instant: SQLWrapper) =>
+    sql<string>`to_char(${instant} at time zone ${context.currentUser.timezone}, 'HH24:MI')`;
+  return context.db
+    .select({
+      times: {
+        startTime: formatTime(slots.start).as('start_time'),
+        endTime: formatTime(slots.end).as('end_time'),
+        unpaidBreakMin: slots.unpaidBreakMin,
+      },
+      shiftCount: sum(slots.shiftCount).mapWith(Number),
+      updatedAt: max(slots.updatedAt).mapWith(shifts.updatedAt),
+    })
+    .from(slots)
+    .groupBy(({ times }) => Object.values(times))
+    .orderBy(({ times }) => Object.values(times));
 }
 
 /** The latest times and the most frequent ones, so that one-off shifts do not displace the usual times. */
 async function listRecentTimes(context: UserContext) {
-  const latestTimes = await selectShiftTimes(context, max(shifts.updatedAt)).limit(LATEST_TIMES_COUNT);
-  const frequentTimes = await selectShiftTimes(context, count()).limit(RECENT_TIMES_COUNT);
-  const times = uniqWith([...latestTimes, ...frequentTimes], isEqual).slice(0, RECENT_TIMES_COUNT);
-  return sortBy(times, ['startTime', 'endTime', 'unpaidBreakMin']);
+  const rows = await selectShiftTimes(context);
+  const latestRows = orderBy(rows, ['updatedAt'], ['desc']).slice(0, LATEST_TIMES_COUNT);
+  const frequentRows = orderBy(rows, ['shiftCount'], ['desc']);
+  const chosenRows = uniq([...latestRows, ...frequentRows]).slice(0, RECENT_TIMES_COUNT);
+  return rows.filter((row) => chosenRows.includes(row)).map((row) => row.times);
 }
 
 async function listRecentJobRoles(context: UserContext) {
@@ -68,10 +100,10 @@ async function listRecentJobRoles(context: UserContext) {
   return compact(rows.map((row) => row.jobRole));
 }
 
-export async function getScheduleOptions(context: UserContext) {
-  return {
-    teams: await listPlannedTeams(context),
-    recentTimes: await listRecentTimes(context),
-    recentJobRoles: await listRecentJobRoles(context),
-  };
+export function getScheduleOptions(context: UserContext) {
+  return allKeyed({
+    teams: listPlannedTeams(context),
+    recentTimes: listRecentTimes(context),
+    recentJobRoles: listRecentJobRoles(context),
+  });
 }
