@@ -88,9 +88,9 @@ export const EMPLOYMENT_TYPE_TEXTS = {
   contractor: ['Contractor', 'Freelance', 'Agency'],
 } as const satisfies Record<EmploymentType, string[]>;
 
-/** For comparing names: without case, accents and repeated spaces. */
+/** For comparing names: without case, accents and repeated spaces. An iPhone types curly apostrophes. */
 export function normalizeName(text: string): string {
-  return deburr(text).toLowerCase().replace(/\s+/g, ' ');
+  return deburr(text).toLowerCase().replace(/\s+/g, ' ').replace(/[‘’]/g, "'");
 }
 
 /** For comparing headers and fixed choices: letters only, without a remark in parentheses. */

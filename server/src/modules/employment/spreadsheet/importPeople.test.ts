@@ -47,12 +47,23 @@ describe('values', () => {
 
   it.each([
     ['Surname,First name\nChen,Maya', { displayName: 'Maya Chen' }],
+    ['Name,Surname\nMaya,Chen', { displayName: 'Maya Chen' }],
     ['Name,Vorname\nChen,Maya', { displayName: 'Maya Chen' }],
     ['Name\n"Sam Chen, Jr."', { displayName: 'Sam Chen, Jr.' }],
     ['Name,Known as\nRobert Chen,Bob', { displayName: 'Bob Chen', legalName: 'Robert Chen' }],
   ])('derives the name from %j', async (text, expectedNames) => {
     await importFile(text);
     expect(await findRecord('Chen')).toMatchObject(expectedNames);
+  });
+
+  it('reads "Hrs" in a header as hours', async () => {
+    await importFile('Name,Contracted Hrs\nMaya Chen,20');
+    expect((await findRecord('Chen')).contractHoursWeek).toBe(20);
+  });
+
+  it('matches a name whose apostrophe is of the other kind', async () => {
+    await hireTestEmployee(hr, { displayName: 'Zoë O’Neill' });
+    expect((await importFile("Name\nZoë O'Neill")).newCount).toBe(0);
   });
 
   it('applies columnFields instead of the headers', async () => {
