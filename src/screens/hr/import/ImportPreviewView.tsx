@@ -40,9 +40,11 @@ export function ImportPreviewView({ file, onPickFile, onImported }: ImportPrevie
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
   const [params, setParams] = useState<PreviewImportParams>({});
+  // Not part of `params`, because each change of those uploads the file again.
+  const [shouldStartOnboarding, setShouldStartOnboarding] = useState(true);
   const [selectedOutcome, setSelectedOutcome] = useState<ImportOutcome>();
   const { query, progress } = useImportPreview(file, params);
-  const importPeople = useImportPeople(params);
+  const importPeople = useImportPeople({ ...params, shouldStartOnboarding });
   const importAction = useAction(async () => onImported(await importPeople.mutateAsync(file)));
   const preview = query.data;
   const frameProps = { title: 'Preview', subtitle: file.name };
@@ -100,7 +102,13 @@ export function ImportPreviewView({ file, onPickFile, onImported }: ImportPrevie
         )}
         ListHeaderComponent={
           <Column gap="md" style={styles.header}>
-            <ImportSettings preview={preview} params={params} onChange={setParams} />
+            <ImportSettings
+              preview={preview}
+              params={params}
+              onChange={setParams}
+              shouldStartOnboarding={shouldStartOnboarding}
+              onOnboardingChange={setShouldStartOnboarding}
+            />
             <FilterChips options={groups} value={outcome} onChange={setSelectedOutcome} />
           </Column>
         }

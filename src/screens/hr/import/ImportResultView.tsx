@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../routes';
 
 export function ImportResultView({ result }: { result: ImportResult }) {
   const navigation = useAppNavigation();
-  const { newCount, changedCount, unchangedCount, invalidCount } = result;
+  const { newCount, changedCount, unchangedCount, invalidCount, onboardingCount } = result;
   return (
     <Screen footer={<Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />}>
       <SuccessHeader
@@ -18,6 +18,7 @@ export function ImportResultView({ result }: { result: ImportResult }) {
           `${newCount} added`,
           changedCount > 0 && `${changedCount} changed`,
           unchangedCount > 0 && `${unchangedCount} unchanged`,
+          onboardingCount > 0 && `${onboardingCount} onboarding`,
         )}
       />
       {invalidCount > 0 && (

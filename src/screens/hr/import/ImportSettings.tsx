@@ -1,9 +1,10 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { Banner } from '../../../components/Banner';
 import { ListCard } from '../../../components/Card';
 import { IconBox } from '../../../components/IconBox';
 import { ListRow } from '../../../components/ListRow';
 import { OptionRow } from '../../../components/OptionRow';
+import { SwitchRow } from '../../../components/SwitchRow';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type {
   AddedReference,
@@ -62,12 +63,16 @@ interface ImportSettingsProps {
   preview: ImportPreview;
   params: PreviewImportParams;
   onChange: (params: PreviewImportParams) => void;
+  shouldStartOnboarding: boolean;
+  onOnboardingChange: (shouldStartOnboarding: boolean) => void;
 }
 
 export function ImportSettings({
-  preview: { columns, ambiguousDate, addedReferences },
+  preview: { columns, ambiguousDate, addedReferences, onboardingCount },
   params,
   onChange,
+  shouldStartOnboarding,
+  onOnboardingChange,
 }: ImportSettingsProps) {
   const mappingSheet = useDisclosure();
   const skippedColumns = columns.filter(({ field, sampleText }) => !field && sampleText);
@@ -84,6 +89,15 @@ export function ImportSettings({
           leading={<IconBox icon="grid-outline" tone={skippedColumns.length > 0 ? 'amber' : 'green'} />}
           onPress={mappingSheet.open}
         />
+        {onboardingCount > 0 && (
+          <SwitchRow
+            label={`Onboard ${formatCount(onboardingCount, 'new starter')}`}
+            detail="Those who start today or later get the checklist for their job"
+            leading={<IconBox icon="rocket-outline" tone="indigo" />}
+            isOn={shouldStartOnboarding}
+            onChange={onOnboardingChange}
+          />
+        )}
       </ListCard>
       {ambiguousDate && (
         <DateOrderCard

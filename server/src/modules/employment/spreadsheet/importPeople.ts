@@ -9,6 +9,7 @@ import { upsertAccounts } from '../../accounts/upsertAccounts.js';
 import { listFieldChanges, recordAuditEntries } from '../../audit/recordAuditEntry.js';
 import type { Reference } from '../../hr/references.js';
 import { saveRecordUpdates } from '../../hr/saveRecordUpdates.js';
+import { startRunsForNewUsers } from '../../onboarding/runs/startRun.js';
 import { lockUsers } from '../../timesheets/recalculateTimesheets.js';
 import { planImport } from './planImport.js';
 import type { Table } from './readTable.js';
@@ -42,12 +43,17 @@ async function insertReferences(context: UserContext, references: Reference[]): 
 }
 
 export async function previewImport(context: UserContext, table: Table, options: ImportOptions) {
-  const { columns, ambiguousDate, rows, addedReferences } = await planImport(context, table, options);
+  const { columns, ambiguousDate, rows, addedReferences, runPlans } = await planImport(
+    context,
+    table,
+    options,
+  );
   return {
     columns,
     ambiguousDate,
     rows,
     addedReferences: addedReferences.map((reference) => omit(reference, ['id'])),
+    onboardingCount: runPlans.length,
   };
 }
 
@@ -56,7 +62,11 @@ export function importPeople(context: UserContext, table: Table, options: Import
   return runInTransaction(context, async (context) => {
     // Serializes the import with record edits and with other imports.
     await lockUsers(context, eq(users.orgId, context.currentUser.orgId));
-    const { ambiguousDate, rows, addedReferences, updates } = await planImport(context, table, options);
+    const { ambiguousDate, rows, addedReferences, updates, runPlans } = await planImport(
+      context,
+      table,
+      options,
+    );
     if (ambiguousDate && !options.dateOrder)
       throw createFieldError(
         'import_date_order_required',
@@ -70,6 +80,8 @@ export function importPeople(context: UserContext, table: Table, options: Import
       context,
       updates.map((update) => update.record),
     );
+    const startedRunPlans = options.shouldStartOnboarding === false ? [] : runPlans;
+    await startRunsForNewUsers(context, startedRunPlans);
     const counts: Partial<Record<string, number>> = countBy(rows, (row) => row.outcome);
     return {
       importedAt: context.now,
@@ -77,6 +89,7 @@ export function importPeople(context: UserContext, table: Table, options: Import
       changedCount: counts.changed ?? 0,
       unchangedCount: counts.unchanged ?? 0,
       invalidCount: counts.invalid ?? 0,
+      onboardingCount: startedRunPlans.length,
     };
   });
 }

@@ -9,6 +9,7 @@ import { matchHeaders } from './matchHeaders.js';
 import { matchRows, type ImportRow } from './matchRows.js';
 import { detectDateOrder, parseDate, type DateOrder } from './parseDate.js';
 import { createRowSchema, getMaxYear } from './parseRowCells.js';
+import { planOnboarding } from './planOnboarding.js';
 import { planRow } from './planRow.js';
 import type { Table, TableRow } from './readTable.js';
 import { createReferenceIndex } from './referenceIndex.js';
@@ -63,11 +64,13 @@ export async function planImport(context: UserContext, table: Table, options: Im
     rowSchema: createRowSchema(dateOrder ?? options.dateOrder ?? 'day_first', today),
   };
   const rowPlans = matchRows(rows, people).map((row) => planRow(row, rowContext));
+  const updates = compact(rowPlans.map((plan) => plan.update));
   return {
     columns,
     ambiguousDate: ambiguousText ? describeAmbiguousDate(ambiguousText, today) : null,
     rows: rowPlans.map((plan) => plan.preview),
     addedReferences: rowContext.references.addedReferences,
-    updates: compact(rowPlans.map((plan) => plan.update)),
+    updates,
+    runPlans: await planOnboarding(context, updates),
   };
 }

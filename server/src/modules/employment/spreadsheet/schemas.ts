@@ -25,6 +25,10 @@ export const ImportOptionsSchema = z.object({
         'One ImportField per column, comma-separated; empty skips a column. Defaults to matching by header.',
     }),
   dateOrder: z.enum(DATE_ORDERS).openapi('DateOrder').optional(),
+  shouldStartOnboarding: z
+    .stringbool()
+    .optional()
+    .openapi({ type: 'boolean', description: 'Defaults to true.' }),
 });
 export type ImportOptions = z.infer<typeof ImportOptionsSchema>;
 
@@ -97,6 +101,9 @@ export const ImportPreviewSchema = z
         })
         .openapi('AddedReference'),
     ),
+    onboardingCount: z
+      .int()
+      .openapi({ description: 'The runs that the import starts unless shouldStartOnboarding is false.' }),
   })
   .openapi('ImportPreview');
 
@@ -107,5 +114,6 @@ export const ImportResultSchema = z
     changedCount: z.int(),
     unchangedCount: z.int(),
     invalidCount: z.int(),
+    onboardingCount: z.int(),
   })
   .openapi('ImportResult');

@@ -1,5 +1,5 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { groupBy, omit } from 'es-toolkit';
 import { getToday, runInTransaction, type UserContext } from '../../../context.js';
 import { getSingleRow } from '../../../db/queries.js';
 import {
@@ -7,9 +7,11 @@ import {
   onboardingRunSteps,
   onboardingTemplates,
   onboardingTemplateSteps,
+  type Run,
 } from '../../../db/schema/onboarding.js';
 import { ApiError, requireFound } from '../../../http/errors.js';
 import { requireUserInScope } from '../../../http/scope.js';
+import type { LocalDate } from '../../../utils/time.js';
 import { loadPersonForUpdate } from '../../hr/loadPeople.js';
 import { notifyUsers } from '../../notifications/notifyUsers.js';
 import { getRun } from './getRun.js';
@@ -35,42 +37,54 @@ async function loadTemplateForCopy({ db, currentUser }: UserContext, id: string)
   return { name, steps };
 }
 
+interface RunPlan extends RunInput {
+  startDate: LocalDate;
+}
+
+type TemplateCopy = Awaited<ReturnType<typeof loadTemplateForCopy>>;
+
+async function insertRun(context: UserContext, plan: RunPlan, template: TemplateCopy): Promise<Run> {
+  const { db, now, currentUser } = context;
+  const { userId } = plan;
+  const run = getSingleRow(
+    await db
+      .insert(onboardingRuns)
+      .values({ ...plan, orgId: currentUser.orgId, templateName: template.name, createdAt: now })
+      .returning()
+      .catch(mapOpenRunConflict(userId)),
+  );
+  const steps = await db
+    .insert(onboardingRunSteps)
+    .values(template.steps.map((step) => ({ ...step, runId: run.id })))
+    .returning();
+  await recordStatusEvent(context, run, { type: 'started' });
+  await notifyUsers(context, [userId], {
+    title: 'Your onboarding has started',
+    body: 'Welcome! Your checklist shows what to do, and by when.',
+    subjectType: 'onboarding_run',
+    subjectId: run.id,
+  });
+  await refreshDerivedSteps(context, run, steps);
+  await completeRunIfDone(context, userId);
+  return run;
+}
+
 export function startRun(context: UserContext, { userId, templateId }: RunInput) {
   return runInTransaction(context, async (context) => {
-    const { db, now, currentUser } = context;
     await requireUserInScope(context, 'onboarding.manage', userId);
     const person = await loadPersonForUpdate(context, userId);
     if (!person.account.active) throw new ApiError('user_inactive', `userId=${userId} is deactivated`);
     const template = await loadTemplateForCopy(context, templateId);
-
     const startDate = person.values.startDate ?? getToday(context);
-    const run = getSingleRow(
-      await db
-        .insert(onboardingRuns)
-        .values({
-          orgId: currentUser.orgId,
-          userId,
-          templateId,
-          templateName: template.name,
-          startDate,
-          createdAt: now,
-        })
-        .returning()
-        .catch(mapOpenRunConflict(userId)),
-    );
-    const steps = await db
-      .insert(onboardingRunSteps)
-      .values(template.steps.map((step) => ({ ...step, runId: run.id })))
-      .returning();
-    await recordStatusEvent(context, run, { type: 'started' });
-    await notifyUsers(context, [userId], {
-      title: 'Your onboarding has started',
-      body: 'Welcome! Your checklist shows what to do, and by when.',
-      subjectType: 'onboarding_run',
-      subjectId: run.id,
-    });
-    await refreshDerivedSteps(context, run, steps);
-    await completeRunIfDone(context, userId);
+    const run = await insertRun(context, { userId, templateId, startDate }, template);
     return getRun(context, run.id);
   });
+}
+
+/** For users created in the caller's transaction. The caller has checked `onboarding.manage`. */
+export async function startRunsForNewUsers(context: UserContext, plans: RunPlan[]): Promise<void> {
+  for (const [templateId, templatePlans] of Object.entries(groupBy(plans, (plan) => plan.templateId))) {
+    const template = await loadTemplateForCopy(context, templateId);
+    for (const plan of templatePlans) await insertRun(context, plan, template);
+  }
 }
