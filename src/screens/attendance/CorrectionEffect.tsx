@@ -2,6 +2,7 @@ import { Banner } from '../../components/Banner';
 import { useCorrectionPreview } from '../../services/attendance';
 import { describeError } from '../../services/errorMessages';
 import type { CorrectionPreviewInput, DayEffect } from '../../services/generated/api';
+import { getErrorResponse } from '../../services/apiErrors';
 import { formatDate, type LocalDate } from '../../utils/dates';
 import { formatDuration } from '../../utils/duration';
 
@@ -17,6 +18,14 @@ function describeEffect(
 /** The server's calculation of what `changes` would do. */
 export function CorrectionEffect({ date, ...input }: CorrectionPreviewInput & { date: LocalDate }) {
   const { data, error } = useCorrectionPreview(input);
+  if (getErrorResponse(error)?.code === 'period_locked')
+    return (
+      <Banner
+        tone="amber"
+        icon="lock-closed"
+        message="This day is closed for payroll. An administrator can unlock it."
+      />
+    );
   if (error) return <Banner tone="amber" message={describeError(error)} />;
   const message = data
     ? data.days.map((day) => describeEffect(day, date)).join(' ') || 'This does not change the hours.'

@@ -12,6 +12,7 @@ const CHECKLIST = {
   lockedDates: [],
   unapprovedDayCount: 0,
   openExceptionCount: 0,
+  pendingRequestCount: 0,
   unresolvedDays: [],
 };
 let phone;
@@ -106,6 +107,12 @@ describe('lock', () => {
     await openChecklist({ openExceptionCount: 2, unapprovedDayCount: 1 });
     await pressButton('Lock June 2026');
     await expectText(/^This leaves 2 open exceptions and 1 unapproved day/);
+  });
+
+  it('warns of a pending request in the confirmation', async () => {
+    await openChecklist({ pendingRequestCount: 1 });
+    await pressButton('Lock June 2026');
+    await expectText(/^1 correction request can no longer be approved/);
   });
 
   it('reloads the checklist after a refused lock', async () => {

@@ -1,7 +1,8 @@
-import { or, and, between, count, eq, gt, gte, min, not, sql } from 'drizzle-orm';
+import { or, and, between, eq, gt, gte, min, not, sql, type SQL } from 'drizzle-orm';
 import type { UserContext } from '../../context.js';
 import { getSingleRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
+import { correctionRequests } from '../../db/schema/attendance.js';
 import { shifts } from '../../db/schema/shifts.js';
 import { attendanceExceptions, timesheets, workSessions } from '../../db/schema/timesheets.js';
 import { buildScopeCondition } from '../../http/scope.js';
@@ -10,6 +11,8 @@ import { buildLockedCondition, loadLockedDates } from './periodLocks.js';
 import type { DateRange } from './schemas.js';
 
 const MAX_LISTED_DAY_COUNT = 200;
+
+type DayTable = typeof timesheets | typeof attendanceExceptions | typeof correctionRequests;
 
 /** Today, or an earlier date of the range whose shift or work session is still running. */
 async function findFirstRunningDate(
@@ -47,7 +50,7 @@ async function findFirstRunningDate(
 }
 
 async function listUnresolvedDays({ db, currentUser }: UserContext, { from, to }: DateRange) {
-  const isInRange = (table: typeof timesheets | typeof attendanceExceptions) =>
+  const isInRange = (table: DayTable) =>
     and(
       eq(table.orgId, currentUser.orgId),
       or(
@@ -59,41 +62,38 @@ async function listUnresolvedDays({ db, currentUser }: UserContext, { from, to }
     );
   const isUnapproved = and(isInRange(timesheets), eq(timesheets.isApproved, false));
   const isOpenException = and(isInRange(attendanceExceptions), eq(attendanceExceptions.status, 'open'));
-  const days = db
-    .select({
-      userId: attendanceExceptions.userId,
-      date: attendanceExceptions.date,
-      exceptionId: sql<string | null>`id`.as('exception_id'),
-    })
-    .from(attendanceExceptions)
-    .where(isOpenException)
-    .unionAll(
-      db
-        .select({
-          userId: timesheets.userId,
-          date: timesheets.date,
-          exceptionId: sql<string | null>`null`.as('exception_id'),
-        })
-        .from(timesheets)
-        .where(isUnapproved),
-    )
+  const isPendingRequest = and(isInRange(correctionRequests), eq(correctionRequests.status, 'pending'));
+  const selectDays = (
+    table: DayTable,
+    cause: 'exception' | 'request' | 'unapproved',
+    condition: SQL | undefined,
+  ) =>
+    db
+      .select({ userId: table.userId, date: table.date, cause: sql<string>`${cause}::text`.as('cause') })
+      .from(table)
+      .where(condition);
+  const days = selectDays(attendanceExceptions, 'exception', isOpenException)
+    .unionAll(selectDays(correctionRequests, 'request', isPendingRequest))
+    .unionAll(selectDays(timesheets, 'unapproved', isUnapproved))
     .as('days');
   const unresolvedDays = await db
     .select({
       userId: users.id,
       displayName: users.displayName,
       date: days.date,
-      openExceptionCount: count(days.exceptionId),
+      openExceptionCount: sql<number>`count(*) filter (where cause = 'exception')::int`,
+      pendingRequestCount: sql<number>`count(*) filter (where cause = 'request')::int`,
     })
     .from(days)
     .innerJoin(users, eq(users.id, days.userId))
     .groupBy(users.id, days.date)
-    .orderBy(sql`count(exception_id) = 0`, days.date, users.normalizedName)
+    .orderBy(sql`every(cause = 'unapproved')`, days.date, users.normalizedName)
     .limit(MAX_LISTED_DAY_COUNT);
   return {
     unresolvedDays,
     unapprovedDayCount: await db.$count(timesheets, isUnapproved),
     openExceptionCount: await db.$count(attendanceExceptions, isOpenException),
+    pendingRequestCount: await db.$count(correctionRequests, isPendingRequest),
   };
 }
 

@@ -17,20 +17,21 @@ export function lockPeriod(context: UserContext, { from, to, isConfirmed }: Lock
     await lockUsers(context, eq(users.orgId, orgId));
     await raiseOverdueExceptions(context, orgId);
 
-    const { lockableTo, unapprovedDayCount, openExceptionCount } = await getLockChecklist(context, {
-      from,
-      to,
-    });
+    const { lockableTo, unapprovedDayCount, openExceptionCount, pendingRequestCount } =
+      await getLockChecklist(context, {
+        from,
+        to,
+      });
     if (lockableTo !== to)
       throw createFieldError(
         'period_not_finished',
         'to',
         `to=${to} is after the last lockable date ${lockableTo}`,
       );
-    if (unapprovedDayCount + openExceptionCount > 0 && !isConfirmed) {
+    if (unapprovedDayCount + openExceptionCount + pendingRequestCount > 0 && !isConfirmed) {
       throw new ApiError(
         'lock_not_confirmed',
-        `isConfirmed is required with unapprovedDayCount=${unapprovedDayCount} openExceptionCount=${openExceptionCount}`,
+        `isConfirmed is required with unapprovedDayCount=${unapprovedDayCount} openExceptionCount=${openExceptionCount} pendingRequestCount=${pendingRequestCount}`,
       );
     }
 

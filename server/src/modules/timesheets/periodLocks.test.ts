@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   getOpenExceptions,
@@ -52,6 +53,29 @@ describe('locking', () => {
     await approveAllDays(workplace);
     await financeUser.post('/periods/lock', JUNE);
     expect(await getTimesheets(workplace)).toMatchObject([{ status: 'locked' }]);
+  });
+
+  describe('with a pending request about an approved day', () => {
+    beforeEach(async () => {
+      await approveAllDays(workplace);
+      await workplace.employee.post('/attendance/correction-requests', {
+        ...buildChange('check_out', '06-30 17:00', checkOutId),
+        id: randomUUID(),
+        date: '2026-06-30',
+        reason: 'Stayed longer',
+      });
+    });
+
+    it('lists the day', async () => {
+      expect((await financeUser.get('/periods/checklist', JUNE)).body).toMatchObject({
+        pendingRequestCount: 1,
+        unresolvedDays: [{ date: '2026-06-30', openExceptionCount: 0, pendingRequestCount: 1 }],
+      });
+    });
+
+    it('requires confirmation', async () => {
+      expect((await financeUser.post('/periods/lock', JUNE)).body.code).toBe('lock_not_confirmed');
+    });
   });
 
   it('refuses today', async () => {

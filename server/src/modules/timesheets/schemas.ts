@@ -112,6 +112,7 @@ export const LockChecklistSchema = z
     lockedDates: z.array(z.iso.date()),
     unapprovedDayCount: z.int(),
     openExceptionCount: z.int(),
+    pendingRequestCount: z.int(),
     unresolvedDays: z
       .array(
         z
@@ -120,6 +121,7 @@ export const LockChecklistSchema = z
             displayName: z.string(),
             date: z.iso.date(),
             openExceptionCount: z.int(),
+            pendingRequestCount: z.int(),
           })
           .openapi('UnresolvedDay'),
       )

@@ -28,7 +28,7 @@ function CheckRow({ isPassed, passedTitle, failedTitle, failedDetail }: CheckRow
 }
 
 export function Checklist({ period, checklist }: { period: DateRange; checklist: LockChecklist }) {
-  const { lockableTo, openExceptionCount, unapprovedDayCount } = checklist;
+  const { lockableTo, openExceptionCount, pendingRequestCount, unapprovedDayCount } = checklist;
   if (!lockableTo)
     return (
       <EmptyState
@@ -51,6 +51,12 @@ export function Checklist({ period, checklist }: { period: DateRange; checklist:
           passedTitle="No open exceptions"
           failedTitle={formatCount(openExceptionCount, 'open exception')}
           failedDetail="Hours may be missing or wrong until a manager decides."
+        />
+        <CheckRow
+          isPassed={pendingRequestCount === 0}
+          passedTitle="No requests are waiting"
+          failedTitle={formatCount(pendingRequestCount, 'unanswered request')}
+          failedDetail="A manager cannot approve a correction once its day is locked."
         />
         <CheckRow
           isPassed={unapprovedDayCount === 0}

@@ -16,19 +16,31 @@ import { formatPeriod } from '../reportPeriod';
 const LOCK_CONSEQUENCE =
   'Nobody can change these days’ hours or shifts afterwards, unless an admin unlocks them.';
 
+function listWarnings({
+  openExceptionCount,
+  unapprovedDayCount,
+  pendingRequestCount,
+}: LockChecklist): string[] {
+  const unresolvedItems = compact([
+    openExceptionCount > 0 && formatCount(openExceptionCount, 'open exception'),
+    unapprovedDayCount > 0 && formatCount(unapprovedDayCount, 'unapproved day'),
+  ]);
+  return compact([
+    unresolvedItems.length > 0 &&
+      `This leaves ${unresolvedItems.join(' and ')}, marked as unresolved in exports.`,
+    pendingRequestCount > 0 &&
+      `${formatCount(pendingRequestCount, 'correction request')} can no longer be approved.`,
+  ]);
+}
+
 export function LockButton({ period, checklist }: { period: DateRange; checklist: LockChecklist }) {
   const lockPeriod = useLockPeriod();
-  const problems = compact([
-    checklist.openExceptionCount > 0 && formatCount(checklist.openExceptionCount, 'open exception'),
-    checklist.unapprovedDayCount > 0 && formatCount(checklist.unapprovedDayCount, 'unapproved day'),
-  ]);
-  const hasProblems = problems.length > 0;
+  const warnings = listWarnings(checklist);
+  const hasProblems = warnings.length > 0;
   const action = useAction(async () => {
     const isAccepted = await confirmAction({
       title: `Lock ${formatPeriod(period)}?`,
-      message: hasProblems
-        ? `This leaves ${problems.join(' and ')}, marked as unresolved in exports. ${LOCK_CONSEQUENCE}`
-        : LOCK_CONSEQUENCE,
+      message: [...warnings, LOCK_CONSEQUENCE].join(' '),
       confirmLabel: hasProblems ? 'Lock anyway' : 'Lock',
       isDestructive: hasProblems,
     });

@@ -19,18 +19,22 @@ export function UnresolvedDayList({ days }: { days: UnresolvedDay[] }) {
   return (
     <Section label="Unresolved days">
       <ListCard>
-        {days.slice(0, visibleCount).map(({ userId, displayName, date, openExceptionCount }) => (
-          <ListRow
-            key={`${userId} ${date}`}
-            title={displayName}
-            detail={joinDetails(
-              formatDate(date),
-              openExceptionCount > 0 ? formatCount(openExceptionCount, 'exception') : 'Not approved',
-            )}
-            leading={<Avatar name={displayName} />}
-            onPress={canViewDay ? () => navigation.navigate('AttendanceDay', { userId, date }) : undefined}
-          />
-        ))}
+        {days
+          .slice(0, visibleCount)
+          .map(({ userId, displayName, date, openExceptionCount, pendingRequestCount }) => (
+            <ListRow
+              key={`${userId} ${date}`}
+              title={displayName}
+              detail={joinDetails(
+                formatDate(date),
+                openExceptionCount > 0 && formatCount(openExceptionCount, 'exception'),
+                pendingRequestCount > 0 && formatCount(pendingRequestCount, 'request'),
+                openExceptionCount + pendingRequestCount === 0 && 'Not approved',
+              )}
+              leading={<Avatar name={displayName} />}
+              onPress={canViewDay ? () => navigation.navigate('AttendanceDay', { userId, date }) : undefined}
+            />
+          ))}
       </ListCard>
       {visibleCount < days.length && (
         <Button label="Show more" variant="plain" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
