@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { buildQrPayload } from '../src/offline/qrPayload';
 import * as api from '../src/services/generated/api';
@@ -98,7 +99,7 @@ test('a forgotten check-out is requested offline and approved', async ({ app }) 
   await app.simulateScan(buildQrPayload(workplace.checkpoint));
   await app.pressButton('Done');
   await app.expectText('When did you leave?');
-  await app.fillField('Reason', 'Forgot');
+  await app.expectText(/^You checked in at 08:00 that day/);
   await app.pressButton('Send request');
   await app.pressButton('My hours');
   await app.expectText('Waiting to sync');
@@ -112,6 +113,35 @@ test('a forgotten check-out is requested offline and approved', async ({ app }) 
   await app.pressButton('Approve');
   await app.expectText('No requests waiting');
   expect(await listTimesheets()).toMatchObject([{ workedMin: 450 }]);
+});
+
+test("an exception leads to the employee's request about that day", async ({ app }) => {
+  const { employee, manager, timezone } = workplace;
+  await recordTestDay(workplace, yesterday, { check_in: '08:00' });
+  const change = { eventId: null, type: 'check_out', newTime: buildInstant(yesterday, '16:00', timezone) };
+  await api.createCorrectionRequest(
+    { ...change, id: randomUUID(), date: yesterday, reason: 'Forgot' },
+    employee.auth,
+  );
+  await app.signIn(manager);
+  await app.pressButton(/^Decide 1 exception/);
+  await app.pressButton(/^Eli Park/);
+  await app.pressButton('Review');
+  await app.pressButton('Approve');
+  await app.expectText('No open exceptions');
+  expect(await listTimesheets()).toMatchObject([{ workedMin: 450 }]);
+});
+
+test('a missing check-out offers Save decision only once removal is chosen', async ({ app, page }) => {
+  const saveButton = page.getByRole('button', { name: 'Save decision' });
+  await recordTestDay(workplace, yesterday, { check_in: '08:00' });
+  await app.signIn(workplace.manager);
+  await app.pressButton(/^Decide 1 exception/);
+  await app.pressButton(/^Eli Park/);
+  await app.expectText('Open the day to correct it');
+  await expect(saveButton).toHaveCount(0);
+  await app.pressByRole('radio', 'Remove the time');
+  await expect(saveButton).toBeVisible();
 });
 
 test('finance reads a day but has no actions', async ({ app, page }) => {

@@ -6,6 +6,8 @@ import { EventChangeSheet, type ChangeTarget } from './EventChangeSheet';
 interface CorrectionRequestSheetProps {
   target: ChangeTarget;
   title?: string;
+  message?: string;
+  defaultReason?: string;
   onClose: () => void;
 }
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { useTimeFormat } from '../../auth/useTimeFormat';
@@ -10,11 +11,17 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useDecideExceptions } from '../../services/attendance';
-import { ExceptionDecision, type AttendanceException } from '../../services/generated/api';
+import {
+  ExceptionDecision,
+  type AttendanceException,
+  type CorrectionRequest,
+} from '../../services/generated/api';
 import { formatDate } from '../../utils/dates';
 import { formatCount, joinDetails } from '../../utils/text';
 import { useApiForm } from '../common/useApiForm';
 import { DECISIONS, describeException, EXCEPTION_KINDS } from './exceptionTexts';
+import { PendingRequestBanner } from './PendingRequestBanner';
+import { RequestDecisionSheet } from './RequestDecisionSheet';
 
 const decisionFormSchema = z.object({ decision: z.string().pipe(z.enum(ExceptionDecision)) });
 
@@ -35,6 +42,7 @@ interface DecisionSheetProps {
 export function DecisionSheet({ exceptions, alternative, onDecided, onClose }: DecisionSheetProps) {
   const { formatTime } = useTimeFormat();
   const decideExceptions = useDecideExceptions();
+  const [selectedRequest, setSelectedRequest] = useState<CorrectionRequest | null>(null);
   const singleException = exceptions.length === 1 ? exceptions[0] : undefined;
   const form = useApiForm({
     schema: decisionFormSchema,
@@ -60,6 +68,14 @@ export function DecisionSheet({ exceptions, alternative, onDecided, onClose }: D
     alternative?.onPress();
   };
 
+  const decisions = listSharedDecisions(exceptions);
+  // When the only decision removes the hours, the main button offers the correction until that is chosen.
+  const isAlternativePrimary =
+    alternative !== undefined &&
+    field.value === '' &&
+    decisions.every((decision) => decision === 'void_time');
+
+  if (selectedRequest) return <RequestDecisionSheet request={selectedRequest} onClose={onClose} />;
   return (
     <Sheet
       title={
@@ -75,17 +91,22 @@ export function DecisionSheet({ exceptions, alternative, onDecided, onClose }: D
       onClose={onClose}
       footer={
         <>
-          <FormFooter form={form} submitLabel="Save decision" />
+          {!isAlternativePrimary && <FormFooter form={form} submitLabel="Save decision" />}
           {alternative && (
-            <Button label={alternative.label} variant="secondary" onPress={chooseAlternative} />
+            <Button
+              label={alternative.label}
+              variant={isAlternativePrimary ? 'primary' : 'secondary'}
+              onPress={chooseAlternative}
+            />
           )}
         </>
       }
     >
       {singleException && <Text>{describeException(singleException, formatTime)}</Text>}
+      {singleException && <PendingRequestBanner exception={singleException} onSelect={setSelectedRequest} />}
       <FieldFrame label="Decision" errorMessage={fieldState.error?.message}>
         <ListCard>
-          {listSharedDecisions(exceptions).map((decision) => (
+          {decisions.map((decision) => (
             <OptionRow
               key={decision}
               role="radio"

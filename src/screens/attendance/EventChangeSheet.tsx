@@ -8,6 +8,7 @@ import { FormSheet } from '../../components/form/FormSheet';
 import { SelectField } from '../../components/form/SelectField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
+import { Text } from '../../components/Text';
 import { EventType, type EventChange } from '../../services/generated/api';
 import type { LocalDate } from '../../utils/dates';
 import { eventChangeFormSchema } from '../../validators/attendance';
@@ -32,6 +33,8 @@ interface EventChangeSheetProps {
   target: ChangeTarget;
   title?: string;
   subtitle: string;
+  message?: string;
+  defaultReason?: string;
   submitLabel: string;
   renderEffect?: (change: EventChange) => ReactNode;
   onSubmit: (change: EventChange, reason: string) => Promise<void>;
@@ -42,6 +45,8 @@ interface EventChangeSheetProps {
 export function EventChangeSheet({
   target,
   title,
+  message,
+  defaultReason = '',
   renderEffect,
   onSubmit,
   ...sheetProps
@@ -60,7 +65,7 @@ export function EventChangeSheet({
 
   const form = useApiForm({
     schema: eventChangeFormSchema,
-    defaultValues: { ...initial, type: target.type, isVoided: false, reason: '' },
+    defaultValues: { ...initial, type: target.type, isVoided: false, reason: defaultReason },
     async onSubmit(values) {
       await onSubmit(buildChange(values.type, values.date, values.time, values.isVoided), values.reason);
       sheetProps.onClose();
@@ -75,6 +80,7 @@ export function EventChangeSheet({
       form={form}
       {...sheetProps}
     >
+      {message ? <Text>{message}</Text> : null}
       {!eventId && !title && (
         <SelectField control={control} name="type" label="Entry" options={TYPE_OPTIONS} />
       )}
