@@ -23,6 +23,7 @@ const MEMBER = {
   contractMin: 1920,
   latestSiteId: DRAFT.siteId,
   latestJobRole: 'Service',
+  jobTitle: 'Barista',
   shifts: [DRAFT, CAFE_DRAFT],
   warnings: [{ kind: 'short_rest_before', shiftId: DRAFT.id, date: MONDAY, durationMin: 510 }],
   pendingChangeCount: 1,
@@ -69,6 +70,16 @@ it('adds a recent overnight time on several days with one tap', async () => {
     jobRole: 'Service',
   }));
   await expectRequestBodies('POST /shifts/batch', [{ shifts }]);
+});
+
+it('proposes the job title when no shift has a job role', async () => {
+  phone.api.setResponse('GET /schedule', {
+    members: [{ ...MEMBER, latestJobRole: null, shifts: [] }],
+    isTruncated: false,
+  });
+  await pressButton('Next week');
+  await pressButton('Dev Patel, Monday: add shift');
+  expect(await screen.findByLabelText('Job role')).toHaveDisplayValue('Barista');
 });
 
 it('shows the remaining warnings before publishing', async () => {

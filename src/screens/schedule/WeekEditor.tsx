@@ -41,7 +41,7 @@ export function WeekEditor({ members, days, siteId, onRefresh }: WeekEditorProps
         assignee: { id: member.id, displayName: member.displayName },
         dates: [day.date],
         siteId: siteId ?? member.latestSiteId ?? firstSiteId ?? '',
-        jobRole: member.latestJobRole ?? '',
+        jobRole: member.latestJobRole ?? member.jobTitle ?? '',
         note: '',
       },
     });

@@ -57,6 +57,15 @@ describe('GET /schedule', () => {
     expect((await getSchedule(user)).status).toBe(403);
   });
 
+  it("returns a member's job title", async () => {
+    const hr = await createTestUser(workplace, { roles: ['hr'] });
+    const jobTitle = await expectSuccess(hr.post('/job-titles', { name: 'Baker' }));
+    await db
+      .insert(employmentTerms)
+      .values({ ...employeeKey, effectiveFrom: '2026-01-01', jobTitleId: jobTitle.id });
+    expect((await getEmployeeScheduleRow(workplace)).jobTitle).toBe('Baker');
+  });
+
   it('omits employment dates', async () => {
     await setEmploymentDates({ startDate: '2020-03-04', lastWorkingDate: '2030-05-06' });
     expect(JSON.stringify(await getEmployeeScheduleRow(workplace))).not.toMatch(/2020-03-04|2030-05-06/);

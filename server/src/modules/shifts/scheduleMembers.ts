@@ -63,6 +63,7 @@ export function selectMembers(context: UserContext, date: LocalDate, condition: 
       contractMin: sql<number | null>`round(${term.contractHoursWeek} * 60)::int`,
       latestSiteId: latestShift.siteId,
       latestJobRole: latestShift.jobRole,
+      jobTitle: term.jobTitle,
     })
     .from(users)
     .leftJoin(hrRecords, eq(hrRecords.userId, users.id))

@@ -46,6 +46,7 @@ const ScheduleMemberSchema = z
   .object({
     ...AssigneeSchema.shape,
     contractMin: z.int().nullable(),
+    jobTitle: z.string().nullable(),
     latestSiteId: z.uuid().nullable(),
     latestJobRole: z.string().nullable(),
     shifts: z.array(ShiftSchema),
