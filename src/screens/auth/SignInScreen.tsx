@@ -54,7 +54,7 @@ export function SignInScreen() {
   });
   const { control, submit } = form;
   const isSignInRejected = getErrorResponse(form.submitError)?.code === 'account_not_active';
-  const credentialsHint = `Also check the organization code, your e-mail or username, and your ${mode === 'code' ? 'one-time code' : 'password'}.`;
+  const credentialsHint = `Also check the organization code, your e-mail or username, and your ${mode === 'code' ? 'one-time code, which works once and expires' : 'password'}.`;
 
   const switchMode = (nextMode: SignInMode) => {
     form.clearAllErrors();
