@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-export function useDisclosure() {
-  const [isOpen, setIsOpen] = useState(false);
+export function useDisclosure(isInitiallyOpen = false) {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   return { isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) };
 }

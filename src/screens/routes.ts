@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { OvertimePolicy, MonitorFilter, CheckpointKind, Role, User } from '../services/generated/api';
+import type {
+  AccountStatus,
+  OvertimePolicy,
+  MonitorFilter,
+  CheckpointKind,
+  Role,
+  User,
+} from '../services/generated/api';
 import type { LocalDate } from '../utils/dates';
 import type { DocumentsScreenParams } from './documents/screenParams';
 import type { HrScreenParams } from './hr/screenParams';
@@ -37,17 +44,17 @@ type ScreenParams = {
 
   // Administration
   Admin: undefined;
-  Accounts: undefined;
+  Accounts: { status: AccountStatus } | undefined;
   Account: { userId: string };
   AccountForm: { user?: User; role?: Role };
-  Teams: undefined;
+  Teams: { shouldOpenForm: boolean } | undefined;
   Team: { teamId: string };
-  Sites: undefined;
+  Sites: { shouldOpenForm: boolean } | undefined;
   Organization: undefined;
   OvertimeForm: { latestPolicy: OvertimePolicy };
   Permissions: undefined;
   AuditLog: undefined;
-  Checkpoints: { kind: CheckpointKind } | undefined;
+  Checkpoints: { kind: CheckpointKind; shouldOpenForm?: boolean } | undefined;
 } & HrScreenParams &
   DocumentsScreenParams &
   ScheduleScreenParams &

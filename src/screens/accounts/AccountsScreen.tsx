@@ -14,12 +14,13 @@ import { AccountRow } from './AccountRow';
 const STATUS_OPTIONS: Option<AccountStatus>[] = [
   { value: 'active', label: 'Active' },
   { value: 'pending_sign_in', label: 'Not joined' },
+  { value: 'unmanaged', label: 'No manager' },
   { value: 'deactivated', label: 'Deactivated' },
 ];
 
-export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>) {
+export function AccountsScreen({ route, navigation }: ScreenProps<'Accounts'>) {
   const [search, setSearch] = useState('');
-  const [status, setStatus] = useState<AccountStatus>('active');
+  const [status, setStatus] = useState<AccountStatus>(route.params?.status ?? 'active');
   const query = useUsers({ search, status });
   return (
     <ScreenFrame

@@ -13,13 +13,13 @@ import type { ScreenProps } from '../routes';
 import { describeManagers } from './describeManagers';
 import { TeamSheet } from './TeamSheet';
 
-export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
+export function TeamsScreen({ route, navigation }: ScreenProps<'Teams'>) {
   const query = useTeams();
-  const sheet = useDisclosure();
+  const sheet = useDisclosure(route.params?.shouldOpenForm);
   return (
     <Screen
       title="Teams"
-      subtitle={query.data && formatCount(query.data.length, 'team')}
+      subtitle={query.data?.length ? formatCount(query.data.length, 'team') : undefined}
       actions={<IconButton icon="add" label="Add team" variant="primary" onPress={sheet.open} />}
       onRefresh={query.refetch}
     >

@@ -10,16 +10,19 @@ import type { Site } from '../../services/generated/api';
 import { useSites } from '../../services/sites';
 import { formatCount } from '../../utils/text';
 import { QueryView } from '../common/QueryView';
+import type { ScreenProps } from '../routes';
 import { SiteSheet } from './SiteSheet';
 
-export function SitesScreen() {
+export function SitesScreen({ route }: ScreenProps<'Sites'>) {
   const query = useSites();
-  const [sheetProps, setSheetProps] = useState<{ site?: Site } | null>(null);
+  const [sheetProps, setSheetProps] = useState<{ site?: Site } | null>(
+    route.params?.shouldOpenForm ? {} : null,
+  );
   const addSite = () => setSheetProps({});
   return (
     <Screen
       title="Sites"
-      subtitle={query.data && formatCount(query.data.length, 'site')}
+      subtitle={query.data?.length ? formatCount(query.data.length, 'site') : undefined}
       actions={<IconButton icon="add" label="Add site" variant="primary" onPress={addSite} />}
       onRefresh={query.refetch}
     >

@@ -1,4 +1,5 @@
-import { groupBy, partition } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
 import { useState } from 'react';
 import { useTimeFormat } from '../../auth/useTimeFormat';
 import { Banner } from '../../components/Banner';
@@ -83,7 +84,7 @@ export function CheckpointsScreen({ route }: ScreenProps<'Checkpoints'>) {
   const query = useCheckpoints();
   const [kind, setKind] = useState(route.params?.kind ?? 'qr');
   const [selectedCheckpoint, setSelectedCheckpoint] = useState<Checkpoint | null>(null);
-  const createSheet = useDisclosure();
+  const createSheet = useDisclosure(route.params?.shouldOpenForm);
   const canCreate = useHasNfc() || kind === 'qr';
   const { icon, noun, emptyMessage } = CHECKPOINT_KINDS[kind];
 
@@ -101,7 +102,7 @@ export function CheckpointsScreen({ route }: ScreenProps<'Checkpoints'>) {
   return (
     <Screen
       title="Codes & tags"
-      subtitle="Where people check in and out"
+      subtitle="Where people check in"
       actions={
         canCreate && (
           <IconButton icon="add" label={`Add ${noun}`} variant="primary" onPress={createSheet.open} />

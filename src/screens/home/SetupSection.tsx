@@ -1,35 +1,35 @@
 import { useCurrentUser } from '../../auth/AuthContext';
-import { Card, ListCard } from '../../components/Card';
+import { ListCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconBox } from '../../components/IconBox';
-import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
-import { ProgressBar } from '../../components/ProgressBar';
 import { Section } from '../../components/Section';
 import { StatRow } from '../../components/StatRow';
-import { Text } from '../../components/Text';
 import type { SetupSummary } from '../../services/generated/api';
+import { WelcomeCard } from '../onboarding/WelcomeCard';
 import { useAppNavigation } from '../routes';
 
 function useSetupSteps(setup: SetupSummary) {
   const { navigate } = useAppNavigation();
+  const hasSite = setup.siteCount > 0;
+  const hasCheckpoint = setup.qrCodeCount + setup.nfcTagCount > 0;
   return [
     {
       title: 'Add a site',
       detail: 'A place where people work',
       icon: 'location-outline',
       tone: 'sky',
-      isDone: setup.siteCount > 0,
-      onPress: () => navigate('Sites'),
+      isDone: hasSite,
+      onPress: () => navigate('Sites', { shouldOpenForm: !hasSite }),
     },
     {
       title: 'Make a QR code',
       detail: 'Print it and post it at the entrance',
       icon: 'qr-code-outline',
       tone: 'indigo',
-      isDone: setup.qrCodeCount + setup.nfcTagCount > 0,
-      onPress: () => navigate('Checkpoints'),
+      isDone: hasCheckpoint,
+      onPress: () => navigate('Checkpoints', { kind: 'qr', shouldOpenForm: hasSite && !hasCheckpoint }),
     },
     {
       title: 'Add a manager',
@@ -45,7 +45,7 @@ function useSetupSteps(setup: SetupSummary) {
       icon: 'people-outline',
       tone: 'amber',
       isDone: setup.managedTeamCount > 0,
-      onPress: () => navigate('Teams'),
+      onPress: () => navigate('Teams', { shouldOpenForm: setup.teamCount === 0 }),
     },
     {
       title: 'Invite an employee',
@@ -93,17 +93,12 @@ export function SetupSection({ setup }: { setup: SetupSummary }) {
 
   return (
     <>
-      <Card>
-        <Column gap="xs">
-          <Text role="heading" variant="subtitle">
-            Set up {organization.name}
-          </Text>
-          <Text color="secondary">
-            {doneCount} of {steps.length} steps done. Then your people can check in.
-          </Text>
-        </Column>
-        <ProgressBar label="Set-up progress" value={doneCount} total={steps.length} />
-      </Card>
+      <WelcomeCard
+        title={`Set up ${organization.name}`}
+        message="Finish these steps, and your people can check in."
+        doneCount={doneCount}
+        stepCount={steps.length}
+      />
       <ListCard>
         {steps.map((step) => (
           <ListRow

@@ -7,6 +7,7 @@ import { IconBox } from '../../components/IconBox';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import type { Dashboard } from '../../services/generated/api';
+import { listAccountTodos } from '../accounts/listAccountTodos';
 import { listDocumentsTodos } from '../documents/listDocumentsTodos';
 import { listHrTodos } from '../hr/listHrTodos';
 import { listOnboardingTodos } from '../onboarding/listOnboardingTodos';
@@ -22,6 +23,7 @@ const COLLAPSED_ITEM_COUNT = 5;
 /** In display order: what affects pay comes first. */
 const TODO_SOURCES = [
   listReviewTodos,
+  listAccountTodos,
   listScheduleTodos,
   listOnboardingTodos,
   listDocumentsTodos,

@@ -140,3 +140,20 @@ it('records the changed fields in the audit log', async () => {
     }),
   );
 });
+
+describe('GET /users?status=unmanaged', () => {
+  const listUnmanagedIds = async (client) =>
+    (await client.get('/users', { status: 'unmanaged' })).body.items.map(({ id }) => id);
+
+  it('lists only the employee who is in no managed team', async () => {
+    const workplace = await createTestWorkplace();
+    const user = await createTestUser(workplace);
+    expect(await listUnmanagedIds(workplace.admin)).toEqual([user.id]);
+  });
+
+  it('lists an employee whose only manager is deactivated', async () => {
+    const workplace = await createTestWorkplace();
+    await workplace.admin.post(`/users/${workplace.manager.id}/deactivate`);
+    expect(await listUnmanagedIds(workplace.admin)).toEqual([workplace.employee.id]);
+  });
+});

@@ -59,7 +59,10 @@ export const UserPageSchema = createPageSchema('UserPage', UserSchema);
 
 export const UserQuerySchema = z.object({
   search: SearchSchema,
-  status: z.enum(['active', 'pending_sign_in', 'deactivated']).openapi('AccountStatus').optional(),
+  status: z
+    .enum(['active', 'pending_sign_in', 'unmanaged', 'deactivated'])
+    .openapi('AccountStatus')
+    .optional(),
   role: RoleSchema.optional(),
   teamId: IdSchema.optional(),
   ...createPageQueryShape(NameCursorSchema),

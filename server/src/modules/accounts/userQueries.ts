@@ -1,4 +1,5 @@
-import { or, and, arrayContains, eq, isNull, sql } from 'drizzle-orm';
+import { or, and, arrayContains, eq, isNull, notExists, sql } from 'drizzle-orm';
+import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { UserContext } from '../../context.js';
 import { buildSearchCondition } from '../../db/queries.js';
 import { teamMembers, users } from '../../db/schema/accounts.js';
@@ -22,9 +23,33 @@ const userColumns = {
   >`array(select ${teamMembers.teamId} from ${teamMembers} where ${teamMembers.userId} = ${users.id} order by 1)`,
 };
 
+const managerMemberships = alias(teamMembers, 'manager_memberships');
+const managers = alias(users, 'managers');
+
+/** Active employees in no team with an active manager, whom only an admin can schedule or approve. */
+export const UNMANAGED_EMPLOYEE_CONDITION = and(
+  eq(users.active, true),
+  arrayContains(users.roles, ['employee']),
+  notExists(
+    new QueryBuilder({ casing: 'snake_case' })
+      .select({ teamId: teamMembers.teamId })
+      .from(teamMembers)
+      .innerJoin(managerMemberships, eq(managerMemberships.teamId, teamMembers.teamId))
+      .innerJoin(managers, eq(managers.id, managerMemberships.userId))
+      .where(
+        and(
+          eq(teamMembers.userId, users.id),
+          eq(managerMemberships.isManager, true),
+          eq(managers.active, true),
+        ),
+      ),
+  ),
+);
+
 const STATUS_CONDITIONS = {
   active: eq(users.active, true),
   pending_sign_in: and(eq(users.active, true), isNull(credentials.userId)),
+  unmanaged: UNMANAGED_EMPLOYEE_CONDITION,
   deactivated: eq(users.active, false),
 };
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { publishTestShift, recordSession } from '../../../test/attendanceFactories.js';
-import { createTestWorkplace } from '../../../test/factories.js';
+import { createTestUser, createTestWorkplace } from '../../../test/factories.js';
 
 it("sums the current week's worked and planned minutes", async () => {
   const workplace = await createTestWorkplace();
@@ -22,4 +22,10 @@ it('counts the set-up records for an admin', async () => {
     accountCount: 3,
     pendingSignInCount: 0,
   });
+});
+
+it('counts the employees without a manager', async () => {
+  const workplace = await createTestWorkplace();
+  await createTestUser(workplace);
+  expect((await workplace.admin.get('/dashboard')).body.setup.unmanagedEmployeeCount).toBe(1);
 });

@@ -4,6 +4,7 @@ import { getSingleRow } from '../../db/queries.js';
 import { teamMembers, teams, users } from '../../db/schema/accounts.js';
 import { credentials } from '../../db/schema/auth.js';
 import { checkpoints, sites } from '../../db/schema/organization.js';
+import { UNMANAGED_EMPLOYEE_CONDITION } from '../accounts/userQueries.js';
 
 export async function getSetupSummary({ db, currentUser: { orgId } }: UserContext) {
   const isActiveCheckpoint = and(eq(checkpoints.orgId, orgId), eq(checkpoints.status, 'active'));
@@ -22,6 +23,7 @@ export async function getSetupSummary({ db, currentUser: { orgId } }: UserContex
     managedTeamCount: getSingleRow(managedTeams).count,
     accountCount: await db.$count(users, isActiveUser),
     employeeCount: await db.$count(users, and(isActiveUser, arrayContains(users.roles, ['employee']))),
+    unmanagedEmployeeCount: await db.$count(users, and(eq(users.orgId, orgId), UNMANAGED_EMPLOYEE_CONDITION)),
     managerCount: await db.$count(users, and(isActiveUser, arrayContains(users.roles, ['manager']))),
     pendingSignInCount: await db.$count(users, and(isActiveUser, hasNeverSignedIn)),
   };

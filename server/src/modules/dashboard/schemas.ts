@@ -21,6 +21,7 @@ const SetupSummarySchema = z
     managedTeamCount: z.int(),
     accountCount: z.int(),
     employeeCount: z.int(),
+    unmanagedEmployeeCount: z.int(),
     managerCount: z.int(),
     pendingSignInCount: z.int(),
   })
