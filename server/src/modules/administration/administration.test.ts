@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { getTimesheets, recordSession } from '../../../test/attendanceFactories.js';
 import {
   buildUserInput,
+  createTestOrganization,
   createTestUser,
   createTestWorkplace,
   expectSuccess,
@@ -32,6 +33,12 @@ describe('permissions', () => {
     expect(items.filter((item) => !item.isDefault)).toMatchObject([{ role: 'finance', key: 'audit.view' }]);
   });
 
+  it('keeps a change when another organization resets the role', async () => {
+    await setPermission('manager', 'attendance.view', false);
+    await (await createTestOrganization()).admin.delete('/permissions/manager');
+    expect(await workplace.manager.get('/attendance/monitor')).toMatchObject({ status: 403 });
+  });
+
   it('keeps permission.manage for admin', async () => {
     expect(await setPermission('admin', 'permission.manage', false)).toMatchObject({
       body: { code: 'permission_required' },
@@ -55,6 +62,16 @@ describe('account.manage granted to managers', () => {
     expect(
       await workplace.manager.post('/users', buildUserInput({ teamIds: [workplace.team.id] })),
     ).toMatchObject({ status: 200 });
+  });
+
+  it("refuses to change the manager's own roles", async () => {
+    const { manager } = workplace;
+    const user = await expectSuccess(manager.get(`/users/${manager.id}`));
+    expect(
+      await manager.put(`/users/${manager.id}`, { ...user, roles: ['manager', 'employee'] }),
+    ).toMatchObject({
+      body: { code: 'privileged_account' },
+    });
   });
 
   it('refuses to change who manages a team', async () => {

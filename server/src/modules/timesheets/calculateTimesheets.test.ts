@@ -1,6 +1,7 @@
 import { sum, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { buildPolicy } from '../../../test/ruleFactories.js';
 import { addDaysToDate } from '../../utils/time.js';
 import { calculateTimesheets } from './calculateTimesheets.js';
 
@@ -27,4 +28,14 @@ it("gives a week's overtime by the formula max(0, worked - threshold - daily ove
     },
   );
   fc.assert(property, { seed: 20260601, numRuns: 1000 });
+});
+
+it('marks a day late when one of its shifts is', () => {
+  const shiftTotals = [true, false].map((late) => ({
+    date: '2026-06-01',
+    workedMin: 240,
+    breakMin: 0,
+    late,
+  }));
+  expect(calculateTimesheets(shiftTotals, [buildPolicy()])).toMatchObject([{ late: true }]);
 });
