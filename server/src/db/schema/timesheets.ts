@@ -87,6 +87,9 @@ export const timesheets = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.date] }),
     index('timesheets_org_index').on(table.orgId, table.date, table.userId),
+    index('timesheets_unapproved_index')
+      .on(table.orgId, table.date, table.userId)
+      .where(sql`not is_approved`),
   ],
 );
 

@@ -1,0 +1,1 @@
+CREATE INDEX "timesheets_unapproved_index" ON "timesheets" USING btree ("org_id","date","user_id") WHERE not is_approved;
