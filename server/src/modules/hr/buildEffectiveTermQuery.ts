@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
-import { QueryBuilder, type PgColumn } from 'drizzle-orm/pg-core';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { queryBuilder } from '../../db/connection.js';
 import { departments, employmentTerms, jobTitles } from '../../db/schema/hr.js';
 import type { LocalDate } from '../../utils/time.js';
 
@@ -9,7 +10,7 @@ import type { LocalDate } from '../../utils/time.js';
  */
 export function buildEffectiveTermQuery(userIdColumn: PgColumn, date: LocalDate) {
   const { effectiveFrom, jobTitleId, departmentId, employmentType, contractHoursWeek } = employmentTerms;
-  return new QueryBuilder({ casing: 'snake_case' })
+  return queryBuilder
     .select({
       effectiveFrom,
       jobTitleId,

@@ -1,6 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
+import { queryBuilder } from '../../db/connection.js';
 import { users } from '../../db/schema/accounts.js';
 import { hrRecords } from '../../db/schema/hr.js';
 import { onboardingRuns, onboardingRunSteps } from '../../db/schema/onboarding.js';
@@ -11,7 +11,7 @@ import type { ProgressStatus } from './schemas.js';
 
 /** An onboarding step assigns its course to the new hire while it is pending. */
 export function selectPendingCourseSteps() {
-  return new QueryBuilder({ casing: 'snake_case' })
+  return queryBuilder
     .select({ userId: onboardingRuns.userId, courseId: onboardingRunSteps.courseId })
     .from(onboardingRuns)
     .innerJoin(onboardingRunSteps, eq(onboardingRunSteps.runId, onboardingRuns.id))
