@@ -14,12 +14,14 @@ interface DetailGridProps {
   details: Detail[];
   /** Centres all details in one row, instead of two columns. */
   isSingleRow?: boolean;
+  /** Drops the tinted panel, for a card that holds nothing else. */
+  isPlain?: boolean;
 }
 
-export function DetailGrid({ details, isSingleRow }: DetailGridProps) {
+export function DetailGrid({ details, isSingleRow, isPlain }: DetailGridProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.grid, !isSingleRow && styles.wrapping]}>
+    <View style={[styles.grid, !isPlain && styles.panel, !isSingleRow && styles.wrapping]}>
       {details.map(({ label, value, isFullWidth }) => (
         <View
           key={label}
@@ -39,13 +41,8 @@ export function DetailGrid({ details, isSingleRow }: DetailGridProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  grid: {
-    flexDirection: 'row',
-    rowGap: SPACING.md,
-    padding: 14,
-    borderRadius: RADIUS.field,
-    backgroundColor: colors.page,
-  },
+  grid: { flexDirection: 'row', rowGap: SPACING.md },
+  panel: { padding: 14, borderRadius: RADIUS.field, backgroundColor: colors.page },
   wrapping: { flexWrap: 'wrap' },
   gridCell: { width: '50%', paddingRight: SPACING.sm },
   fullWidth: { width: '100%' },

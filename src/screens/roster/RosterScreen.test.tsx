@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { buildErrorFault } from '../../../dev/fake-api/FakeApi';
 import { buildClockShift, buildShiftDetail } from '../../../dev/fake-api/shiftFixtures';
 import {
   expectText,
@@ -72,6 +73,15 @@ it("shows a shift's colleagues and recorded times", async () => {
   await pressButton(/09:00 – 17:00/);
   await expectText('Jon Weber');
   await expectText('Checked in 09:00');
+});
+
+it("shows a server error for a shift's details without refetching in a loop", async () => {
+  phone.api.setResponse(`GET /shifts/${shift.id}`, buildShiftDetail(shift));
+  phone.api.queueFaults(`GET /shifts/${shift.id}`, buildErrorFault(500, 'internal_error'));
+  await openRoster({ shifts: [shift] });
+  await pressButton(/09:00 – 17:00/);
+  await expectText('Could not load this');
+  expect(phone.api.listRequestBodies(`GET /shifts/${shift.id}`)).toHaveLength(1);
 });
 
 describe('offline, before the roster was ever loaded', () => {

@@ -62,7 +62,19 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
     onDraftDeleted: () => navigation.goBack(),
   });
   const assignee = query.data?.assignee;
-  const isUnavailable = !query.data && (query.isPending || isConnectionError(query.error));
+  const isOffline = !query.data && isConnectionError(query.error);
+  const storedSummary = storedShift && (
+    <>
+      <ShiftHeaderCard shift={storedShift} hasStatus={false} />
+      <ShiftPlanCard shift={storedShift} />
+    </>
+  );
+  const skeleton = (
+    <>
+      {storedSummary ?? <CardSkeleton bodyHeight={56} />}
+      <ListSkeleton rowCount={3} />
+    </>
+  );
 
   return (
     <Screen
@@ -70,23 +82,18 @@ export function ShiftScreen({ navigation, route }: ScreenProps<'Shift'>) {
       subtitle={assignee?.id === userId ? undefined : assignee?.displayName}
       onRefresh={query.refetch}
     >
-      {isUnavailable && storedShift ? (
+      {isOffline && storedSummary ? (
         <>
-          <ShiftHeaderCard shift={storedShift} hasStatus={false} />
-          <ShiftPlanCard shift={storedShift} />
-          {query.isPending ? (
-            <ListSkeleton rowCount={3} />
-          ) : (
-            <Banner
-              tone="amber"
-              icon="cloud-offline-outline"
-              message="Colleagues and recorded times show when you are online."
-              action={{ label: 'Retry', onPress: query.refetch }}
-            />
-          )}
+          {storedSummary}
+          <Banner
+            tone="amber"
+            icon="cloud-offline-outline"
+            message="Colleagues and recorded times show when you are online."
+            action={{ label: 'Retry', onPress: query.refetch }}
+          />
         </>
       ) : (
-        <QueryView query={query} skeleton={<CardSkeleton bodyHeight={200} />}>
+        <QueryView query={query} skeleton={skeleton}>
           {(detail) => (
             <ShiftContent
               detail={detail}

@@ -43,6 +43,7 @@ export function ShiftPlanCard({ shift }: { shift: Shift }) {
   return (
     <Card>
       <DetailGrid
+        isPlain
         details={[
           { label: 'Planned hours', value: formatDuration(sumPlannedMinutes([shift])) },
           {
