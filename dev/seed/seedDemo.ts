@@ -14,6 +14,7 @@ import { connectClientToApp } from './seedServer';
 import { seedShifts } from './seedShifts';
 import { seedTickets } from './seedTickets';
 import { seedTraining } from './seedTraining';
+import { sortNotifications } from './sortNotifications';
 import { DEMO_ORG_CODE, TEST_LOGINS } from './testLogins';
 
 const FOREIGN_CODES: DemoCode[] = [
@@ -25,7 +26,8 @@ const FOREIGN_CODES: DemoCode[] = [
   { method: 'nfc', label: 'Foreign: unregistered tag', value: '04C8D1226B7F90' },
 ];
 
-async function createDemoOrganizationIfMissing(dependencies: Dependencies): Promise<void> {
+/** Returns whether it was missing. */
+async function createDemoOrganizationIfMissing(dependencies: Dependencies): Promise<boolean> {
   const adminEmail = buildEmail(TEST_LOGINS.admin);
   const { timeZone: timezone } = Intl.DateTimeFormat().resolvedOptions();
   try {
@@ -37,15 +39,17 @@ async function createDemoOrganizationIfMissing(dependencies: Dependencies): Prom
       adminName: 'Alex Morgan',
     });
     await seedAccounts(adminEmail, code);
+    return true;
   } catch (error) {
     if (!(error instanceof ApiError && error.code === 'org_code_taken')) throw error;
+    return false;
   }
 }
 
 /** Safe to repeat: each step adds only what is missing. Returns the codes for the fake scanner. */
 export async function seedDemo(dependencies: Dependencies): Promise<DemoCode[]> {
   connectClientToApp({ ...dependencies, mailer: null });
-  await createDemoOrganizationIfMissing(dependencies);
+  const isNewOrganization = await createDemoOrganizationIfMissing(dependencies);
   const demo = await loadDemoOrganization();
 
   await Promise.all(
@@ -62,6 +66,7 @@ export async function seedDemo(dependencies: Dependencies): Promise<DemoCode[]> 
   await seedOnboarding(demo);
   await seedTickets(demo);
   await seedTraining(demo);
+  if (isNewOrganization) await sortNotifications(dependencies.db);
 
   const codes = demo.checkpoints.map((checkpoint) =>
     buildDemoCode(checkpoint.status === 'active' ? 'Active' : 'Revoked', checkpoint),
