@@ -64,14 +64,14 @@ export function describeAction(action: string): string {
   return ACTION_LABELS[action] ?? upperFirst(action.replace(/[._]/g, ' '));
 }
 
-/** Omits a field that has no label, such as an id. */
+/** Omits a field that has no label, such as an id, and one that stayed empty. */
 export function describeChanges(changes: RecordChange[]): { label: string; text: string }[] {
   return changes.flatMap(({ field, oldValues, newValues }) => {
     const {
       label = CHANGE_FIELD_LABELS[field],
       formatValue = (value: string) => formatFieldValue(field, value),
     } = OTHER_FIELDS[field] ?? {};
-    if (!label) return [];
+    if (!label || oldValues.length + newValues.length === 0) return [];
     const newText = newValues.map(formatValue).join(', ') || 'cleared';
     return {
       label,
