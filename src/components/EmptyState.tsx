@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import type { Tone } from '../theme/colors';
 import { createStyles, useColors } from '../theme/ThemeContext';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -16,18 +17,22 @@ export interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, tone = 'indigo', children }: EmptyStateProps) {
+export function EmptyState({ icon: iconName, title, message, tone = 'indigo', children }: EmptyStateProps) {
   const styles = useStyles();
   const backgroundColor = useColors().tones[tone].background;
+  const isCompact = useIsShortWindow();
+  const icon = <Icon name={iconName} size={32} color={tone} />;
   return (
-    <View style={styles.container}>
-      <View style={styles.illustration}>
-        <View style={[styles.outerCircle, { backgroundColor }]} />
-        <View style={[styles.innerCircle, { backgroundColor }]} />
-        <View style={styles.iconCard}>
-          <Icon name={icon} size={32} color={tone} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      {isCompact ? (
+        <View style={[styles.compactIconBox, { backgroundColor }]}>{icon}</View>
+      ) : (
+        <View style={styles.illustration}>
+          <View style={[styles.outerCircle, { backgroundColor }]} />
+          <View style={[styles.innerCircle, { backgroundColor }]} />
+          <View style={styles.iconCard}>{icon}</View>
         </View>
-      </View>
+      )}
       <Column gap="sm" style={styles.text}>
         <Text role="heading" variant="subtitle" isCentered>
           {title}
@@ -49,6 +54,8 @@ const useStyles = createStyles((colors) => ({
     gap: SPACING.lg,
     paddingVertical: SPACING.xl,
   },
+  compactContainer: { gap: SPACING.md, paddingVertical: SPACING.sm },
+  compactIconBox: { padding: SPACING.lg, borderRadius: RADIUS.card },
   illustration: { width: 168, height: 168, alignItems: 'center', justifyContent: 'center' },
   outerCircle: { position: 'absolute', width: 168, height: 168, borderRadius: RADIUS.full, opacity: 0.5 },
   innerCircle: { position: 'absolute', width: 124, height: 124, borderRadius: RADIUS.full },
@@ -61,5 +68,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: `0 4px 14px ${colors.shadow}`,
   },
-  text: { width: '100%', maxWidth: 300 },
+  text: { width: '100%', maxWidth: 280 },
 }));

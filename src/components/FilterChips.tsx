@@ -5,8 +5,37 @@ import type { ChoiceProps } from './SegmentedControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function FilterChips<Value>({ options, value, onChange }: ChoiceProps<Value>) {
+interface FilterChipsProps<Value> extends ChoiceProps<Value> {
+  /** Shows every option at once, instead of one scrolling line. */
+  canWrap?: boolean;
+}
+
+export function FilterChips<Value>({ options, value, canWrap, onChange }: FilterChipsProps<Value>) {
   const styles = useStyles();
+  const chips = options.map((option) => {
+    const isSelected = option.value === value;
+    return (
+      <Touchable
+        key={String(option.value)}
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => onChange(option.value)}
+        style={styles.target}
+      >
+        <View style={[styles.chip, isSelected && styles.selected]}>
+          <Text variant="detailStrong" color={isSelected ? 'card' : 'secondary'}>
+            {option.label}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  });
+  if (canWrap)
+    return (
+      <View role="radiogroup" style={styles.wrapping}>
+        {chips}
+      </View>
+    );
   return (
     <ScrollView
       horizontal
@@ -16,24 +45,7 @@ export function FilterChips<Value>({ options, value, onChange }: ChoiceProps<Val
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.chip, isSelected && styles.selected]}>
-              <Text variant="detailStrong" color={isSelected ? 'card' : 'secondary'}>
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {chips}
     </ScrollView>
   );
 }
@@ -41,6 +53,7 @@ export function FilterChips<Value>({ options, value, onChange }: ChoiceProps<Val
 const useStyles = createStyles((colors) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg, marginVertical: -3 },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginVertical: -3 },
   target: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
   chip: {
     paddingHorizontal: 14,

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/tokens';
 import { Icon } from './Icon';
-import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,18 +20,20 @@ export function ListRow({ title, detail, leading, trailing, onPress, children }:
   const content = (
     <View style={styles.row}>
       {leading}
-      <Column isFlexible>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="detail" color="secondary" numberOfLines={3}>
-            {detail}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
-        {children}
-      </Column>
-      {trailing || (onPress && <Icon name="chevron-forward" size={18} color="secondary" />)}
+          {detail ? (
+            <Text variant="detail" color="secondary" numberOfLines={3}>
+              {detail}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {trailing || (onPress && <Icon name="chevron-forward" size={18} color="secondary" />)}
+      </View>
     </View>
   );
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
@@ -46,4 +47,14 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  // A wide `trailing` moves under the text instead of narrowing it below `flexBasis`.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
 });

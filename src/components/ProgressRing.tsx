@@ -23,6 +23,8 @@ export function ProgressRing({ size, strokeWidth, trackColor, segments, children
   const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
   // Round caps extend past a dash, so each segment is shortened to leave a gap.
   const inset = strokeWidth * 0.6;
+  const buildDashArray = (fraction: number) =>
+    fraction >= 1 ? undefined : [Math.max(0.1, fraction * circumference - 2 * inset), circumference];
   return (
     <View style={[styles.container, { width: size, height: size, padding: strokeWidth }]}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.rotation]}>
@@ -34,7 +36,7 @@ export function ProgressRing({ size, strokeWidth, trackColor, segments, children
               {...circleProps}
               stroke={color}
               strokeLinecap="round"
-              strokeDasharray={[Math.max(0.1, (end - start) * circumference - 2 * inset), circumference]}
+              strokeDasharray={buildDashArray(end - start)}
               strokeDashoffset={-(start * circumference + inset)}
             />
           ))}

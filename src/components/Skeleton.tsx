@@ -42,11 +42,51 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
 }
 
 export function CardSkeleton({ bodyHeight }: { bodyHeight: number }) {
+  const styles = useStyles();
   return (
     <SkeletonPulse>
       <Card>
         <SkeletonBlock width="40%" height={16} />
-        <SkeletonBlock width="100%" height={bodyHeight} />
+        <View style={[styles.panel, { height: bodyHeight }]} />
+      </Card>
+    </SkeletonPulse>
+  );
+}
+
+export function PersonCardSkeleton() {
+  const styles = useStyles();
+  return (
+    <SkeletonPulse>
+      <Card>
+        <Row gap="md">
+          <View style={styles.avatar} />
+          <Column gap="sm" isFlexible>
+            <SkeletonBlock width="65%" height={20} />
+            <SkeletonBlock width="45%" height={12} />
+          </Column>
+        </Row>
+        <View style={[styles.panel, styles.details]} />
+      </Card>
+    </SkeletonPulse>
+  );
+}
+
+/** Rows of seven days. */
+export function WeekGridSkeleton({ rowCount }: { rowCount: number }) {
+  const styles = useStyles();
+  return (
+    <SkeletonPulse>
+      <Card>
+        <SkeletonBlock width="40%" height={16} />
+        <Column gap="xs">
+          {range(rowCount).map((rowIndex) => (
+            <Row key={rowIndex} gap="xs">
+              {range(7).map((dayIndex) => (
+                <View key={dayIndex} style={[styles.panel, styles.dayCell]} />
+              ))}
+            </Row>
+          ))}
+        </Column>
       </Card>
     </SkeletonPulse>
   );
@@ -54,5 +94,9 @@ export function CardSkeleton({ bodyHeight }: { bodyHeight: number }) {
 
 const useStyles = createStyles((colors) => ({
   block: { borderRadius: RADIUS.small, backgroundColor: colors.border },
+  panel: { borderRadius: RADIUS.small, backgroundColor: colors.input },
+  avatar: { width: 64, height: 64, borderRadius: RADIUS.full, backgroundColor: colors.border },
+  details: { height: 120 },
+  dayCell: { flex: 1, height: 46 },
   row: { paddingVertical: SPACING.md },
 }));

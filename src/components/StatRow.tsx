@@ -35,5 +35,5 @@ export function StatRow({ stats }: { stats: Stat[] }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   cell: { flex: 1 },
-  card: { flexGrow: 1, gap: 0, paddingVertical: SPACING.md, paddingLeft: SPACING.md, paddingRight: 2 },
+  card: { flexGrow: 1, gap: 0, paddingVertical: SPACING.md, paddingLeft: 10, paddingRight: 2 },
 });

@@ -1,19 +1,29 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { createStyles } from '../theme/ThemeContext';
+import Svg, { Path } from 'react-native-svg';
+import { createStyles, useColors } from '../theme/ThemeContext';
 import { RADIUS, SPACING } from '../theme/tokens';
-import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 
 export function SuccessHeader({ title, message }: { title: string; message: string }) {
   const styles = useStyles();
+  const colors = useColors();
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <Column gap="xs" isCentered>
-      <View style={styles.outerCircle}>
+      <View aria-hidden style={styles.outerCircle}>
         <View style={styles.innerCircle}>
-          <Icon name="checkmark" size={36} color="card" />
+          <Svg width={30} height={24}>
+            <Path
+              d="M3 13l8 8L27 3"
+              fill="none"
+              stroke={colors.card}
+              strokeWidth={4}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          </Svg>
         </View>
       </View>
       <Text role="heading" variant="title" isCentered>

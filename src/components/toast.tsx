@@ -35,17 +35,18 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.xs} />;
 }
 
 const useStyles = createStyles((colors) => ({
   toast: {
-    maxWidth: '92%',
+    alignSelf: 'stretch',
+    marginHorizontal: SPACING.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: 14,
+    paddingVertical: SPACING.lg,
     borderRadius: RADIUS.button,
     borderWidth: 1,
     borderColor: colors.border,

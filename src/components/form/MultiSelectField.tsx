@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { Button } from '../Button';
+import type { IconName } from '../Icon';
 import type { Option } from '../OptionRow';
 import { Sheet } from '../sheet/Sheet';
 import { CheckboxListField } from './CheckboxListField';
@@ -10,6 +11,7 @@ import { PickerField } from './PickerField';
 
 interface MultiSelectFieldProps<Values extends FieldValues> extends FieldProps<Values, string[]> {
   options: Option<string>[];
+  icon?: IconName;
   placeholder?: string;
   sheetSubtitle?: string;
   /** Shown in the sheet while `options` is empty. */

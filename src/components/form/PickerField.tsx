@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -41,7 +41,11 @@ export function PickerField({
           <Text color={valueText ? 'text' : 'secondary'} numberOfLines={2} style={styles.value}>
             {text}
           </Text>
-          {hasChevron && !onClear && <Icon name="chevron-down" size={18} color="secondary" />}
+          {hasChevron && !onClear && (
+            <View style={styles.chevron}>
+              <Icon name="chevron-down" size={18} color="secondary" />
+            </View>
+          )}
         </Touchable>
         {onClear && (
           <IconButton icon="close-circle" label={`Clear ${label}`} variant="plain" onPress={onClear} />
@@ -61,4 +65,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
   },
   value: { flex: 1 },
+  chevron: { marginRight: SPACING.xs },
 });

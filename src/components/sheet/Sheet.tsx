@@ -4,6 +4,7 @@ import { use, useEffect, useId, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { SPACING } from '../../theme/tokens';
+import { Divider } from '../Card';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
@@ -71,6 +72,7 @@ export function Sheet({
           onClose={onClose}
         >
           {hasList ? children : <SheetScrollView>{children}</SheetScrollView>}
+          {hasList && <Divider />}
           {footer ? (
             <Column gap="sm" style={styles.footer}>
               {footer}

@@ -4,7 +4,7 @@ import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
 import { PersonCard } from '../../components/PersonCard';
 import { Screen } from '../../components/screen/Screen';
-import { CardSkeleton } from '../../components/Skeleton';
+import { PersonCardSkeleton } from '../../components/Skeleton';
 import type { User } from '../../services/generated/api';
 import { useTeams } from '../../services/teams';
 import { useUser } from '../../services/users';
@@ -67,7 +67,7 @@ export function AccountScreen({ route, navigation }: ScreenProps<'Account'>) {
         )
       }
     >
-      <QueryView query={query} skeleton={<CardSkeleton bodyHeight={220} />}>
+      <QueryView query={query} skeleton={<PersonCardSkeleton />}>
         {(user) => <AccountDetails user={user} />}
       </QueryView>
     </Screen>

@@ -46,7 +46,7 @@ export function OvertimeExample({
     overtimeWeeklyMin: overtimeWeeklyMin ?? undefined,
   });
   return (
-    <QueryView query={query} skeleton={<CardSkeleton bodyHeight={220} />}>
+    <QueryView query={query} isSection skeleton={<CardSkeleton bodyHeight={220} />}>
       {({ days }) => (
         <Card style={styles.card}>
           <TableRow

@@ -5,7 +5,7 @@ import { Touchable } from '../../components/Touchable';
 import type { Timesheet } from '../../services/generated/api';
 import type { Tone } from '../../theme/colors';
 import { createStyles, useColors } from '../../theme/ThemeContext';
-import { RADIUS, SIZES } from '../../theme/tokens';
+import { SIZES } from '../../theme/tokens';
 import { formatDate, type LocalDate } from '../../utils/dates';
 import { formatCompactDuration, formatDuration } from '../../utils/duration';
 import { useAppNavigation } from '../routes';
@@ -73,7 +73,8 @@ const useStyles = createStyles((colors) => ({
     minHeight: SIZES.touchTarget + 2,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.small,
+    borderRadius: 10,
+    backgroundColor: colors.page,
   },
   today: { borderWidth: 1.5, borderColor: colors.accent },
   badge: { position: 'absolute', top: 0, right: 0 },

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SvgXml } from 'react-native-svg';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { LOGO_SVG } from '../../theme/logo';
 import { createStyles } from '../../theme/ThemeContext';
 import { SIZES, SPACING } from '../../theme/tokens';
@@ -20,16 +21,22 @@ export function AuthLayout({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsShortWindow();
+  const logoSize = isCompact ? 44 : 60;
   return (
-    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View style={[styles.page, { paddingTop: insets.top }]}>
       <KeyboardAwareScrollView
         bottomOffset={SIZES.button * 2}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          isCompact && styles.compactContent,
+          { paddingBottom: insets.bottom + SPACING.xl },
+        ]}
       >
-        <SvgXml xml={LOGO_SVG} width={60} height={60} />
+        <SvgXml xml={LOGO_SVG} width={logoSize} height={logoSize} />
         <Column gap="xs">
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={isCompact ? 'subtitle' : 'title'}>
             {title}
           </Text>
           <Text color="secondary">{message}</Text>
@@ -43,4 +50,5 @@ export function AuthLayout({
 const useStyles = createStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, padding: 24 },
+  compactContent: { gap: SPACING.lg, paddingTop: SPACING.md },
 }));

@@ -2,6 +2,7 @@ import { useTimeFormat } from '../../auth/useTimeFormat';
 import { Pill } from '../../components/Pill';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useNow } from '../../hooks/useNow';
 import { getCheckInOpeningMs, getClockStatus } from '../../offline/clockState';
 import type { ClockShift, OpenSession } from '../../services/generated/api';
@@ -28,6 +29,7 @@ function buildRingSegments(session: OpenSession, shift: ClockShift | null, nowMs
 
 export function ClockDial({ clock: { snapshot, session } }: { clock: Clock }) {
   const colors = useColors();
+  const isCompact = useIsShortWindow();
   const nowMs = useNow(1000);
   const { formatTime, getDate } = useTimeFormat();
   const isOverdue = session !== null && nowMs >= Date.parse(session.deadline);
@@ -46,8 +48,8 @@ export function ClockDial({ clock: { snapshot, session } }: { clock: Clock }) {
 
   return (
     <ProgressRing
-      size={212}
-      strokeWidth={13}
+      size={isCompact ? 172 : 212}
+      strokeWidth={isCompact ? 10 : 13}
       trackColor={colors.input}
       segments={runningSession ? buildRingSegments(runningSession, shift, nowMs, colors.accent) : []}
     >
@@ -56,7 +58,7 @@ export function ClockDial({ clock: { snapshot, session } }: { clock: Clock }) {
       ) : (
         <Pill {...CLOCK_STATUS_PILLS[getClockStatus(session)]} />
       )}
-      <Text role="timer" variant="figure" isTabular allowFontScaling={false}>
+      <Text role="timer" variant={isCompact ? 'title' : 'figure'} isTabular allowFontScaling={false}>
         {runningSession ? formatTimer(calculateTimerMs(runningSession, nowMs)) : formatTime(nowMs)}
       </Text>
       <Text variant="detail" color="secondary" isCentered maxFontSizeMultiplier={1.2}>

@@ -1,10 +1,13 @@
+import { StyleSheet } from 'react-native';
 import { useTimeFormat } from '../../auth/useTimeFormat';
 import { IconBox } from '../../components/IconBox';
+import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Pill, type PillProps } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { EventReview } from '../../services/generated/api';
+import { SPACING } from '../../theme/tokens';
 import { formatDate, type LocalDate } from '../../utils/dates';
 import { countMinutes, formatDuration } from '../../utils/duration';
 import { joinDetails } from '../../utils/text';
@@ -38,6 +41,7 @@ export function ClockEntryRow({ entry, impliedDate }: ClockEntryRowProps) {
   const canRequestCorrection = rejectReason !== null && rejectReason !== 'duplicate';
   const { title, icon, tone } = EVENT_TYPES[entry.type];
   const date = getDate(occurredAt);
+  const pill = <Pill {...(review ? REVIEW_PILLS[review] : SYNC_STATE_PILLS[entry.syncState])} />;
   return (
     <>
       <ListRow
@@ -48,19 +52,22 @@ export function ClockEntryRow({ entry, impliedDate }: ClockEntryRowProps) {
           entry.checkpointLabel,
         )}
         leading={<IconBox icon={icon} tone={tone} />}
-        trailing={<Pill {...(review ? REVIEW_PILLS[review] : SYNC_STATE_PILLS[entry.syncState])} />}
+        trailing={!rejectReason && pill}
         onPress={canRequestCorrection ? requestSheet.open : undefined}
       >
         {rejectReason && (
-          <Text variant="detail" color="red">
-            {REJECT_REASON_TEXTS[rejectReason]}
-            {canRequestCorrection && isOnServer && ' Your manager will review it.'}
-          </Text>
-        )}
-        {canRequestCorrection && (
-          <Text variant="detailStrong" color="accent">
-            Request a correction
-          </Text>
+          <Column gap="xs" style={styles.rejection}>
+            {pill}
+            <Text variant="detail" color="red">
+              {REJECT_REASON_TEXTS[rejectReason]}
+              {canRequestCorrection && isOnServer && ' Your manager will review it.'}
+            </Text>
+            {canRequestCorrection && (
+              <Text variant="detailStrong" color="accent">
+                Request a correction
+              </Text>
+            )}
+          </Column>
         )}
       </ListRow>
       {requestSheet.isOpen && (
@@ -72,3 +79,5 @@ export function ClockEntryRow({ entry, impliedDate }: ClockEntryRowProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ rejection: { alignItems: 'flex-start', paddingTop: SPACING.xs } });

@@ -20,6 +20,7 @@ export function EntityChips({ label, allLabel = 'All', entities, selected, onCha
   return (
     <FieldFrame label={label}>
       <FilterChips
+        canWrap
         options={[{ value: undefined, label: allLabel }, ...options]}
         value={selected?.id}
         onChange={(selectedId) => onChange(entities.find(({ id }) => id === selectedId))}

@@ -8,6 +8,7 @@ import { Column } from '../../components/Layout';
 import { useBottomPadding } from '../../components/screen/TabBarContext';
 import { useRefreshControl } from '../../components/screen/useRefreshControl';
 import { ListSkeleton } from '../../components/Skeleton';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useColors } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 import { LoadError, StaleDataBanner } from './QueryErrors';
@@ -49,6 +50,7 @@ export function PagedList<Item>({
   const itemCount = items?.length ?? 0;
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom = useBottomPadding();
+  const isShortWindow = useIsShortWindow();
 
   const loadNextPage = () => {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -56,7 +58,7 @@ export function PagedList<Item>({
   const placeholder = query.isPending ? (
     <ListSkeleton rowCount={7} />
   ) : (
-    <Column style={styles.placeholder}>
+    <Column style={!isShortWindow && styles.placeholder}>
       {items ? emptyState : <LoadError error={query.error} onRetry={query.refetch} />}
     </Column>
   );
@@ -76,8 +78,8 @@ export function PagedList<Item>({
       }}
       ListHeaderComponent={
         <Column gap="md" style={(header !== undefined || query.isError) && styles.header}>
-          {header}
           {items && <StaleDataBanner query={query} />}
+          {header}
         </Column>
       }
       ListEmptyComponent={placeholder}

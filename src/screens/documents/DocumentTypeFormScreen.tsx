@@ -1,11 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { ListCard } from '../../components/Card';
-import { CheckboxListField } from '../../components/form/CheckboxListField';
 import { FormScreen } from '../../components/form/FormScreen';
+import { MultiSelectField } from '../../components/form/MultiSelectField';
 import { SelectField } from '../../components/form/SelectField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import type { Option } from '../../components/OptionRow';
+import { ListSkeleton } from '../../components/Skeleton';
 import { showToast } from '../../components/toast';
 import { useSaveDocumentType } from '../../services/documents';
 import type { DocumentRequirement } from '../../services/generated/api';
@@ -72,9 +73,11 @@ export function DocumentTypeFormScreen({ route, navigation }: ScreenProps<'Docum
         options={REQUIREMENT_OPTIONS}
       />
       {requirement === 'job_titles' && (
-        <QueryView query={jobTitlesQuery}>
+        <QueryView query={jobTitlesQuery} isSection skeleton={<ListSkeleton rowCount={1} />}>
           {(jobTitles) => (
-            <CheckboxListField
+            <MultiSelectField
+              icon="briefcase-outline"
+              placeholder="Choose"
               control={control}
               name="jobTitleIds"
               label="Job titles"

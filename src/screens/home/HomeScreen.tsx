@@ -58,7 +58,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           {(clock) => <ShiftCard clock={clock} isFeatured={!isOnboarding} />}
         </ClockView>
       )}
-      <QueryView query={query} skeleton={<CardSkeleton bodyHeight={12} />}>
+      <QueryView query={query} isSection skeleton={<CardSkeleton bodyHeight={12} />}>
         {(dashboard) => (
           <>
             {dashboard.setup && <SetupSection setup={dashboard.setup} />}

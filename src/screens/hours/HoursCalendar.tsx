@@ -8,6 +8,8 @@ import { formatDate, type LocalDate } from '../../utils/dates';
 import { formatCompactDuration } from '../../utils/duration';
 import { TimesheetCell } from '../attendance/TimesheetCell';
 
+const TOTAL_HEADING = 'Week';
+
 interface HoursCalendarProps {
   userId: string;
   today: LocalDate;
@@ -16,7 +18,7 @@ interface HoursCalendarProps {
 }
 
 export function HoursCalendar({ userId, today, weeks, timesheets }: HoursCalendarProps) {
-  const headings = [...(weeks[0] ?? []).map((date) => formatDate(date, 'EEE')), 'Week'];
+  const headings = [...(weeks[0] ?? []).map((date) => formatDate(date, 'EEE')), TOTAL_HEADING];
   return (
     <Card style={styles.card}>
       <View style={[styles.row, styles.headings]}>
@@ -27,7 +29,7 @@ export function HoursCalendar({ userId, today, weeks, timesheets }: HoursCalenda
             color="secondary"
             isCentered
             allowFontScaling={false}
-            style={styles.column}
+            style={heading === TOTAL_HEADING ? styles.totalColumn : styles.dayColumn}
           >
             {heading}
           </Text>
@@ -47,10 +49,9 @@ export function HoursCalendar({ userId, today, weeks, timesheets }: HoursCalenda
                 timesheet={weekTimesheets.find((day) => day.date === date)}
               />
             ))}
-            <Text variant="caption" isCentered allowFontScaling={false} style={styles.column}>
-              {weekTimesheets.length > 0
-                ? formatCompactDuration(sumBy(weekTimesheets, (day) => day.workedMin))
-                : '–'}
+            <Text variant="caption" isCentered allowFontScaling={false} style={styles.totalColumn}>
+              {weekTimesheets.length > 0 &&
+                formatCompactDuration(sumBy(weekTimesheets, (day) => day.workedMin))}
             </Text>
           </View>
         );
@@ -60,8 +61,9 @@ export function HoursCalendar({ userId, today, weeks, timesheets }: HoursCalenda
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 1, paddingHorizontal: 6, paddingVertical: SPACING.md },
+  card: { gap: 1, paddingLeft: 6, paddingRight: 2, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   headings: { paddingBottom: SPACING.xs },
-  column: { width: '12.5%' },
+  dayColumn: { flex: 1 },
+  totalColumn: { width: 42 },
 });

@@ -8,7 +8,7 @@ import { PeriodStepper } from '../../components/PeriodStepper';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/screen/Screen';
 import { Section } from '../../components/Section';
-import { CardSkeleton } from '../../components/Skeleton';
+import { WeekGridSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import type { Timesheet } from '../../services/generated/api';
 import { useUserTimesheets } from '../../services/timesheets';
@@ -64,7 +64,7 @@ export function MyHoursScreen({ navigation }: ScreenProps<'MyHours'>) {
         hasNext={monthOffset < 0}
         onStep={(direction) => setMonthOffset(monthOffset + direction)}
       />
-      <QueryView query={query} skeleton={<CardSkeleton bodyHeight={340} />}>
+      <QueryView query={query} skeleton={<WeekGridSkeleton rowCount={6} />}>
         {(timesheets) => (
           <>
             <MonthTotals

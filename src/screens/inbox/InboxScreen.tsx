@@ -38,7 +38,7 @@ function NotificationRow({ notification }: { notification: Notification }) {
       }
       onPress={openSubject}
     >
-      <Text variant="detail" numberOfLines={5}>
+      <Text variant="detail" numberOfLines={3}>
         {notification.body}
       </Text>
       <Text variant="detail" color="secondary">

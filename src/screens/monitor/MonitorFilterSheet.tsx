@@ -30,12 +30,13 @@ export function MonitorFilterSheet({ filters, onChange, onClose }: MonitorFilter
     <Sheet title="Filter" footer={<Button label="Done" onPress={onClose} />} onClose={onClose}>
       <FieldFrame label="Status">
         <FilterChips
+          canWrap
           options={STATUS_OPTIONS}
           value={filters.status}
           onChange={(status) => onChange({ status })}
         />
       </FieldFrame>
-      <QueryView query={teamsQuery} skeleton={skeleton}>
+      <QueryView query={teamsQuery} isSection skeleton={skeleton}>
         {(teams) => (
           <EntityChips
             label="Team"
@@ -45,7 +46,7 @@ export function MonitorFilterSheet({ filters, onChange, onClose }: MonitorFilter
           />
         )}
       </QueryView>
-      <QueryView query={sitesQuery} skeleton={skeleton}>
+      <QueryView query={sitesQuery} isSection skeleton={skeleton}>
         {(sites) => (
           <EntityChips
             label="Site"

@@ -27,7 +27,7 @@ function RunLinks({ userId, canStart }: RunLinksProps) {
   if (!canStart && query.data?.length === 0) return null;
   return (
     <Section label="Onboarding">
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={1} />}>
+      <QueryView query={query} isSection skeleton={<ListSkeleton rowCount={1} />}>
         {(runs) => (
           <ListCard>
             {runs.map((run) => (

@@ -67,7 +67,11 @@ export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>) {
         onSelect={showDay}
       />
       {!roster &&
-        (query.isError ? <LoadError error={query.error} onRetry={query.refetch} /> : <ListSkeleton />)}
+        (query.isError ? (
+          <LoadError error={query.error} isSection={unit === 'month'} onRetry={query.refetch} />
+        ) : (
+          <ListSkeleton />
+        ))}
       {roster && (
         <>
           <StaleDataBanner query={query} />

@@ -44,7 +44,7 @@ export function ScheduleFilterSheet({ filter, onApply, onClose }: ScheduleFilter
 
   return (
     <Sheet title="Filter" footer={<Button label="Show schedule" onPress={applyFilter} />} onClose={onClose}>
-      <QueryView query={optionsQuery} skeleton={<ListSkeleton rowCount={1} />}>
+      <QueryView query={optionsQuery} isSection skeleton={<ListSkeleton rowCount={1} />}>
         {({ teams }) => (
           <SelectField
             control={control}

@@ -9,7 +9,7 @@ import { Column } from '../../components/Layout';
 import { PeriodStepper } from '../../components/PeriodStepper';
 import { ScreenFrame } from '../../components/screen/ScreenFrame';
 import { useBottomPadding } from '../../components/screen/TabBarContext';
-import { ListSkeleton } from '../../components/Skeleton';
+import { WeekGridSkeleton } from '../../components/Skeleton';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { Schedule } from '../../services/generated/api';
 import { useSchedule, useScheduleOptions } from '../../services/schedule';
@@ -82,7 +82,7 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
         />
       </View>
       <Column isFlexible gap="sm" style={[styles.content, { paddingBottom }]}>
-        <QueryView query={query} skeleton={<ListSkeleton />}>
+        <QueryView query={query} skeleton={<WeekGridSkeleton rowCount={6} />}>
           {({ members, isTruncated }) =>
             members.length === 0 ? (
               <NoMembers isFiltered={filterText !== ''} />

@@ -14,7 +14,7 @@ export function TrainingSection({ userId }: { userId: string }) {
   const managerScreenName = useHasPermission('training.manage') ? 'CourseOverview' : undefined;
   return (
     <Section label="Training">
-      <QueryView query={useAssignedCourses(userId, isOwn)} skeleton={<ListSkeleton rowCount={2} />}>
+      <QueryView query={useAssignedCourses(userId, isOwn)} isSection skeleton={<ListSkeleton rowCount={2} />}>
         {(courses) =>
           courses.length > 0 ? (
             <AssignedCourseList courses={courses} screenName={isOwn ? 'Course' : managerScreenName} />

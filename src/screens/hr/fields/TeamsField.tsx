@@ -17,6 +17,7 @@ export function TeamsField<Values extends FieldValues>(props: FieldProps<Values,
   return (
     <MultiSelectField
       {...props}
+      icon="people-outline"
       placeholder="Choose"
       options={options ?? []}
       emptyContent={<QueryView query={query}>{() => null}</QueryView>}

@@ -5,7 +5,7 @@ import type { Option } from '../../../components/OptionRow';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenFrame } from '../../../components/screen/ScreenFrame';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { CardSkeleton, ListSkeleton } from '../../../components/Skeleton';
+import { ListSkeleton, PersonCardSkeleton } from '../../../components/Skeleton';
 import type { HrRecord } from '../../../services/generated/api';
 import { useHrRecord } from '../../../services/hrRecords';
 import { SignInCodeSheet } from '../../accounts/SignInCodeSheet';
@@ -36,7 +36,7 @@ const TABS: Option<RecordTab>[] = [
 
 const SKELETON = (
   <>
-    <CardSkeleton bodyHeight={160} />
+    <PersonCardSkeleton />
     <ListSkeleton rowCount={4} />
   </>
 );

@@ -44,6 +44,7 @@ function PeriodFilter({ filters: { period }, onChange }: FilterProps) {
         onPress={sheet.open}
       />
       <FilterChips
+        canWrap
         options={Object.keys(periodsByLabel).map((label) => ({ value: label, label }))}
         value={findKey(periodsByLabel, (preset) => isEqual(preset, period)) ?? ''}
         onChange={(label) => onChange({ period: periodsByLabel[label] })}
@@ -61,7 +62,7 @@ function PeriodFilter({ filters: { period }, onChange }: FilterProps) {
 
 function TeamFilter({ filters, onChange }: FilterProps) {
   return (
-    <QueryView query={useReportTeams()} skeleton={<CardSkeleton bodyHeight={8} />}>
+    <QueryView query={useReportTeams()} isSection skeleton={<CardSkeleton bodyHeight={8} />}>
       {(teams) => (
         <EntityChips
           label="Team"

@@ -28,7 +28,7 @@ function SortButton({
         isSelected ? `${label}, sorted ${isDescending ? 'descending' : 'ascending'}` : `Sort by ${label}`
       }
       onPress={() => onSort({ sortBy, order: isNextDescending ? 'desc' : 'asc' })}
-      style={[styles.button, sortBy && styles.figureButton]}
+      style={[styles.button, sortBy ? styles.figureButton : styles.nameButton]}
     >
       <Text
         variant={isSelected ? 'detailStrong' : 'detail'}
@@ -38,7 +38,7 @@ function SortButton({
         {label}
       </Text>
       {isSelected && (
-        <View style={[styles.arrow, sortBy ? styles.right : styles.left]}>
+        <View style={sortBy && styles.figureArrow}>
           <Icon name={isDescending ? 'caret-down' : 'caret-up'} size={11} color="accent" />
         </View>
       )}
@@ -64,8 +64,7 @@ export function TableHeader({
 const styles = StyleSheet.create({
   button: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
   figureButton: { alignItems: 'flex-end' },
+  nameButton: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 2 },
   // Under the label, because a narrow column has no room beside it.
-  arrow: { position: 'absolute', bottom: 2 },
-  left: { left: 0 },
-  right: { right: 0 },
+  figureArrow: { position: 'absolute', right: 0, bottom: 2 },
 });

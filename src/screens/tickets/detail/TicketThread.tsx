@@ -33,7 +33,7 @@ export function TicketThread({ ticket, query }: TicketThreadProps) {
   };
 
   return (
-    <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />}>
+    <QueryView query={query} isSection skeleton={<ListSkeleton rowCount={2} />}>
       {(comments) => (
         <>
           {query.hasNextPage ? (
