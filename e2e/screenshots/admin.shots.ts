@@ -70,7 +70,7 @@ test('sites and checkpoints', async ({ app }) => {
   await savePrintPreview(app, 'poster');
 });
 
-test('accounts and teams', async ({ app }) => {
+test('accounts', async ({ app }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS.admin));
   await app.openTab('Admin');
   await captureQueryStates(app, 'accounts', () => app.pressButton(/^Accounts/));
@@ -91,7 +91,11 @@ test('accounts and teams', async ({ app }) => {
   await captureScreen(app, 'accounts-code');
   await app.pressButton('Done');
   await captureScreen(app, 'accounts-detail');
-  await app.returnToTabs();
+});
+
+test('teams', async ({ app }) => {
+  await app.signIn(buildDemoAccount(TEST_LOGINS.admin));
+  await app.openTab('Admin');
   await captureQueryStates(app, 'teams', () => app.pressButton(/^Teams/));
   await captureQueryStates(app, 'teams-detail', () => app.pressButton(/^Kitchen/));
   await app.pressButton('Choose members');

@@ -45,6 +45,10 @@ test('people list', async ({ app, page }) => {
   await app.pressButton('Import, export and more');
   await captureScreen(app, 'hr-people-menu');
   await captureSheet(app, /^Invite everyone/, 'hr-invitation');
+});
+
+test('departments', async ({ app }) => {
+  await openPeople(app);
   await app.pressButton('Import, export and more');
   await captureQueryStates(app, 'hr-departments', () => app.pressButton('Departments'));
   await captureSheet(app, 'Kitchen', 'hr-department-edit');

@@ -1,11 +1,12 @@
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import { test } from '../support/AppDriver';
-import { buildDemoAccount, captureQueryStates, captureScreen } from '../support/screenshots';
+import { buildDemoAccount, captureQueryStates, captureScreen, captureSheet } from '../support/screenshots';
 
 test('organization, permissions and audit log', async ({ app }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS.admin));
   await app.openTab('Admin');
   await captureQueryStates(app, 'settings-organization', () => app.pressButton(/^Organization/));
+  await captureSheet(app, /^Name/, 'settings-name');
   await app.pressButton(/^Time zone and week/);
   await captureScreen(app, 'settings-calendar');
   await app.pressButton(/^Time zone: /);

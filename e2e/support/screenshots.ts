@@ -80,6 +80,9 @@ export async function captureQueryStates(app, name, openScreen, urlPattern = `${
   const failAfterRelease = (route) => release.then(() => route.fulfill({ status: 500 }));
   await interceptQueries(app, urlPattern, failAfterRelease, async () => {
     await openScreen();
+    await expect
+      .soft(app.page.getByRole('progressbar', { name: 'Loading', exact: true }).first(), name)
+      .toBeAttached();
     await captureScreen(app, `${name}-loading`, { isLoading: true });
     releaseRequests();
     await captureScreen(app, `${name}-failed`);
