@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { buildEvent, getTimesheets } from '../../../test/attendanceFactories.js';
 import { createTestUser, createTestWorkplace } from '../../../test/factories.js';
 import { dependencies } from '../../../test/testServer.js';
@@ -29,10 +29,22 @@ const buildSession = (checkInTime, checkOutTime) => [
   buildEvent(workplace, 'check_out', checkOutTime),
 ];
 
-/** An empty upload starts a transaction, so that `uploads` wait and share the next one. */
-function submitAsGroup(...uploads) {
-  const submissions = [{ ...uploads[0], events: [] }, ...uploads].map(submitUpload);
-  return Promise.allSettled(submissions).then((outcomes) => outcomes.slice(1));
+/** Uploads that are submitted in the same tick share a transaction. */
+const submitAsGroup = (...uploads) => Promise.allSettled(uploads.map(submitUpload));
+
+/** Submits `blockedUploads`, which belong to `colleague`, and calls `callback` while they wait for the lock. */
+async function runWhileBlocked(blockedUploads, callback) {
+  let submissions;
+  const result = await runInTransaction(createContext(dependencies), async (context) => {
+    await lockUsers(context, eq(users.id, colleague.id));
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    submissions = blockedUploads.map(submitUpload);
+    await vi.advanceTimersByTimeAsync(5000);
+    vi.useRealTimers();
+    return callback();
+  });
+  await Promise.all(submissions);
+  return result;
 }
 
 it("calculates each user's timesheet from that user's events", async () => {
@@ -78,12 +90,12 @@ it('stores the other uploads when one fails', async () => {
 it('stores a later upload while an earlier one waits for a lock', async () => {
   const blockedUpload = await buildUpload(colleague, buildSession('08:00', '12:00'));
   const laterUpload = await buildUpload(workplace.employee, [buildEvent(workplace, 'check_in', '22:00')]);
-  let blockedSubmission;
-  const { results } = await runInTransaction(createContext(dependencies), async (context) => {
-    await lockUsers(context, eq(users.id, colleague.id));
-    blockedSubmission = submitUpload(blockedUpload);
-    return submitUpload(laterUpload);
-  });
-  await blockedSubmission;
+  const { results } = await runWhileBlocked([blockedUpload], () => submitUpload(laterUpload));
   expect(results).toMatchObject([{ syncState: 'synced' }]);
+});
+
+it('leaves database connections for other requests while 30 uploads wait for a lock', async () => {
+  const blockedUpload = await buildUpload(colleague, buildSession('08:00', '12:00'));
+  const response = await runWhileBlocked(Array(30).fill(blockedUpload), () => workplace.admin.get('/sites'));
+  expect(response.status).toBe(200);
 });

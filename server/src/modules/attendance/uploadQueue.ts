@@ -1,5 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
-import { pull, uniqBy } from 'es-toolkit';
+import { delay, memoize, pull, Semaphore, uniqBy } from 'es-toolkit';
 import type { EventUpload } from './evaluateUpload.js';
 import { getUserId, ingestUploads } from './ingestUploads.js';
 
@@ -7,6 +6,9 @@ const MAX_GROUP_SIZE = 50;
 
 /** A group that waits for a lock or a dead connection delays the next one by no more than this. */
 const GROUP_WAIT_TIMEOUT_MS = 100;
+
+/** Keeps an organization whose users are locked from taking every database connection. */
+const MAX_CONCURRENT_GROUP_COUNT = 4;
 
 type UploadResult = Awaited<ReturnType<typeof ingestUploads>>[number];
 
@@ -16,6 +18,7 @@ interface QueuedUpload extends EventUpload {
 }
 
 const queuesByOrgId = new Map<string, QueuedUpload[]>();
+const getSemaphore = memoize((_orgId: string) => new Semaphore(MAX_CONCURRENT_GROUP_COUNT));
 
 /** Repeats a failed group singly, so that one upload cannot fail the others. */
 async function commitGroup(group: QueuedUpload[]): Promise<void> {
@@ -32,10 +35,13 @@ async function commitGroup(group: QueuedUpload[]): Promise<void> {
 
 async function drainQueue(orgId: string, queue: QueuedUpload[]): Promise<void> {
   queuesByOrgId.set(orgId, queue);
+  const semaphore = getSemaphore(orgId);
   while (queue.length > 0) {
+    await semaphore.acquire();
     const group = uniqBy(queue, getUserId).slice(0, MAX_GROUP_SIZE);
     pull(queue, group);
-    await Promise.race([commitGroup(group), setTimeout(GROUP_WAIT_TIMEOUT_MS)]);
+    const commit = commitGroup(group).finally(() => semaphore.release());
+    await Promise.race([commit, delay(GROUP_WAIT_TIMEOUT_MS)]);
   }
   queuesByOrgId.delete(orgId);
 }
