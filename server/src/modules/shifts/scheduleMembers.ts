@@ -1,13 +1,13 @@
 import { and, arrayOverlaps, desc, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { UserContext } from '../../context.js';
 import { buildSearchCondition } from '../../db/queries.js';
-import { permissions, role, teamMembers, teams, users } from '../../db/schema/accounts.js';
+import { permissions, role, teams, users } from '../../db/schema/accounts.js';
 import { hrRecords } from '../../db/schema/hr.js';
 import { shifts } from '../../db/schema/shifts.js';
 import { requireFound } from '../../http/errors.js';
 import { buildCursorCondition, buildPage } from '../../http/pagination.js';
 import { resolvePermissions } from '../../http/permissions.js';
-import { buildScopeCondition } from '../../http/scope.js';
+import { buildScopeCondition, buildTeamCondition } from '../../http/scope.js';
 import { addDaysToDate, type LocalDate } from '../../utils/time.js';
 import { buildEffectiveTermQuery } from '../hr/buildEffectiveTermQuery.js';
 import type { AssigneeQuery, ScheduleFilter } from './scheduleSchemas.js';
@@ -31,16 +31,13 @@ async function buildAssigneeCondition({ db, currentUser }: UserContext) {
   return roles.length > 0 ? and(eq(users.active, true), arrayOverlaps(users.roles, roles)) : sql`false`;
 }
 
-async function buildTeamCondition({ db, currentUser }: UserContext, teamId: string) {
+async function requireTeamCondition({ db, currentUser }: UserContext, teamId: string) {
   const [team] = await db
     .select()
     .from(teams)
     .where(and(eq(teams.id, teamId), eq(teams.orgId, currentUser.orgId)));
   requireFound(team, 'Team', teamId);
-  return inArray(
-    users.id,
-    db.select({ id: teamMembers.userId }).from(teamMembers).where(eq(teamMembers.teamId, teamId)),
-  );
+  return buildTeamCondition(teamId, users.id);
 }
 
 /** The users in the planner's scope, with the contract that applies on `date`. */
@@ -91,7 +88,7 @@ export async function listWeekMembers(context: UserContext, { from, teamId, sear
     from,
     and(
       or(await buildAssigneeCondition(context), inArray(users.id, scheduledUserIds)),
-      teamId ? await buildTeamCondition(context, teamId) : undefined,
+      teamId ? await requireTeamCondition(context, teamId) : undefined,
       buildSearchCondition(users.normalizedName, search),
     ),
   ).limit(MAX_MEMBER_COUNT + 1);
