@@ -1,7 +1,9 @@
 import type { Context, UserContext } from '../../../context.js';
+import { insertRows } from '../../../db/insertRows.js';
 import { onboardingEvents, type Run } from '../../../db/schema/onboarding.js';
 import {
   listFieldChanges,
+  recordAuditEntries,
   recordAuditEntry,
   recordSystemAuditEntry,
   type AuditEntryInput,
@@ -21,6 +23,14 @@ export async function recordRunEvent(
     .values({ actorId, ...event, orgId: run.orgId, runId: run.id, createdAt: context.now });
 }
 
+function buildAuditEntry(run: Run, type: EventInput['type']): AuditEntryInput {
+  return {
+    action: `onboarding.${type}`,
+    subjectId: run.userId,
+    changes: listFieldChanges({}, { templateName: run.templateName }),
+  };
+}
+
 /** A change of the run's status also goes to the audit log, which the HR record's history shows. */
 export async function recordStatusEvent(
   context: Context | UserContext,
@@ -28,11 +38,28 @@ export async function recordStatusEvent(
   event: EventInput,
 ): Promise<void> {
   await recordRunEvent(context, run, event);
-  const entry: AuditEntryInput = {
-    action: `onboarding.${event.type}`,
-    subjectId: run.userId,
-    changes: listFieldChanges({}, { templateName: run.templateName }),
-  };
+  const entry = buildAuditEntry(run, event.type);
   if ('currentUser' in context) await recordAuditEntry(context, entry);
   else await recordSystemAuditEntry(context, run.orgId, entry);
+}
+
+export async function recordStartEvents(context: UserContext, runs: Run[]): Promise<void> {
+  const { orgId, id: actorId } = context.currentUser;
+  const event = {
+    type: 'started',
+    stepTitle: null,
+    note: null,
+    orgId,
+    actorId,
+    createdAt: context.now,
+  } as const;
+  await insertRows(
+    context.db,
+    onboardingEvents,
+    runs.map((run) => ({ ...event, runId: run.id })),
+  );
+  await recordAuditEntries(
+    context,
+    runs.map((run) => buildAuditEntry(run, event.type)),
+  );
 }

@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { groupBy, omit } from 'es-toolkit';
 import { getToday, runInTransaction, type UserContext } from '../../../context.js';
-import { getSingleRow } from '../../../db/queries.js';
+import { insertRows } from '../../../db/insertRows.js';
 import {
   onboardingRuns,
   onboardingRunSteps,
@@ -13,9 +14,10 @@ import { ApiError, requireFound } from '../../../http/errors.js';
 import { requireUserInScope } from '../../../http/scope.js';
 import type { LocalDate } from '../../../utils/time.js';
 import { loadPersonForUpdate } from '../../hr/loadPeople.js';
-import { notifyUsers } from '../../notifications/notifyUsers.js';
+import { sendNotifications } from '../../notifications/notifyUsers.js';
+import { STEP_KINDS } from '../kinds/stepKinds.js';
 import { getRun } from './getRun.js';
-import { recordStatusEvent } from './runHistory.js';
+import { recordStartEvents } from './runHistory.js';
 import { completeRunIfDone, mapOpenRunConflict } from './runStatus.js';
 import type { RunInput } from './schemas.js';
 import { refreshDerivedSteps } from './stepProgress.js';
@@ -37,36 +39,57 @@ async function loadTemplateForCopy({ db, currentUser }: UserContext, id: string)
   return { name, steps };
 }
 
-interface RunPlan extends RunInput {
+interface RunPlan {
+  runId: string;
+  userId: string;
   startDate: LocalDate;
 }
 
-type TemplateCopy = Awaited<ReturnType<typeof loadTemplateForCopy>>;
+const INITIAL_STEP_PROGRESS = {
+  status: 'pending',
+  doneAt: null,
+  doneById: null,
+  reason: null,
+  signedName: null,
+  reopenedAt: null,
+} as const;
 
-async function insertRun(context: UserContext, plan: RunPlan, template: TemplateCopy): Promise<Run> {
+/** Writes each table once for all of `plans`, because an import can start thousands of runs. */
+async function insertRuns(context: UserContext, templateId: string, plans: RunPlan[]): Promise<void> {
   const { db, now, currentUser } = context;
-  const { userId } = plan;
-  const run = getSingleRow(
-    await db
-      .insert(onboardingRuns)
-      .values({ ...plan, orgId: currentUser.orgId, templateName: template.name, createdAt: now })
-      .returning()
-      .catch(mapOpenRunConflict(userId)),
+  const template = await loadTemplateForCopy(context, templateId);
+  const runs = plans.map(({ runId, userId, startDate }): Run => ({
+    id: runId,
+    orgId: currentUser.orgId,
+    userId,
+    templateId,
+    templateName: template.name,
+    status: 'open',
+    startDate,
+    createdAt: now,
+    closedAt: null,
+  }));
+  const copySteps = (run: Run) =>
+    template.steps.map((step) => ({ ...step, ...INITIAL_STEP_PROGRESS, runId: run.id }));
+  await insertRows(db, onboardingRuns, runs);
+  await insertRows(db, onboardingRunSteps, runs.flatMap(copySteps));
+  await recordStartEvents(context, runs);
+  await sendNotifications(
+    context,
+    runs.map((run) => ({
+      userId: run.userId,
+      title: 'Your onboarding has started',
+      body: 'Welcome! Your checklist shows what to do, and by when.',
+      subjectType: 'onboarding_run',
+      subjectId: run.id,
+    })),
   );
-  const steps = await db
-    .insert(onboardingRunSteps)
-    .values(template.steps.map((step) => ({ ...step, runId: run.id })))
-    .returning();
-  await recordStatusEvent(context, run, { type: 'started' });
-  await notifyUsers(context, [userId], {
-    title: 'Your onboarding has started',
-    body: 'Welcome! Your checklist shows what to do, and by when.',
-    subjectType: 'onboarding_run',
-    subjectId: run.id,
-  });
-  await refreshDerivedSteps(context, run, steps);
-  await completeRunIfDone(context, userId);
-  return run;
+
+  if (!template.steps.some((step) => STEP_KINDS[step.kind].deriveProgress)) return;
+  for (const run of runs) {
+    await refreshDerivedSteps(context, run, copySteps(run));
+    await completeRunIfDone(context, run.userId);
+  }
 }
 
 export function startRun(context: UserContext, { userId, templateId }: RunInput) {
@@ -74,17 +97,18 @@ export function startRun(context: UserContext, { userId, templateId }: RunInput)
     await requireUserInScope(context, 'onboarding.manage', userId);
     const person = await loadPersonForUpdate(context, userId);
     if (!person.account.active) throw new ApiError('user_inactive', `userId=${userId} is deactivated`);
-    const template = await loadTemplateForCopy(context, templateId);
-    const startDate = person.values.startDate ?? getToday(context);
-    const run = await insertRun(context, { userId, templateId, startDate }, template);
-    return getRun(context, run.id);
+    const plan = { runId: randomUUID(), userId, startDate: person.values.startDate ?? getToday(context) };
+    await insertRuns(context, templateId, [plan]).catch(mapOpenRunConflict(userId));
+    return getRun(context, plan.runId);
   });
 }
 
 /** For users created in the caller's transaction. The caller has checked `onboarding.manage`. */
-export async function startRunsForNewUsers(context: UserContext, plans: RunPlan[]): Promise<void> {
-  for (const [templateId, templatePlans] of Object.entries(groupBy(plans, (plan) => plan.templateId))) {
-    const template = await loadTemplateForCopy(context, templateId);
-    for (const plan of templatePlans) await insertRun(context, plan, template);
-  }
+export async function startRunsForNewUsers(
+  context: UserContext,
+  inputs: (RunInput & { startDate: LocalDate })[],
+): Promise<void> {
+  const plans = inputs.map((input) => ({ ...input, runId: randomUUID() }));
+  for (const [templateId, templatePlans] of Object.entries(groupBy(plans, (plan) => plan.templateId)))
+    await insertRuns(context, templateId, templatePlans);
 }
