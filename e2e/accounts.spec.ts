@@ -68,6 +68,11 @@ test('a deactivated account cannot sign in and loads no data', async ({ app, pag
   expect(requestedUrls).toEqual([`${process.env.API_URL}/auth/login`]);
 });
 
+test('a refused one-time code is explained', async ({ app }) => {
+  await app.submitSignIn({ ...(await createEmptyOrganization()), code: '00000000' });
+  await app.expectText(/one-time code, which works once and expires\.$/);
+});
+
 test('a changed password works at the next sign-in', async ({ app }) => {
   const { employee } = await createTestWorkplace();
   const password = 'a completely new password';

@@ -170,5 +170,6 @@ test('editing a correction in a locked period is refused', async ({ app }) => {
 
   expect((await response).status()).toBe(409);
   await app.expectText('Period locked');
+  await app.expectText(/An administrator can unlock it/);
   expect(await listTimesheets()).toMatchObject([{ workedMin: 450, status: 'locked' }]);
 });
