@@ -2,6 +2,8 @@ import type { ClockSnapshot, Dashboard, Profile } from '../../src/services/gener
 
 const ORG_ID = '00000000-0000-4000-8000-000000000001';
 const USER_ID = '00000000-0000-4000-8000-000000000002';
+/** Chosen once, because the result jumps by a day at midnight UTC and all fixtures of a test file must agree. */
+const TIMEZONE = findMiddayTimezone();
 const SITE = { siteId: '00000000-0000-4000-8000-000000000003', siteName: 'Harbor Hotel' };
 
 export const FAKE_QR_CHECKPOINT = {
@@ -38,7 +40,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
       id: ORG_ID,
       code: 'harbor',
       name: 'Harbor Hospitality',
-      timezone: findMiddayTimezone(),
+      timezone: TIMEZONE,
       weekStartsOn: 1,
       overtimeDailyMin: 480,
       overtimeWeeklyMin: 2400,
