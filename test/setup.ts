@@ -40,9 +40,16 @@ jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-n
 
 configure({ asyncUtilTimeout: 15_000 });
 httpClient.defaults.adapter = 'http';
-// The query cache's timers would keep the process alive for days.
+
+// Cancelled before each test, because the throttled cache persister would write into that test's storage.
+const queryTimeouts = [];
+// Unreferenced, because the query cache's timers would keep the process alive for days.
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs).unref();
+    queryTimeouts.push(timer);
+    return timer;
+  },
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
@@ -53,5 +60,6 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   fakeDeviceStore.setState(fakeDeviceStore.getInitialState());
   fakeMediaPlayers.length = 0;
+  for (const timer of queryTimeouts.splice(0)) clearTimeout(timer);
   await AsyncStorage.clear();
 });
