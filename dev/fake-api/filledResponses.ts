@@ -144,7 +144,8 @@ const ATTENDANCE_RESPONSES = {
     lockedDates: [],
     unapprovedDayCount: 1,
     openExceptionCount: 1,
-    unresolvedDays: [{ ...COLLEAGUE, date: '2026-06-01', openExceptionCount: 1 }],
+    pendingRequestCount: 0,
+    unresolvedDays: [{ ...COLLEAGUE, date: '2026-06-01', openExceptionCount: 1, pendingRequestCount: 0 }],
   } satisfies Api.LockChecklist,
 };
 
@@ -155,6 +156,7 @@ const SCHEDULE_RESPONSES = {
     members: [
       {
         ...user,
+        jobTitle: record.jobTitle,
         contractMin: 2400,
         latestSiteId: shift.siteId,
         latestJobRole: shift.jobRole,
