@@ -268,7 +268,7 @@ const ADMINISTRATION_RESPONSES = {
   }),
   'GET /checkpoints': buildPage<Api.Checkpoint>({ ...FAKE_QR_CHECKPOINT, status: 'active', createdAt: NOW }),
   'GET /overtime-policies': buildPage(policy),
-  'GET /overtime-policies/example': { days: Array(6).fill(FAKE_FIGURES) } satisfies Api.OvertimeExample,
+  'GET /overtime-policies/example': { days: [FAKE_FIGURES, FAKE_FIGURES] } satisfies Api.OvertimeExample,
   'GET /permissions': buildPage<Api.PermissionSetting>({
     role: 'employee',
     key: 'ticket.create',
