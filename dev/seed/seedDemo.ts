@@ -1,5 +1,6 @@
 import { createContext, type Dependencies } from '../../server/src/context';
 import { ApiError } from '../../server/src/http/errors';
+import { createLogger } from '../../server/src/logger';
 import { createOrganization } from '../../server/src/modules/employment/createOrganization';
 import { buildDemoCode, type DemoCode } from './demoCodes';
 import { loadDemoOrganization } from './demoOrganization';
@@ -48,7 +49,7 @@ async function createDemoOrganizationIfMissing(dependencies: Dependencies): Prom
 
 /** Safe to repeat: each step adds only what is missing. Returns the codes for the fake scanner. */
 export async function seedDemo(dependencies: Dependencies): Promise<DemoCode[]> {
-  connectClientToApp({ ...dependencies, mailer: null });
+  connectClientToApp({ ...dependencies, mailer: null, logger: createLogger('error') });
   const isNewOrganization = await createDemoOrganizationIfMissing(dependencies);
   const demo = await loadDemoOrganization();
 
