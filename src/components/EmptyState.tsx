@@ -54,7 +54,7 @@ const useStyles = createStyles((colors) => ({
     gap: SPACING.lg,
     paddingVertical: SPACING.xl,
   },
-  compactContainer: { gap: SPACING.md, paddingVertical: SPACING.sm },
+  compactContainer: { gap: SPACING.md, paddingVertical: SPACING.lg },
   compactIconBox: { padding: SPACING.lg, borderRadius: RADIUS.card },
   illustration: { width: 168, height: 168, alignItems: 'center', justifyContent: 'center' },
   outerCircle: { position: 'absolute', width: 168, height: 168, borderRadius: RADIUS.full, opacity: 0.5 },

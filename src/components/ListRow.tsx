@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     rowGap: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });

@@ -10,6 +10,7 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useDevice } from '../../device/DeviceContext';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useRevokeCheckpoint } from '../../services/checkpoints';
 import type { Checkpoint } from '../../services/generated/api';
 import { COLORS } from '../../theme/colors';
@@ -21,6 +22,7 @@ import { CHECKPOINT_KINDS } from './checkpointKinds';
 function QrCodeDetails({ checkpoint }: { checkpoint: Checkpoint }) {
   const { printer } = useDevice();
   const { organization } = useCurrentUser();
+  const frameSize = useIsShortWindow() ? 208 : 244;
   const { data: qrCodeSvg } = useQuery({
     queryKey: ['qrCodeSvg', checkpoint],
     queryFn: () => buildQrCodeSvg(checkpoint),
@@ -32,7 +34,12 @@ function QrCodeDetails({ checkpoint }: { checkpoint: Checkpoint }) {
   );
   return (
     <>
-      <View accessible role="img" aria-label={`QR code for ${checkpoint.label}`} style={styles.qrFrame}>
+      <View
+        accessible
+        role="img"
+        aria-label={`QR code for ${checkpoint.label}`}
+        style={[styles.qrFrame, { width: frameSize, height: frameSize }]}
+      >
         <SvgXml xml={qrCodeSvg ?? null} width="100%" height="100%" />
       </View>
       <Text variant="detail" color="secondary" isCentered>
@@ -87,8 +94,6 @@ const styles = StyleSheet.create({
   // White in both themes, because a scanner needs a light margin.
   qrFrame: {
     alignSelf: 'center',
-    width: 244,
-    height: 244,
     padding: SPACING.sm,
     borderRadius: RADIUS.card,
     borderWidth: 1,
