@@ -13,8 +13,9 @@ test('taking a course', async ({ app }) => {
   await captureScreen(app, 'training-video');
   await app.setDeviceState({ isOffline: true });
   await captureScreen(app, 'training-video-offline');
-  await app.setDeviceState({ isOffline: false });
+  // Leaves the video first, because reconnecting would restart it and the browser rejects an interrupted `play()`.
   await app.pressButton(/^Know the alarm/);
+  await app.setDeviceState({ isOffline: false });
   await app.pressButton('Play');
   await app.expectText('0:04');
   await captureScreen(app, 'training-audio');
