@@ -1,8 +1,8 @@
 import { Banner } from '../../components/Banner';
+import { getErrorResponse } from '../../services/apiErrors';
 import { useCorrectionPreview } from '../../services/attendance';
 import { describeError } from '../../services/errorMessages';
 import type { CorrectionPreviewInput, DayEffect } from '../../services/generated/api';
-import { getErrorResponse } from '../../services/apiErrors';
 import { formatDate, type LocalDate } from '../../utils/dates';
 import { formatDuration } from '../../utils/duration';
 
