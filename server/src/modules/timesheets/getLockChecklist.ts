@@ -6,7 +6,8 @@ import { correctionRequests } from '../../db/schema/attendance.js';
 import { shifts } from '../../db/schema/shifts.js';
 import { attendanceExceptions, timesheets, workSessions } from '../../db/schema/timesheets.js';
 import { buildScopeCondition } from '../../http/scope.js';
-import { addDaysToDate, getLocalDate, getStartOfDate, type LocalDate } from '../../utils/time.js';
+import { addDaysToDate, addMs, getLocalDate, getStartOfDate, type LocalDate } from '../../utils/time.js';
+import { MARGIN_MS } from './loadAttendanceWindow.js';
 import { buildLockedCondition, loadLockedDates } from './periodLocks.js';
 import type { DateRange } from './schemas.js';
 
@@ -39,6 +40,8 @@ async function findFirstRunningDate(
         eq(shifts.orgId, orgId),
         gte(shifts.start, getStartOfDate(from, timezone)),
         eq(shifts.status, 'published'),
+        // Bounds the index scan; a running shift began at most a day ago.
+        gt(shifts.start, addMs(now, -MARGIN_MS)),
         gt(shifts.end, now),
       ),
     );
@@ -60,7 +63,7 @@ async function listUnresolvedDays({ db, currentUser }: UserContext, { from, to }
       between(table.date, from, to),
       not(buildLockedCondition(table)),
     );
-  const isUnapproved = and(isInRange(timesheets), eq(timesheets.isApproved, false));
+  const isUnapproved = and(isInRange(timesheets), not(timesheets.isApproved));
   const isOpenException = and(isInRange(attendanceExceptions), eq(attendanceExceptions.status, 'open'));
   const isPendingRequest = and(isInRange(correctionRequests), eq(correctionRequests.status, 'pending'));
   const selectDays = (
