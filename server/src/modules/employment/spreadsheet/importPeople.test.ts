@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { expectSuccess } from '../../../../test/factories.js';
@@ -9,6 +10,10 @@ import {
   listPeopleNames,
   updateTestRecord,
 } from '../../../../test/hrFactories.js';
+import { dependencies } from '../../../../test/testServer.js';
+import { createContext, runInTransaction } from '../../../context.js';
+import { users } from '../../../db/schema/accounts.js';
+import { lockUsers } from '../../timesheets/recalculateTimesheets.js';
 
 let workplace, hr;
 
@@ -141,6 +146,16 @@ describe('matching', () => {
   it('creates each person once when two imports run concurrently', async () => {
     const results = await Promise.all(range(2).map(() => importFile('Name\nMaya Chen')));
     expect(results.map((result) => result.newCount).sort()).toEqual([0, 1]);
+  });
+
+  it('does not wait for the lock of a person whom it leaves unchanged', async () => {
+    await importFile('Name\nMaya Chen');
+    const { userId } = await findRecord('Maya Chen');
+    const result = await runInTransaction(createContext(dependencies), async (context) => {
+      await lockUsers(context, eq(users.id, userId));
+      return importFile('Name\nMaya Chen\nBen Novak');
+    });
+    expect(result).toMatchObject({ newCount: 1, unchangedCount: 1 });
   });
 });
 

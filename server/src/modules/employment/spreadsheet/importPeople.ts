@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
-import { countBy, omit } from 'es-toolkit';
+import { inArray, sql } from 'drizzle-orm';
+import { countBy, difference, omit } from 'es-toolkit';
 import { runInTransaction, type UserContext } from '../../../context.js';
 import { insertRows } from '../../../db/insertRows.js';
 import { teams, users } from '../../../db/schema/accounts.js';
@@ -57,12 +57,33 @@ export async function previewImport(context: UserContext, table: Table, options:
   };
 }
 
+/** Serializes the organization's imports, so that two of them cannot create the same person. */
+async function lockImports({ db, currentUser }: UserContext): Promise<void> {
+  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`import:${currentUser.orgId}`}, 0))`);
+}
+
+/** Locks only the users that the plan changes, so that others can still clock, and then plans from their locked records. */
+async function planUnderLocks(
+  context: UserContext,
+  table: Table,
+  options: ImportOptions,
+  lockedIds: string[] = [],
+): ReturnType<typeof planImport> {
+  const plan = await planImport(context, table, options);
+  const unlockedIds = difference(
+    plan.updates.flatMap(({ oldAccount }) => oldAccount?.id ?? []),
+    lockedIds,
+  );
+  if (unlockedIds.length === 0) return plan;
+  await lockUsers(context, inArray(users.id, unlockedIds));
+  return planUnderLocks(context, table, options, [...lockedIds, ...unlockedIds]);
+}
+
 /** Writes the new and changed rows in one transaction, and skips the invalid ones. */
 export function importPeople(context: UserContext, table: Table, options: ImportOptions) {
   return runInTransaction(context, async (context) => {
-    // Serializes the import with record edits and with other imports.
-    await lockUsers(context, eq(users.orgId, context.currentUser.orgId));
-    const { ambiguousDate, rows, addedReferences, updates, runPlans } = await planImport(
+    await lockImports(context);
+    const { ambiguousDate, rows, addedReferences, updates, runPlans } = await planUnderLocks(
       context,
       table,
       options,
