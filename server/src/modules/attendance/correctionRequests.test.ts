@@ -8,7 +8,7 @@ import {
   recordSession,
 } from '../../../test/attendanceFactories.js';
 import { buildChange } from '../../../test/correctionFactories.js';
-import { createTestUser, createTestWorkplace } from '../../../test/factories.js';
+import { createTestUser, createTestWorkplace, listTestNotifications } from '../../../test/factories.js';
 import { setTime } from '../../../test/testServer.js';
 
 const PATH = '/attendance/correction-requests';
@@ -34,6 +34,19 @@ const listOwnRequests = async () =>
 it('stores a repeated request once', async () => {
   await workplace.employee.post(PATH, request);
   expect(await listOwnRequests()).toMatchObject([{ status: 'pending' }]);
+});
+
+it('notifies the manager once of a repeated request', async () => {
+  await workplace.employee.post(PATH, request);
+  expect(await listTestNotifications(workplace.manager)).toMatchObject([
+    { title: 'Correction requested for Mon 1 Jun', subjectId: workplace.employee.id },
+  ]);
+});
+
+it('notifies the admin only of a request from an employee without a manager', async () => {
+  const employee = await createTestUser(workplace);
+  await employee.post(PATH, { ...request, id: randomUUID() });
+  expect(await listTestNotifications(workplace.admin)).toMatchObject([{ subjectId: employee.id }]);
 });
 
 it('applies the correction on approval', async () => {

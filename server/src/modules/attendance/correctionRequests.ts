@@ -13,7 +13,7 @@ import { lockUsers } from '../timesheets/recalculateTimesheets.js';
 import { buildReviewCondition, listReviewChanges, requireReviewableUser } from '../timesheets/reviewScope.js';
 import { saveCorrections } from './corrections.js';
 import type { CorrectionRequestInput, ReviewQuery } from './correctionSchemas.js';
-import { notifyAboutDay } from './notifyAboutDay.js';
+import { notifyAboutDay, notifyAboutRequest } from './notifyAboutDay.js';
 
 const { id, orgId, userId, date, eventId, type, newTime, reason, status, declineReason } = correctionRequests;
 
@@ -66,18 +66,28 @@ async function findRequestDate(context: UserContext, input: CorrectionRequestInp
 }
 
 /** Idempotent, because the phone generates the id and retries. */
-export async function createCorrectionRequest(context: UserContext, input: CorrectionRequestInput) {
-  const { db, now, currentUser } = context;
-  const requestDate = await findRequestDate(context, input);
-  await db
-    .insert(correctionRequests)
-    .values({ ...input, date: requestDate, orgId: currentUser.orgId, userId: currentUser.id, createdAt: now })
-    .onConflictDoNothing();
-  const [request] = await selectCorrectionRequests(
-    context,
-    and(eq(id, input.id), eq(userId, currentUser.id)),
-  );
-  return requireFound(request, 'CorrectionRequest', input.id);
+export function createCorrectionRequest(context: UserContext, input: CorrectionRequestInput) {
+  return runInTransaction(context, async (context) => {
+    const { db, now, currentUser } = context;
+    const requestDate = await findRequestDate(context, input);
+    const insertedRows = await db
+      .insert(correctionRequests)
+      .values({
+        ...input,
+        date: requestDate,
+        orgId: currentUser.orgId,
+        userId: currentUser.id,
+        createdAt: now,
+      })
+      .onConflictDoNothing()
+      .returning({ id });
+    if (insertedRows.length > 0) await notifyAboutRequest(context, requestDate, input.reason);
+    const [request] = await selectCorrectionRequests(
+      context,
+      and(eq(id, input.id), eq(userId, currentUser.id)),
+    );
+    return requireFound(request, 'CorrectionRequest', input.id);
+  });
 }
 
 async function closeRequest(
