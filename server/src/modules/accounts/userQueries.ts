@@ -1,6 +1,7 @@
 import { or, and, arrayContains, eq, isNull, notExists, sql } from 'drizzle-orm';
-import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
+import { alias } from 'drizzle-orm/pg-core';
 import type { UserContext } from '../../context.js';
+import { queryBuilder } from '../../db/connection.js';
 import { buildSearchCondition } from '../../db/queries.js';
 import { teamMembers, users } from '../../db/schema/accounts.js';
 import { credentials } from '../../db/schema/auth.js';
@@ -31,7 +32,7 @@ export const UNMANAGED_EMPLOYEE_CONDITION = and(
   eq(users.active, true),
   arrayContains(users.roles, ['employee']),
   notExists(
-    new QueryBuilder({ casing: 'snake_case' })
+    queryBuilder
       .select({ teamId: teamMembers.teamId })
       .from(teamMembers)
       .innerJoin(managerMemberships, eq(managerMemberships.teamId, teamMembers.teamId))
