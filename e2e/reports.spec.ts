@@ -38,7 +38,7 @@ test('finance has no Schedule, opens Reports and locks the period', async ({ app
   await app.pressButton('Back');
   await app.expectText('Locked for payroll');
   await app.openTab('Home');
-  await app.expectText('In progress, nothing to close yet');
+  await app.expectText('Month in progress');
 });
 
 test('a total opens down to the scans of a day', async ({ app }) => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { getTimesheets, parseTime } from './attendanceFactories.js';
 import { createTestUser, expectSuccess } from './factories.js';
 
@@ -7,6 +8,11 @@ export function buildChange(type, time, eventId = null) {
 
 export function postCorrection({ manager, employee }, ...changes) {
   return manager.post('/attendance/corrections', { userId: employee.id, reason: 'Test reason', changes });
+}
+
+export function requestCorrection({ employee }, change, date = '2026-06-01') {
+  const request = { id: randomUUID(), date, reason: 'Test reason', ...change };
+  return expectSuccess(employee.post('/attendance/correction-requests', request));
 }
 
 export async function decideException({ manager }, kind, decision) {

@@ -29,7 +29,7 @@ export function PayrollCard({ summary: { totals, ...period } }: { summary: Repor
           <Column isFlexible accessible>
             <Text variant="subtitle">{formatPeriod(period)}</Text>
             <Text variant="detailStrong" color={hasEnded ? 'amber' : 'secondary'}>
-              {hasEnded ? 'Waiting to be closed' : 'In progress, nothing to close yet'}
+              {hasEnded ? 'Waiting to be closed' : 'Month in progress'}
             </Text>
           </Column>
         </Row>

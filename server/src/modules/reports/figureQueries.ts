@@ -1,7 +1,24 @@
-import { and, between, eq, gt, gte, lt, lte, ne, or, sql, sum, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { unionAll } from 'drizzle-orm/pg-core';
+import {
+  and,
+  between,
+  eq,
+  gt,
+  gte,
+  lt,
+  lte,
+  ne,
+  notExists,
+  or,
+  sql,
+  sum,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { unionAll, type PgColumn } from 'drizzle-orm/pg-core';
 import { mapValues } from 'es-toolkit';
 import type { UserContext } from '../../context.js';
+import { queryBuilder } from '../../db/connection.js';
+import { correctionRequests } from '../../db/schema/attendance.js';
 import { shifts } from '../../db/schema/shifts.js';
 import { attendanceExceptions, timesheets } from '../../db/schema/timesheets.js';
 import { addDaysToDate, getStartOfDate, listDates, type LocalDate } from '../../utils/time.js';
@@ -54,15 +71,20 @@ function selectTimesheetFigures(context: UserContext, filter: ReportFilter, grou
     .groupBy(KEY_POSITIONS);
 }
 
+/** A day with an unapproved timesheet is already counted by `selectTimesheetFigures`. */
+function lacksUnapprovedTimesheet({ userId, date }: { userId: PgColumn; date: PgColumn }): SQL {
+  const approvalQuery = queryBuilder
+    .select({ isApproved: timesheets.isApproved })
+    .from(timesheets)
+    .where(and(eq(timesheets.userId, userId), eq(timesheets.date, date)));
+  return sql`${approvalQuery} is not false`;
+}
+
 function selectExceptionFigures(context: UserContext, filter: ReportFilter, grouping: Grouping) {
   const { userId, date, kind, status, decision } = attendanceExceptions;
   const isOpen = eq(status, 'open');
   const isDecided = eq(status, 'decided');
   const isAbsence = and(eq(kind, 'absent'), ne(status, 'resolved'));
-  const approvalQuery = context.db
-    .select({ isApproved: timesheets.isApproved })
-    .from(timesheets)
-    .where(and(eq(timesheets.userId, userId), eq(timesheets.date, date)));
   const selection = buildSelection(grouping, attendanceExceptions, {
     absenceCount: countRows(isAbsence),
     sickCount: countRows(isDecided, eq(decision, 'sick')),
@@ -70,8 +92,7 @@ function selectExceptionFigures(context: UserContext, filter: ReportFilter, grou
     unexcusedCount: countRows(isDecided, eq(decision, 'unexcused')),
     undecidedCount: countRows(isAbsence, isOpen),
     openExceptionCount: countRows(isOpen),
-    // A day with an unapproved timesheet is already counted by selectTimesheetFigures.
-    unresolvedDayCount: sql`bool_or(${isOpen}) and ${approvalQuery} is not false`,
+    unresolvedDayCount: sql`bool_or(${isOpen}) and ${lacksUnapprovedTimesheet(attendanceExceptions)}`,
   });
   return context.db
     .select(selection)
@@ -81,6 +102,34 @@ function selectExceptionFigures(context: UserContext, filter: ReportFilter, grou
         buildUserCondition(context, attendanceExceptions, filter),
         between(date, filter.from, filter.to),
         or(isOpen, isAbsence),
+      ),
+    )
+    .groupBy(userId, date);
+}
+
+/** The days that only a pending correction request leaves unresolved. */
+function selectRequestFigures(context: UserContext, filter: ReportFilter, grouping: Grouping) {
+  const { userId, date, status } = correctionRequests;
+  const openExceptions = queryBuilder
+    .select({ id: attendanceExceptions.id })
+    .from(attendanceExceptions)
+    .where(
+      and(
+        eq(attendanceExceptions.userId, userId),
+        eq(attendanceExceptions.date, date),
+        eq(attendanceExceptions.status, 'open'),
+      ),
+    );
+  return context.db
+    .select(buildSelection(grouping, correctionRequests, { unresolvedDayCount: sql`1` }))
+    .from(correctionRequests)
+    .where(
+      and(
+        buildUserCondition(context, correctionRequests, filter),
+        between(date, filter.from, filter.to),
+        eq(status, 'pending'),
+        lacksUnapprovedTimesheet(correctionRequests),
+        notExists(openExceptions),
       ),
     )
     .groupBy(userId, date);
@@ -124,6 +173,7 @@ export async function buildFigureQueries(context: UserContext, query: ExportQuer
     const source = unionAll(
       selectTimesheetFigures(context, query, grouping),
       selectExceptionFigures(context, query, grouping),
+      selectRequestFigures(context, query, grouping),
       selectShiftFigures(context, query, grouping, policies),
     ).as('source');
     return db

@@ -5,7 +5,13 @@ import {
   recordEvents,
   recordSession,
 } from '../../../test/attendanceFactories.js';
-import { approveAllDays, decideException, lockTestPeriod } from '../../../test/correctionFactories.js';
+import {
+  approveAllDays,
+  buildChange,
+  decideException,
+  lockTestPeriod,
+  requestCorrection,
+} from '../../../test/correctionFactories.js';
 import { expectSuccess } from '../../../test/factories.js';
 import { createReportWorkplace, getTestReport, recordShift } from '../../../test/reportFactories.js';
 
@@ -105,6 +111,26 @@ describe('unresolved days', () => {
     expect(await getTotals()).toMatchObject({ approvedDayCount: 0, unresolvedDayCount: 1 });
     await approveAllDays(workplace);
     expect(await getTotals()).toMatchObject({ approvedDayCount: 1, unresolvedDayCount: 0 });
+  });
+
+  it('counts an approved day with two pending requests once', async () => {
+    await recordShift(workplace, '06-01');
+    await approveAllDays(workplace);
+    await requestCorrection(workplace, buildChange('break_start', '12:00'));
+    await requestCorrection(workplace, buildChange('break_end', '12:30'));
+    expect(await getTotals()).toMatchObject({ unresolvedDayCount: 1 });
+  });
+
+  it('counts an unapproved day with a pending request once', async () => {
+    await recordShift(workplace, '06-01');
+    await requestCorrection(workplace, buildChange('break_start', '12:00'));
+    expect(await getTotals()).toMatchObject({ unresolvedDayCount: 1 });
+  });
+
+  it('counts an absence with a pending request once', async () => {
+    await publishTestShift(workplace, '08:00', '16:00');
+    await requestCorrection(workplace, buildChange('check_in', '08:00'));
+    expect(await getTotals()).toMatchObject({ unresolvedDayCount: 1 });
   });
 });
 

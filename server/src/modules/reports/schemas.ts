@@ -31,7 +31,7 @@ export const FiguresSchema = z
     approvedDayCount: z.int(),
     unresolvedDayCount: z
       .int()
-      .openapi({ description: 'Days that are unapproved or have an open exception.' }),
+      .openapi({ description: 'Days that are unapproved, or have an open exception or a pending request.' }),
     openExceptionCount: z.int(),
   })
   .openapi('ReportFigures');
