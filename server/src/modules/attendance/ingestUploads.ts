@@ -44,8 +44,10 @@ const insertEvents = definePreparedInsert(attendanceEvents);
 const getId = (event: { id: string }) => event.id;
 export const getUserId = (upload: EventUpload) => upload.context.currentUser.id;
 
+/** No event counts before this instant, even after adjusting for the phone's clock. */
 function findEarliestTime(upload: EventUpload): Date {
-  return addMs(min(upload.events.map((event) => event.deviceTime)), -Math.max(0, getClockOffsetMs(upload)));
+  const deviceTime = min(upload.events.map((event) => event.deviceTime));
+  return min([addMs(deviceTime, -Math.max(0, getClockOffsetMs(upload))), upload.context.now]);
 }
 
 async function storeNewEvents(context: UserContext, uploads: EventUpload[]) {
@@ -62,7 +64,7 @@ async function storeNewEvents(context: UserContext, uploads: EventUpload[]) {
     selectCheckpoints(db, { orgId, ids }),
   ]);
   const evaluations = zipWith(uploads, windows, (upload, window) =>
-    evaluateUpload(upload, window, scannedCheckpoints),
+    evaluateUpload(upload, { ...window, now: upload.context.now }, scannedCheckpoints),
   );
   const rows = evaluations.flatMap((evaluation) => evaluation.rows);
   await insertEvents(db, rows);
@@ -72,7 +74,7 @@ async function storeNewEvents(context: UserContext, uploads: EventUpload[]) {
 
 /**
  * Stores the uploads of different users of one organization in one transaction, and returns each one's results.
- * Idempotent: an id that is already stored returns its first result.
+ * `context` is that of the latest upload. Idempotent: an id that is already stored returns its first result.
  */
 export function ingestUploads(context: UserContext, uploads: EventUpload[]) {
   return runInTransaction(context, async (context) => {

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { beforeEach, expect, it, vi } from 'vitest';
-import { buildEvent, getTimesheets } from '../../../test/attendanceFactories.js';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import {
+  buildEvent,
+  getOpenExceptions,
+  getTimesheets,
+  publishTestShift,
+} from '../../../test/attendanceFactories.js';
 import { createTestUser, createTestWorkplace } from '../../../test/factories.js';
-import { dependencies } from '../../../test/testServer.js';
+import { dependencies, setTime } from '../../../test/testServer.js';
 import { createContext, runInTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { authenticateRequest } from '../../http/authentication.js';
@@ -54,6 +59,28 @@ it("calculates each user's timesheet from that user's events", async () => {
   );
   expect(await getTimesheets(workplace)).toMatchObject([{ workedMin: 240 }]);
   expect(await getTimesheets({ ...workplace, employee: colleague })).toMatchObject([{ workedMin: 60 }]);
+});
+
+describe('with uploads received a week apart', () => {
+  let laterShift, outcomes;
+
+  beforeEach(async () => {
+    laterShift = await publishTestShift(workplace, '06-08 22:00', '06-09 06:00');
+    const earlierUpload = await buildUpload(colleague, [buildEvent(workplace, 'check_in', '22:00')]);
+    setTime(laterShift.start);
+    const laterUpload = await buildUpload(workplace.employee, [
+      buildEvent(workplace, 'check_in', '06-08 22:00'),
+    ]);
+    outcomes = await submitAsGroup(laterUpload, earlierUpload);
+  });
+
+  it('matches the later upload to its shift', () => {
+    expect(outcomes[0].value.results).toMatchObject([{ shiftId: laterShift.id }]);
+  });
+
+  it('judges the earlier upload at its own time', async () => {
+    expect(await getOpenExceptions({ employee: colleague })).toMatchObject([{ kind: 'unscheduled' }]);
+  });
 });
 
 it('returns separate results when two users send the same event id', async () => {

@@ -1,4 +1,4 @@
-import { delay, memoize, pull, Semaphore, uniqBy } from 'es-toolkit';
+import { delay, maxBy, memoize, pull, Semaphore, uniqBy } from 'es-toolkit';
 import type { EventUpload } from './evaluateUpload.js';
 import { getUserId, ingestUploads } from './ingestUploads.js';
 
@@ -22,14 +22,16 @@ const getSemaphore = memoize((_orgId: string) => new Semaphore(MAX_CONCURRENT_GR
 
 /** Repeats a failed group singly, so that one upload cannot fail the others. */
 async function commitGroup(group: QueuedUpload[]): Promise<void> {
-  const latestUpload = group.at(-1);
+  const latestUpload = maxBy(group, (upload) => upload.context.now.getTime());
   if (!latestUpload) return;
+  const { context } = latestUpload;
   try {
-    const results = await ingestUploads(latestUpload.context, group);
+    const results = await ingestUploads(context, group);
     results.forEach((result, index) => group[index]?.resolve(result));
   } catch (error) {
-    if (group.length === 1) latestUpload.reject(error);
-    else await Promise.all(group.map((upload) => commitGroup([upload])));
+    if (group.length === 1) return latestUpload.reject(error);
+    context.logger.warn({ error, uploadCount: group.length }, 'Upload group failed');
+    for (const upload of group) await commitGroup([upload]);
   }
 }
 
