@@ -3,11 +3,17 @@ import type { StepDefinition } from '../../db/schema/onboarding.js';
 import { createFieldError } from '../../http/errors.js';
 import { STEP_KINDS } from './kinds/stepKinds.js';
 
-/** `fieldPrefix` is the step's path in the request, such as `steps.0.`. */
+const REFERENCE_KEYS = ['kind', 'owner', 'courseId', 'documentTypeId'] as const;
+
+/**
+ * `fieldPrefix` is the step's path in the request, such as `steps.0.`. A reference that `savedSteps`
+ * already has stays valid after its course or document type is archived.
+ */
 export async function validateStep(
   context: UserContext,
   step: StepDefinition,
   fieldPrefix = '',
+  savedSteps: StepDefinition[] = [],
 ): Promise<void> {
   const { owners, settingKeys, validateSettings } = STEP_KINDS[step.kind];
   if (!owners.includes(step.owner))
@@ -22,5 +28,6 @@ export async function validateStep(
       `${fieldPrefix}${settingKeys[0]}`,
       `kind=${step.kind} requires ${settingKeys.join(' or ')}`,
     );
-  await validateSettings?.(context, step, fieldPrefix);
+  const isSaved = savedSteps.some((savedStep) => REFERENCE_KEYS.every((key) => savedStep[key] === step[key]));
+  if (!isSaved) await validateSettings?.(context, step, fieldPrefix);
 }

@@ -1,10 +1,12 @@
 import { beforeEach, expect, it } from 'vitest';
 import {
   createOnboardingWorkplace,
+  createTestTemplate,
   getTestRun,
   patchStep,
   postRunAction,
   postTemplate,
+  putTemplate,
   startTestRun,
 } from '../../../../test/onboardingFactories.js';
 import {
@@ -61,6 +63,12 @@ it('is waived when the course is archived', async () => {
   const run = await startTestRun(workplace, buildCourseSteps(course));
   await hr.post(`/courses/${course.id}/archive`);
   expect((await getTestRun(hr, run)).stepStates).toMatchObject([{ status: 'waived' }]);
+});
+
+it('leaves its template editable when the course is archived', async () => {
+  const template = await createTestTemplate(hr, buildCourseSteps(course));
+  await hr.post(`/courses/${course.id}/archive`);
+  expect((await putTemplate(hr, template, { isArchived: true })).status).toBe(200);
 });
 
 it('refuses a draft course', async () => {

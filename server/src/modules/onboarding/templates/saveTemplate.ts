@@ -64,13 +64,12 @@ async function replaceSteps(
   const steps = sortBy(inputs, [(input) => input.order ?? inputs.indexOf(input) + 1]).map((input, index) =>
     buildStepDefinition(template.orgId, index + 1, input),
   );
-  for (const [index, step] of steps.entries()) await validateStep(context, step, `steps.${index}.`);
+  const isTemplateStep = eq(onboardingTemplateSteps.templateId, template.id);
+  const oldSteps = await context.db.select().from(onboardingTemplateSteps).where(isTemplateStep);
+  for (const [index, step] of steps.entries()) await validateStep(context, step, `steps.${index}.`, oldSteps);
   await attachTemplateFiles(context, steps);
 
-  const oldSteps = await context.db
-    .delete(onboardingTemplateSteps)
-    .where(eq(onboardingTemplateSteps.templateId, template.id))
-    .returning();
+  await context.db.delete(onboardingTemplateSteps).where(isTemplateStep);
   const getContentVersion = ({ contentText, fileKey }: StepDefinition) =>
     oldSteps.find((old) => old.contentText === contentText && old.fileKey === fileKey)?.contentVersion ??
     template.version;
