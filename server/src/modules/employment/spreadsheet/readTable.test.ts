@@ -26,6 +26,15 @@ it('reads the XLSX sheet that has recognized headers', async () => {
   expect(await readTable(await writeXlsxFile(sheets).toBuffer())).toMatchObject(EXPECTED_TABLE);
 });
 
+it('reads an XLSX duration as hours and minutes', async () => {
+  const durationCell = { value: 37.5 / 24, type: Number, format: '[h]:mm:ss' };
+  const bytes = await writeXlsxFile([
+    ['Name', 'Hours'],
+    ['Ben Novak', durationCell],
+  ]).toBuffer();
+  expect((await readTable(bytes)).rows[0].cells).toEqual(['Ben Novak', '37:30']);
+});
+
 it('counts skipped rows in rowNumber', async () => {
   const { rows } = await readTable(Buffer.from('Staff list\n\nName,Team\n\nBen Novak,Bar'));
   expect(rows[0].rowNumber).toBe(5);

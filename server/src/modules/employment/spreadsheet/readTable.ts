@@ -5,6 +5,7 @@ import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import readXlsxFile, { type CellValue } from 'read-excel-file/node';
 import { ApiError } from '../../../http/errors.js';
+import { MINUTE_MS } from '../../../utils/time.js';
 import { matchHeaders } from './matchHeaders.js';
 
 const MAX_ROW_COUNT = 10_000;
@@ -39,8 +40,15 @@ function scoreGrid(grid: string[][]): number {
   return scoreHeaderRow(findHeaderRow(grid));
 }
 
+/** Excel stores a duration such as 37:30 as an instant in the days after its epoch. */
+const EXCEL_EPOCH = new Date('1899-12-30');
+const MAX_DURATION_MIN = 7 * 24 * 60;
+
 function formatXlsxCell(value: CellValue | null): string {
-  return value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '');
+  if (!(value instanceof Date)) return String(value ?? '');
+  const durationMin = Math.round((value.getTime() - EXCEL_EPOCH.getTime()) / MINUTE_MS);
+  if (durationMin > MAX_DURATION_MIN) return value.toISOString().slice(0, 10);
+  return `${Math.floor(durationMin / 60)}:${String(durationMin % 60).padStart(2, '0')}`;
 }
 
 /** Reads the archive's directory only; the filter declines to unpack every entry. */
