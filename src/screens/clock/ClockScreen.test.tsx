@@ -34,6 +34,15 @@ it('records one event for five camera callbacks', async () => {
   expect(phone.listPendingEvents()).toHaveLength(1);
 });
 
+it('shows the pending count while an upload is unanswered', async () => {
+  await openClock();
+  phone.api.queueFaults('POST /attendance/events', { delayMs: MINUTE_MS });
+  await pressButton('Scan QR');
+  await simulateScans(QR_PAYLOAD);
+  await pressButton('Done');
+  await expectText('Syncing. 1 entry saved on this phone.');
+});
+
 it('keeps the scanner open after a refused code', async () => {
   await openClock();
   await pressButton('Scan QR');

@@ -11,12 +11,15 @@ export function SyncBanner() {
   const { error, isSyncing } = useStore(sync.store);
   const isOffline = !useIsOnline() || isConnectionError(error);
   const pendingCount = useQueuedEvents().filter((event) => event.syncState === 'pending').length;
-  if (!isOffline && !error) return null;
+  const pendingText = `${formatCount(pendingCount, 'entry', 'entries')} saved on this phone.`;
+  if (!isOffline && !error)
+    return (
+      pendingCount > 0 && (
+        <Banner tone="sky" icon="cloud-upload-outline" message={`Syncing. ${pendingText}`} />
+      )
+    );
 
-  const detail =
-    pendingCount > 0
-      ? `${formatCount(pendingCount, 'entry', 'entries')} saved on this phone.`
-      : 'You can still check in and out.';
+  const detail = pendingCount > 0 ? pendingText : 'You can still check in and out.';
   return (
     <Banner
       tone="amber"
