@@ -4,6 +4,7 @@ export const HR_ERROR_MESSAGES = {
   employee_number_taken: 'Someone already has this employee number.',
   user_already_active: 'This person is already employed.',
   date_before_start: 'This date is before the start date.',
+  date_before_departure: 'This date is before their last working day.',
   birth_date_in_future: 'A date of birth must be in the past.',
   import_file_unreadable: 'This file cannot be read. Save it as CSV or Excel (.xlsx), without a password.',
   import_quote_unclosed:

@@ -4,6 +4,7 @@ export const HR_ERROR_STATUSES = {
   employee_number_taken: 409,
   user_already_active: 409,
   date_before_start: 422,
+  date_before_departure: 422,
   birth_date_in_future: 422,
   import_file_unreadable: 422,
   import_quote_unclosed: 422,

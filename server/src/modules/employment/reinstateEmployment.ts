@@ -1,5 +1,5 @@
 import { runInTransaction, type UserContext } from '../../context.js';
-import { ApiError } from '../../http/errors.js';
+import { ApiError, createFieldError } from '../../http/errors.js';
 import { assertCanManageRoles } from '../accounts/accountGuards.js';
 import { activateAccount } from '../accounts/accountStatus.js';
 import { getUser, getUserForUpdate } from '../accounts/userQueries.js';
@@ -38,6 +38,13 @@ export function rehireEmployee(
   return runInTransaction(context, async (context) => {
     const { active } = await getUserForUpdate(context, userId);
     if (active) throw new ApiError('user_already_active', `userId=${userId} is active`);
+    const { lastWorkingDate } = (await loadPersonForUpdate(context, userId)).values;
+    if (lastWorkingDate && dates.startDate < lastWorkingDate)
+      throw createFieldError(
+        'date_before_departure',
+        'startDate',
+        `startDate=${dates.startDate} is before lastWorkingDate=${lastWorkingDate}`,
+      );
     await assertReferencesExist(context, term ?? {});
     const user = await reinstateEmployment(context, userId, {
       action: 'hr_record.rehired',

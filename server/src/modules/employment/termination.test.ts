@@ -168,6 +168,24 @@ describe('rehire', () => {
     });
   });
 
+  it('moves the new term when the start date is corrected', async () => {
+    await updateTestRecord(hr, employee.id, { term: { effectiveFrom: '2025-01-01', contractHoursWeek: 40 } });
+    await terminateEmployee();
+    await hr.post(`/hr/${employee.id}/rehire`, { startDate: '2026-09-01', term: { contractHoursWeek: 20 } });
+    await updateTestRecord(hr, employee.id, { startDate: '2026-08-15' });
+    expect((await getTestRecord(hr, employee.id)).terms).toMatchObject([
+      { effectiveFrom: '2025-01-01', contractHoursWeek: 40 },
+      { effectiveFrom: '2026-08-15', contractHoursWeek: 20 },
+    ]);
+  });
+
+  it('returns 422 for a start date before the last working day', async () => {
+    await terminateEmployee();
+    expect((await hr.post(`/hr/${employee.id}/rehire`, { startDate: '2025-09-01' })).body.code).toBe(
+      'date_before_departure',
+    );
+  });
+
   it('returns 409 for an active user', async () => {
     expect((await hr.post(`/hr/${employee.id}/rehire`, { startDate: '2026-09-01' })).body.code).toBe(
       'user_already_active',

@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit';
+import { pickBy, without } from 'es-toolkit';
 import type { employmentTerms } from '../../db/schema/hr.js';
 import type { LocalDate } from '../../utils/time.js';
 
@@ -48,15 +48,18 @@ export function removeTerm(terms: EmploymentTerm[], effectiveFrom: LocalDate): E
   return revertedTerms.filter((term) => term.effectiveFrom !== effectiveFrom);
 }
 
-/** A first term that began on the start date moves with it, unless it would pass the second term. */
-export function moveFirstTerm(
+/** A term that began on the start date moves with it, unless it would reach another term. */
+export function moveStartTerm(
   terms: EmploymentTerm[],
   oldStartDate: LocalDate | null,
   newStartDate: LocalDate,
 ): EmploymentTerm[] {
-  const [firstTerm, ...laterTerms] = terms;
-  const canMove =
-    firstTerm?.effectiveFrom === oldStartDate &&
-    laterTerms.every((term) => term.effectiveFrom > newStartDate);
-  return canMove ? [{ ...firstTerm, effectiveFrom: newStartDate }, ...laterTerms] : terms;
+  const startTerm = terms.find((term) => term.effectiveFrom === oldStartDate);
+  if (!startTerm) return terms;
+  const keepsOrder = without(terms, startTerm).every(({ effectiveFrom }) =>
+    effectiveFrom < startTerm.effectiveFrom ? effectiveFrom < newStartDate : effectiveFrom > newStartDate,
+  );
+  return keepsOrder
+    ? terms.map((term) => (term === startTerm ? { ...term, effectiveFrom: newStartDate } : term))
+    : terms;
 }

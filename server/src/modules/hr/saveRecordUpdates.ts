@@ -5,7 +5,7 @@ import { employmentTerms, hrRecords } from '../../db/schema/hr.js';
 import { createFieldError, mapConstraintErrors } from '../../http/errors.js';
 import type { LocalDate } from '../../utils/time.js';
 import { listFieldChanges, recordAuditEntries, type AuditEntryInput } from '../audit/recordAuditEntry.js';
-import { getTermValues, moveFirstTerm, removeTerm, setTerm, type TermInput } from './employmentTerms.js';
+import { getTermValues, moveStartTerm, removeTerm, setTerm, type TermInput } from './employmentTerms.js';
 import { EMPTY_RECORD_VALUES, type Person, type RecordValues } from './loadPeople.js';
 import { findDateError } from './recordRules.js';
 
@@ -27,7 +27,7 @@ export function applyRecordUpdate({ person, values = {}, term, removedTermDate }
   let { terms } = person;
   // A rehire's new start date leaves the terms of the earlier employment in place.
   if (values.startDate && person.account.active)
-    terms = moveFirstTerm(terms, person.values.startDate, values.startDate);
+    terms = moveStartTerm(terms, person.values.startDate, values.startDate);
   if (term) terms = setTerm(terms, term);
   if (removedTermDate) terms = removeTerm(terms, removedTermDate);
   return { ...person, version: person.version + 1, values: { ...person.values, ...values }, terms };
