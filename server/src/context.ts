@@ -41,7 +41,7 @@ export interface UserContext extends Context {
 }
 
 export function createContext({ clock, ...dependencies }: Dependencies): Context {
-  return { ...dependencies, now: clock() };
+  return { now: clock(), ...dependencies };
 }
 
 /** Calls `callback` with a copy of `context` whose `db` is the transaction. */

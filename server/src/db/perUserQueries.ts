@@ -46,6 +46,6 @@ export function definePerUserQuery<const Types extends ParameterTypes, Fields ex
     const parameterRows = inputs.map((input) => pick(input, Object.keys(types)));
     const rows = await runQuery(db, { inputs: JSON.stringify(parameterRows) });
     const rowsByUserId = new Map(rows.map((row) => [row.userId, row]));
-    return inputs.map((input) => ({ ...input, ...(rowsByUserId.get(input.userId) as Output<Fields>) }));
+    return inputs.map((input) => Object.assign(rowsByUserId.get(input.userId) as Output<Fields>, input));
   };
 }

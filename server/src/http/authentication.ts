@@ -48,10 +48,10 @@ export async function authenticateRequest(
   if (!row) throw new ApiError('unauthorized', `Unknown authSessionId=${authSessionId}`);
 
   const currentUser: CurrentUser = {
-    ...row.user,
     authSessionId,
     timezone: row.timezone,
     permissions: resolvePermissions(row.user.roles, row.overrides ?? []),
+    ...row.user,
   };
   return { currentUser, isActive: row.isActive, endedAt: row.endedAt, tokenAudience: aud };
 }

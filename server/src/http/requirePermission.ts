@@ -25,7 +25,7 @@ export function requirePermission(...keys: PermissionKey[]) {
     if (!isActive) throw new ApiError('account_not_active', 'Account is not active');
     if (endedAt) throw new ApiError('unauthorized', `Auth session ended at ${endedAt.toISOString()}`);
     if (keys.length > 0) assertAnyPermission(currentUser, keys);
-    c.set('context', { ...context, currentUser });
+    c.set('context', { currentUser, ...context });
     await next();
   });
   return { middleware, security: SECURITY, 'x-permissions': keys };
@@ -46,7 +46,7 @@ export function requireEventSyncToken() {
       c.req.header('authorization'),
     );
     if (tokenAudience !== 'event_sync') assertAnyPermission(currentUser, keys);
-    c.set('context', { ...context, currentUser });
+    c.set('context', { currentUser, ...context });
     c.set('authSessionEndedAt', endedAt);
     await next();
   });

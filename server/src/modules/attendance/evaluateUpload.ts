@@ -58,16 +58,16 @@ export function evaluateUpload(
     }
     recordedEvents.push(recordedEvent);
     const method = requiresScan(event) ? (event.method ?? null) : null;
-    return { ...recordedEvent, deviceTime: event.deviceTime, checkpointId: checkpoint?.id ?? null, method };
+    return { deviceTime: event.deviceTime, checkpointId: checkpoint?.id ?? null, method, ...recordedEvent };
   });
 
   const derived = deriveAttendance({ ...window, events: recordedEvents });
   const rows = evaluatedEvents.map((event): typeof attendanceEvents.$inferSelect => ({
-    ...event,
     orgId: currentUser.orgId,
     userId: currentUser.id,
     shiftId: findEventSession(derived.workSessions, event.id)?.matchedShift?.id ?? null,
     clockOffsetMs,
+    ...event,
   }));
   return { window, derived, rows };
 }

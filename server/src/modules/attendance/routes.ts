@@ -22,7 +22,7 @@ attendanceRoutes.openapi(
   }),
   async (c) => {
     const { context, authSessionEndedAt } = c.var;
-    return c.json(await submitUpload({ ...c.req.valid('json'), context, authSessionEndedAt }), 200);
+    return c.json(await submitUpload({ context, authSessionEndedAt, ...c.req.valid('json') }), 200);
   },
 );
 

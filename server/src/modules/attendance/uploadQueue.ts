@@ -55,7 +55,7 @@ async function drainQueue(orgId: string, queue: QueuedUpload[]): Promise<void> {
 export function submitUpload(upload: EventUpload): Promise<UploadResult> {
   const { orgId } = upload.context.currentUser;
   return new Promise((resolve, reject) => {
-    const queuedUpload = { ...upload, resolve, reject };
+    const queuedUpload = { resolve, reject, ...upload };
     const queue = queuesByOrgId.get(orgId);
     if (queue) queue.push(queuedUpload);
     else void drainQueue(orgId, [queuedUpload]);

@@ -58,7 +58,6 @@ function buildWorkSession(
   );
   const shift = matchedShift ?? overlappedShifts[0] ?? null;
   return {
-    ...sequence,
     id: checkIn.id,
     checkInAt,
     shift,
@@ -66,6 +65,8 @@ function buildWorkSession(
     deadline,
     date: getPolicyDate(policies, shift?.start ?? checkInAt),
     status: getStatus(sequence, deadline, !nextSequence, now),
+    // Last, because Node 20 is many times slower at adding properties after a leading spread.
+    ...sequence,
   };
 }
 

@@ -57,7 +57,7 @@ async function findFirstAffectedWeeks(
 async function findWindowBounds({ db, now }: Context, weeks: { userId: string; fromDate: LocalDate }[]) {
   const rows = await selectLastSessions(
     db,
-    weeks.map((week) => ({ ...week, end: addMs(new Date(week.fromDate), -MARGIN_MS) })),
+    weeks.map((week) => ({ end: addMs(new Date(week.fromDate), -MARGIN_MS), ...week })),
   );
   return rows.map(({ userId, fromDate, sessions: [session] }) => {
     const { checkInAt: start = EARLIEST_TIME, eventIds = [] } = session ?? {};

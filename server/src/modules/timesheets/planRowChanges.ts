@@ -61,11 +61,11 @@ function buildExceptionRow(
 ): ExceptionRow {
   const storedRow = storedRows.find((row) => getExceptionKey(row) === getExceptionKey(exception));
   return {
-    ...exception,
     id: storedRow?.id ?? randomUUID(),
     availableDecisions: exceptionDecision.enumValues.filter((decision) => decision in options),
     status: storedRow?.status ?? 'open',
     decision: storedRow?.decision ?? null,
+    ...exception,
   };
 }
 
@@ -83,7 +83,7 @@ export function planRowChanges({ window, derived, ...stored }: Derivation & Stor
     (row) => row.date,
   );
   return {
-    owner: { orgId: window.user.orgId, userId: window.user.id },
+    user: window.user,
     sessions: diffRows(stored.storedSessions, sessionRows, (row) => row.id),
     exceptions: diffRows(stored.storedExceptions, exceptionRows, getExceptionKey),
     timesheets: {

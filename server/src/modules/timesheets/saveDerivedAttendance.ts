@@ -10,7 +10,7 @@ const upsertSessions = definePreparedInsert(workSessions, ['userId', 'id']);
 const upsertTimesheets = definePreparedInsert(timesheets, ['userId', 'date']);
 const upsertExceptions = definePreparedInsert(attendanceExceptions, ['userId', 'kind', 'subjectId']);
 
-async function removeRows(db: Database, { owner: { userId }, ...changes }: RowChanges): Promise<void> {
+async function removeRows(db: Database, { user: { id: userId }, ...changes }: RowChanges): Promise<void> {
   for (const { id } of changes.sessions.removedRows)
     await db.delete(workSessions).where(and(eq(workSessions.userId, userId), eq(workSessions.id, id)));
   for (const { date } of changes.timesheets.removedRows)
@@ -35,7 +35,9 @@ export async function saveDerivedAttendance({ db }: Context, derivations: Deriva
   );
   const plans = rows.map(planRowChanges);
   const listChangedRows = <Row>(getRows: (plan: RowChanges) => { changedRows: Row[] }) =>
-    plans.flatMap((plan) => getRows(plan).changedRows.map((row) => ({ ...row, ...plan.owner })));
+    plans.flatMap((plan) =>
+      getRows(plan).changedRows.map((row) => ({ orgId: plan.user.orgId, userId: plan.user.id, ...row })),
+    );
 
   for (const plan of plans) await removeRows(db, plan);
   await Promise.all([
@@ -49,7 +51,7 @@ export async function saveDerivedAttendance({ db }: Context, derivations: Deriva
     ),
     upsertTimesheets(
       db,
-      listChangedRows((plan) => plan.timesheets).map((row) => ({ ...row, isApproved: false })),
+      listChangedRows((plan) => plan.timesheets).map((row) => ({ isApproved: false, ...row })),
     ),
   ]);
   return { blockedDate: plans.find((plan) => plan.blockedDate)?.blockedDate };

@@ -12,13 +12,13 @@ function hasSiteMismatch({ shift, overlappedShifts, events }: WorkSession): bool
   return shift !== null && !events.every(isExpectedSite);
 }
 
+function describeSession({ id, date, checkInAt, checkOutAt }: WorkSession) {
+  const details = { start: checkInAt.toISOString(), ...(checkOutAt && { end: checkOutAt.toISOString() }) };
+  return { subjectId: id, date, details };
+}
+
 export function findSessionExceptions(session: WorkSession): DerivedException[] {
-  const { id, date, status, matchedShift, events, checkIn, checkInAt, checkOutAt } = session;
-  const subject = {
-    subjectId: id,
-    date,
-    details: { start: checkInAt.toISOString(), ...(checkOutAt && { end: checkOutAt.toISOString() }) },
-  };
+  const { status, matchedShift, events, checkIn } = session;
   // Voiding a running session would leave the person unable to check out.
   const isRunning = status === 'open';
   const voidOption = isRunning ? null : { void_time: events.map(buildVoidChange) };
@@ -28,19 +28,23 @@ export function findSessionExceptions(session: WorkSession): DerivedException[] 
   if (!matchedShift && !checkIn.isCorrected) {
     const canTrim = !isRunning || session.overlappedShifts.length > 0;
     exceptions.push({
-      ...subject,
       kind: 'unscheduled',
       options: { keep_time: [], ...(canTrim && { trim_to_shifts: buildTrimChanges(session) }) },
+      ...describeSession(session),
     });
   }
   if (hasSiteMismatch(session))
-    exceptions.push({ ...subject, kind: 'site_mismatch', options: { keep_time: [], ...voidOption } });
+    exceptions.push({
+      kind: 'site_mismatch',
+      options: { keep_time: [], ...voidOption },
+      ...describeSession(session),
+    });
   if (status === 'unfinished' || status === 'closed_after_deadline') {
     const checkOut = events.find((event) => event.type === 'check_out');
     exceptions.push({
-      ...subject,
       kind: 'missing_check_out',
       options: { ...(checkOut && { count_event: [buildRetimeChange(checkOut)] }), ...voidOption },
+      ...describeSession(session),
     });
   }
   return exceptions;
