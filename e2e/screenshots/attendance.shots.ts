@@ -41,6 +41,28 @@ test('scanner and NFC prompt', async ({ app }) => {
   await captureScreen(app, 'scan-camera-denied');
 });
 
+test('the Clock on a failing and a slow server', async ({ app, page }) => {
+  const workplace = await createTestWorkplace();
+  await publishTestShift(workplace, Date.now());
+  await page.route('**/attendance/clock', (route) => route.fulfill({ status: 500 }));
+  await app.signIn(workplace.employee);
+  await app.openTab('Clock');
+  await captureScreen(app, 'clock-failed');
+  await page.route('**/attendance/clock', () => {});
+  await app.pressButton('Retry');
+  await captureScreen(app, 'clock-loading', { isLoading: true });
+
+  await page.unroute('**/attendance/clock');
+  await page.reload();
+  await page.route('**/attendance/events', () => {});
+  await app.openTab('Clock');
+  await app.pressButton('Scan QR');
+  await app.simulateScan(buildQrPayload(workplace.checkpoint));
+  await app.pressButton('Done');
+  await app.expectText(/^Syncing/);
+  await captureScreen(app, 'clock-syncing');
+});
+
 test('an offline shift', async ({ app, page }) => {
   const workplace = await createTestWorkplace();
   const nowMs = Date.now();

@@ -42,8 +42,8 @@ export async function captureScreen({ page }, name, { isLoading = false } = {}) 
       () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
     );
     await page.screenshot({ path: `screenshots/${viewport.width}-${colorScheme}/${name}.png` });
+    if (viewport === DEFAULT_VIEWPORT) await expectNoSeriousViolations(page, `${name}, ${colorScheme}`);
   }
-  await expectNoSeriousViolations(page, name);
 }
 
 /** Opens a sheet with the button `buttonName`, captures it and closes it. */
