@@ -67,7 +67,7 @@ export function buildReportHtml(
       ${index === pages.length - 1 ? `<tfoot>${buildRow(['Total', ''], totals, columns)}</tfoot>` : ''}
     </table>`,
   );
-  const footnote = `Unresolved counts the days that are not approved or have an open exception.
+  const footnote = `Unresolved counts the days that are not approved, or have an open exception or request.
 Exported from Shiftmark by ${authorName} on ${exportTime}.`;
   return buildDocumentHtml(
     { title, subtitle, status: describeLockState(period, lockedDates), footnote },
