@@ -1,5 +1,6 @@
 import { and, eq, max, sql } from 'drizzle-orm';
 import { runInTransaction, type Context, type UserContext } from '../../context.js';
+import { acquireAdvisoryLock } from '../../db/advisoryLocks.js';
 import type { FieldChange } from '../../db/schema/audit.js';
 import { documentVersions } from '../../db/schema/documents.js';
 import { listFieldChanges, recordAuditEntry } from '../audit/recordAuditEntry.js';
@@ -8,7 +9,7 @@ import { getDocumentVersion, type LoadedVersion } from './documentQueries.js';
 
 /** Serializes changes to one user's documents until the transaction ends. */
 export async function lockUserDocuments({ db }: Context, userId: string): Promise<void> {
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`documents:${userId}`}, 0))`);
+  await acquireAdvisoryLock(db, `documents:${userId}`);
 }
 
 /** Calls `callback` in a transaction, with the version as it is once the lock is held. */

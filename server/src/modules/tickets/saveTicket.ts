@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, max, sql } from 'drizzle-orm';
+import { and, eq, max } from 'drizzle-orm';
 import { runInTransaction, type UserContext } from '../../context.js';
+import { acquireAdvisoryLock } from '../../db/advisoryLocks.js';
 import { getSingleRow } from '../../db/queries.js';
 import { ticketAttachments, tickets } from '../../db/schema/tickets.js';
 import { createFieldError, mapConstraintErrors } from '../../http/errors.js';
@@ -20,7 +21,7 @@ function buildDetailValues({ title, category, description, dueAt }: TicketDetail
 
 /** Holds the organization's numbering lock until the transaction ends. */
 async function reserveTicketNumber({ db, currentUser: { orgId } }: UserContext): Promise<number> {
-  await db.execute(sql`select pg_advisory_xact_lock(hashtext('ticket_number'), hashtext(${orgId}))`);
+  await acquireAdvisoryLock(db, `ticket_number:${orgId}`);
   const { lastNumber } = getSingleRow(
     await db
       .select({ lastNumber: max(tickets.number) })

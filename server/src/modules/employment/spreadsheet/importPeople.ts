@@ -1,6 +1,7 @@
-import { inArray, sql } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import { countBy, difference, omit } from 'es-toolkit';
 import { runInTransaction, type UserContext } from '../../../context.js';
+import { acquireAdvisoryLock } from '../../../db/advisoryLocks.js';
 import { insertRows } from '../../../db/insertRows.js';
 import { teams, users } from '../../../db/schema/accounts.js';
 import { departments, jobTitles } from '../../../db/schema/hr.js';
@@ -59,7 +60,7 @@ export async function previewImport(context: UserContext, table: Table, options:
 
 /** Serializes the organization's imports, so that two of them cannot create the same person. */
 async function lockImports({ db, currentUser }: UserContext): Promise<void> {
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`import:${currentUser.orgId}`}, 0))`);
+  await acquireAdvisoryLock(db, `import:${currentUser.orgId}`);
 }
 
 /** Locks only the users that the plan changes, so that others can still clock, and then plans from their locked records. */

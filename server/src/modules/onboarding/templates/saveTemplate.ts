@@ -1,6 +1,7 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { difference, sortBy } from 'es-toolkit';
 import { runInTransaction, type Context, type UserContext } from '../../../context.js';
+import { acquireAdvisoryLock } from '../../../db/advisoryLocks.js';
 import { getSingleRow } from '../../../db/queries.js';
 import {
   onboardingTemplates,
@@ -20,9 +21,7 @@ type Template = typeof onboardingTemplates.$inferSelect;
 
 /** Templates share files and defaults, so an organization's saves are serialized. */
 async function lockTemplates({ db, currentUser }: UserContext): Promise<void> {
-  await db.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${`onboarding_templates:${currentUser.orgId}`}, 0))`,
-  );
+  await acquireAdvisoryLock(db, `onboarding_templates:${currentUser.orgId}`);
 }
 
 async function assertDefaultsExist(context: UserContext, input: TemplateInput): Promise<void> {
