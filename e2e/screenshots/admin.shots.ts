@@ -7,7 +7,7 @@ import {
   captureSheet,
   savePrintPreview,
 } from '../support/screenshots';
-import { createEmptyOrganization, TEST_PASSWORD } from '../support/testData';
+import { createEmptyOrganization, createTestWorkplace, TEST_PASSWORD } from '../support/testData';
 
 test('sign-in and a new organization', async ({ app }) => {
   await app.expectText('Welcome to Shiftmark');
@@ -103,4 +103,17 @@ test('teams', async ({ app }) => {
   await app.pressButton('Done');
   await app.pressButton('Edit team');
   await captureScreen(app, 'teams-edit');
+});
+
+test('registering a tag', async ({ app }) => {
+  await app.signIn((await createTestWorkplace()).admin);
+  await app.openTab('Admin');
+  await app.pressButton(/^NFC tags/);
+  await app.pressButton('New NFC tag');
+  await app.fillField('Label', 'Oven room');
+  await app.pressButton('Tap the tag');
+  await captureScreen(app, 'admin-tag-prompt');
+  await app.simulateScan('04A224B2C35E80');
+  await app.expectText('This tag is approved');
+  await captureScreen(app, 'admin-tag-registered');
 });

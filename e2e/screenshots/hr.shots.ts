@@ -144,6 +144,16 @@ test('import', async ({ app }) => {
   await savePrintPreview(app, 'code-sheet');
 });
 
+test('import of a new hire', async ({ app }) => {
+  await openPeople(app, await createHrAccount());
+  await app.pressButton('Import, export and more');
+  await app.pressButton(/^Import people/);
+  const file = new Blob(['Name,Start date\nIvo Lang,2030-01-15'], { type: 'text/csv' });
+  await chooseFile(app, 'Choose a file', 'Starters.csv', file);
+  await app.expectText('Onboard 1 new starter');
+  await captureScreen(app, 'hr-import-onboarding');
+});
+
 test("a manager's own record and team contacts", async ({ app }) => {
   await app.signIn(buildDemoAccount(TEST_LOGINS.manager));
   await app.pressButton('My record');

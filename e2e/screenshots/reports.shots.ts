@@ -74,6 +74,10 @@ test('lock and unlock', async ({ app }) => {
   await app.pressButton('Lock anyway');
   await app.expectText(/ is locked$/);
   await captureScreen(app, 'lock-done');
+  await app.returnToTabs();
+  await app.openTab('Home');
+  await app.expectText('Month in progress');
+  await captureScreen(app, 'home-finance-in-progress');
   await app.signOut();
 
   await app.signIn(workplace.admin);
