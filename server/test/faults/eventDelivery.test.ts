@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { eq, sql } from 'drizzle-orm';
-import { chunk, range } from 'es-toolkit';
+import { chunk, Mutex, range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 import { attendanceEvents } from '../../src/db/schema/attendance.js';
 import { timesheets } from '../../src/db/schema/timesheets.js';
@@ -37,15 +37,28 @@ async function startFaultyCluster() {
   const servers = await Promise.all([startServerProcess(), startServerProcess()]);
   const counts = { requests: 0, failures: 0 };
 
+  // One fault at a time, because a process that loses its connection while migrating exits, and nothing here supervises it.
+  const faultMutex = new Mutex();
+
+  async function restartFirstServer() {
+    servers[0].child.kill('SIGKILL');
+    servers[0] = await startServerProcess();
+  }
+
+  async function dropConnections() {
+    await db.execute(
+      sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and application_name = 'server_process'`,
+    );
+  }
+
+  async function runFault(fault) {
+    await faultMutex.acquire();
+    await fault().finally(() => faultMutex.release());
+  }
+
   async function injectFault(requestNumber) {
-    if (requestNumber % 700 === 0) {
-      servers[0].child.kill('SIGKILL');
-      servers[0] = await startServerProcess();
-    } else if (requestNumber % 300 === 0) {
-      await db.execute(
-        sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and application_name = 'server_process'`,
-      );
-    }
+    if (requestNumber % 700 === 0) await runFault(restartFirstServer);
+    else if (requestNumber % 300 === 0) await runFault(dropConnections);
   }
 
   async function deliverBatch({ tokens }, events) {
